@@ -1,0 +1,14 @@
+export const LIMITS = {
+  messageLength: 4000,
+  wishesLength: 1000,
+  noteLength: 1000,
+  nameLength: 120,
+  bodyKilobytes: 100,
+  photoMegabytes: 20,
+  photoMegapixels: 60,
+  photosPerBoat: 12,
+  boatCapacity: 150,
+  pageSize: 100,
+  searchRadiusMiles: 50,
+  daysAhead: 365,
+} as const;

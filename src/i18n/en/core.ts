@@ -1,0 +1,27 @@
+import type { coreErrors } from '@eight-bells/contract/core/errors';
+
+export const coreErrorWords = {
+  invalid: 'Please check this and try again.',
+  required: 'Please fill this in.',
+  too_long: 'Please use %{limit} characters or fewer.',
+  too_short: 'Please use at least %{limit} characters.',
+  too_high: 'The most you can enter is %{limit}.',
+  too_low: 'The least you can enter is %{limit}.',
+  too_many: 'There is room for %{limit} at most.',
+  not_whole_number: 'Enter a whole number, such as 6.',
+  control_characters: 'This has a hidden character that we cannot save. Please type it again.',
+  email_invalid: 'Enter an email address, such as name@example.com.',
+  phone_invalid: 'Enter a US phone number with its area code.',
+  state_invalid: 'Enter a US state, such as California or CA.',
+  zip_invalid: 'Enter a ZIP code of 5 or 9 digits.',
+  amount_invalid: 'Write the amount like 1,250 or 1250.00, with a period before any cents.',
+  malformed_request: 'We could not read that. Please try again.',
+  signed_out: 'Please sign in again.',
+  captains_only: 'Only captains can do this.',
+  not_found: 'We could not find this. It may have been removed.',
+  idempotency_key_reused: 'An earlier try went through. Please check it before you send this again.',
+  body_too_large: 'That is too much to send at once. The limit is %{limit} KB.',
+  rate_limited: 'There have been too many tries. Please wait %{limit} min and try again.',
+  server_fault: 'Something went wrong on our side. Please try again.',
+  database_unavailable: 'Eight Bells is not available just now. Please try again in a moment.',
+} satisfies Record<keyof typeof coreErrors, string>;

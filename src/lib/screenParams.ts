@@ -1,0 +1,56 @@
+import type { ServiceType } from '@eight-bells/contract/core/wire';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** What a search already knows about the trip. */
+export interface RequestPrefill {
+  date?: string;
+  guests?: number;
+  serviceType?: ServiceType;
+  wheelchair?: boolean;
+}
+
+export type TabParams = {
+  Find: undefined;
+  Messages: undefined;
+  Bookings: undefined;
+  Guides: undefined;
+  Store: undefined;
+
+  Inbox: undefined;
+  Calendar: undefined;
+  Boats: undefined;
+  Payouts: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  SignIn: undefined;
+  SignUp: undefined;
+
+  Profile: undefined;
+
+  BoatDetail: { boatId: string };
+
+  RequestForm: { boatId: string; prefill?: RequestPrefill };
+
+  Conversation: { conversationId: string };
+
+  Checkout: { offerId: string };
+
+  BookingDetail: { bookingId: string };
+
+  GuideDetail: { stateCode: string };
+
+  ProductDetail: { productId: string };
+  Orders: undefined;
+
+  CaptainOnboarding: undefined;
+
+  PayoutAccount: undefined;
+
+  ReportProblem: { subject: 'booking' | 'order' | 'conversation'; subjectId: string };
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

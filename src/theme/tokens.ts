@@ -1,0 +1,30 @@
+export const space = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const corner = { tight: 6, control: 12, card: 16, sheet: 20, round: 999 } as const;
+
+export const stroke = { thin: 1, bold: 2, marker: 3 } as const;
+
+export const size = {
+  touch: 48,
+  iconSmall: 18,
+  icon: 24,
+  iconLarge: 40,
+  /** The widest that a column of reading or a form grows. */
+  column: 680,
+  page: 1200,
+  sidePane: 380,
+} as const;
+
+export const breakpoint = { tablet: 600, twoPanes: 760 } as const;
+
+export const lettering = {
+  readout: { fontSize: 34, lineHeight: 42, fontWeight: '700' },
+  title: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
+  heading: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
+  section: { fontSize: 19, lineHeight: 25, fontWeight: '700' },
+  strong: { fontSize: 17, lineHeight: 24, fontWeight: '600' },
+  body: { fontSize: 17, lineHeight: 25, fontWeight: '400' },
+  label: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
+  detail: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
+  caption: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+} as const;
