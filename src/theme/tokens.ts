@@ -6,16 +6,30 @@ export const stroke = { thin: 1, bold: 2, marker: 3 } as const;
 
 export const size = {
   touch: 48,
+  /** Buttons and inputs. */
+  control: 52,
+  bar: 56,
+  bubble: 22,
+  medallion: 80,
   iconSmall: 18,
   icon: 24,
   iconLarge: 40,
   /** The widest that a column of reading or a form grows. */
   column: 680,
+  sheet: 560,
+  blurb: 400,
   page: 1200,
   sidePane: 380,
 } as const;
 
 export const breakpoint = { tablet: 600, twoPanes: 760 } as const;
+
+export const opacity = { pressed: 0.7 } as const;
+
+export const motion = { enterMs: 200 } as const;
+
+/** How far the system may enlarge text that is already large, or that sits in a fixed shape. */
+export const textGrowth = { large: 1.5, fixed: 1.3 } as const;
 
 export const lettering = {
   readout: { fontSize: 34, lineHeight: 42, fontWeight: '700' },

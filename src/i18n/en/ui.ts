@@ -1,1 +1,9 @@
-export const ui = {} as const;
+export const ui = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  retry: 'Try again',
+  loading: 'Loading',
+  withCount: '%{label}, %{count}',
+} as const;
