@@ -1,0 +1,13 @@
+import { t, wordProblem } from '../i18n/t';
+import { CallFailure } from './callFailure';
+
+/** The sentence that a user reads for anything thrown. */
+export function describeFailure(error: unknown): string {
+  if (!(error instanceof CallFailure)) return t('shell.failure.unexpected');
+  if (error.kind !== 'refused') return t(`shell.failure.${error.kind}`);
+  if (!error.code) return error.message;
+
+  const [fieldProblem] = Object.values(error.fields);
+  if (error.code === 'invalid' && fieldProblem) return wordProblem(fieldProblem);
+  return wordProblem({ code: error.code, limit: error.limit });
+}
