@@ -11,6 +11,8 @@ export const size = {
   bar: 56,
   bubble: 22,
   medallion: 80,
+  disc: 32,
+  textArea: 128,
   iconSmall: 18,
   icon: 24,
   iconLarge: 40,
@@ -23,6 +25,8 @@ export const size = {
 } as const;
 
 export const breakpoint = { tablet: 600, twoPanes: 760 } as const;
+
+export const photoShape = 3 / 2;
 
 export const opacity = { pressed: 0.7 } as const;
 

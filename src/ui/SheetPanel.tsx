@@ -16,6 +16,7 @@ import { t } from '../i18n/t';
 import { themedStyles } from '../theme/themedStyles';
 import { corner, motion, size, space, stroke } from '../theme/tokens';
 import { IconButton } from './IconButton';
+import { ScrollContent } from './ScrollContent';
 import { Words } from './Words';
 
 export interface SheetPanelProps {
@@ -23,8 +24,6 @@ export interface SheetPanelProps {
   onClose: () => void;
   /** Buttons that stay in view while the content scrolls. */
   footer?: ReactNode;
-  /** Lets the content reach almost to the sides, as a calendar must on a small phone. */
-  flush?: boolean;
   children?: ReactNode;
 }
 
@@ -50,10 +49,11 @@ function useReaderFocus() {
   return target;
 }
 
-export function SheetPanel({ title, onClose, footer, flush, children }: SheetPanelProps) {
+export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isTablet } = useLayout();
+  const scroller = useRef<ScrollView>(null);
   const rise = useRise();
   const heading = useReaderFocus();
   return (
@@ -75,11 +75,14 @@ export function SheetPanel({ title, onClose, footer, flush, children }: SheetPan
             <IconButton icon="close" label={t('ui.close')} onPress={onClose} />
           </View>
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, flush && styles.flush]}
+            ref={scroller}
           >
-            {children}
+            <ScrollContent scroller={scroller} style={styles.content}>
+              {children}
+            </ScrollContent>
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
@@ -120,6 +123,5 @@ const useStyles = themedStyles(({ card, line, scrim }) => ({
   },
   title: { flex: 1, alignSelf: 'center', paddingVertical: space.sm },
   content: { gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.xs, paddingBottom: space.lg },
-  flush: { paddingHorizontal: space.sm },
   footer: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.sm, paddingBottom: space.xl },
 }));

@@ -1,0 +1,29 @@
+import { size } from '../theme/tokens';
+import { Glyph } from './Glyph';
+import { TappableRow } from './TappableRow';
+
+export interface CheckRowProps {
+  label: string;
+  detail?: string;
+  value: boolean;
+  onChange: (value: boolean) => unknown;
+  disabled?: boolean;
+}
+
+export function CheckRow({ value, onChange, ...row }: CheckRowProps) {
+  return (
+    <TappableRow
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      leading={
+        <Glyph
+          name={value ? 'check-box' : 'check-box-outline-blank'}
+          tone={value ? 'accent' : 'soft'}
+          size={size.disc}
+        />
+      }
+      {...row}
+    />
+  );
+}

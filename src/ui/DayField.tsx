@@ -1,0 +1,58 @@
+import { formatDay } from '@eight-bells/contract/core/time';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { t } from '../i18n/t';
+import { ActionButton } from './ActionButton';
+import { MonthGrid, type MonthGridProps } from './MonthGrid';
+import { Sheet } from './Sheet';
+import { SheetField } from './SheetField';
+import { type FieldProps, useField } from './useField';
+
+interface DayFieldOptions extends Omit<MonthGridProps, 'selected' | 'onPick'> {
+  placeholder?: string;
+  /** Shown under the calendar, such as why some days cannot be had. */
+  legend?: ReactNode;
+}
+
+/** Holds "YYYY-MM-DD", or "" for no date. */
+export function DayField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  optional,
+  placeholder = t('ui.day.choose'),
+  legend,
+  ...grid
+}: FieldProps<Values, Output> & DayFieldOptions) {
+  const { value, onChange, attach, error } = useField(control, name);
+  const day = typeof value === 'string' && value ? value : undefined;
+  return (
+    <SheetField
+      ref={attach}
+      label={label}
+      hint={hint}
+      optional={optional}
+      error={error}
+      icon="event"
+      shown={day && formatDay(day)}
+      placeholder={placeholder}
+    >
+      {(close) => {
+        const pick = (picked: string) => {
+          onChange(picked);
+          close();
+        };
+        const clear = optional && day && (
+          <ActionButton kind="secondary" label={t('ui.field.clear')} onPress={() => pick('')} />
+        );
+        return (
+          <Sheet title={label} onClose={close} footer={clear}>
+            <MonthGrid {...grid} selected={day} onPick={pick} steady />
+            {legend}
+          </Sheet>
+        );
+      }}
+    </SheetField>
+  );
+}

@@ -1,0 +1,67 @@
+import { countCharacters } from '@eight-bells/contract/input/text';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import { t } from '../i18n/t';
+import { FieldFrame } from './FieldFrame';
+import { TextBox, type TextBoxProps } from './TextBox';
+import { type FieldProps, useField } from './useField';
+import { Words } from './Words';
+
+interface TextFieldOptions extends Omit<
+  TextBoxProps,
+  'value' | 'onChangeText' | 'onBlur' | 'invalid' | 'ref'
+> {
+  /** Shows a counter. Text past the limit is kept, and the form's schema refuses it. */
+  limit?: number;
+  /** Reshapes text as it is typed, such as a card number into groups. */
+  format?: (text: string) => string;
+}
+
+const RETURN_MOVES_ON = {
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+} as const;
+
+function Counter({ text, limit }: { text: string; limit: number }) {
+  const used = countCharacters(text.trim());
+  return (
+    <Words kind="detail" tone={used > limit ? 'danger' : 'soft'} style={styles.counter}>
+      {t('ui.field.characters', { used: used.toLocaleString('en-US'), limit: limit.toLocaleString('en-US') })}
+    </Words>
+  );
+}
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  optional,
+  limit,
+  format,
+  ...box
+}: FieldProps<Values, Output> & TextFieldOptions) {
+  const { value, onChange, onBlur, attach, error } = useField(control, name);
+  const text = typeof value === 'string' ? value : '';
+  const movesOn = box.preset !== 'multiline' && !box.multiline && !box.onSubmitEditing;
+  return (
+    <FieldFrame label={label} hint={hint} optional={optional} error={error}>
+      <TextBox
+        ref={attach}
+        label={label}
+        accessibilityHint={[error, optional && t('ui.field.optional'), hint].filter(Boolean).join(' ')}
+        value={text}
+        invalid={Boolean(error)}
+        onChangeText={(typed) => onChange(format ? format(typed) : typed)}
+        onBlur={onBlur}
+        {...(movesOn && RETURN_MOVES_ON)}
+        {...box}
+      />
+      {limit !== undefined && <Counter text={text} limit={limit} />}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ counter: { textAlign: 'right' } });
