@@ -6,7 +6,7 @@ import { ChartPin } from './ChartPin';
 import { drawLand } from './drawLand';
 import { drawNames } from './drawNames';
 import { loadChartData, useChartData } from './geography';
-import { inksFor } from './inks';
+import { chartInks } from '../../../src/theme/chartInks';
 import { useCamera } from './useCamera';
 import { useGestures } from './useGestures';
 import { ZoomButtons } from './ZoomButtons';
@@ -41,7 +41,7 @@ export function Chart(props: MapSurfaceProps) {
   const { geography, towns, isLoading = true } = useChartData();
   const { view, moveCamera } = useCamera(frame, props);
   const { onKeyDown, ...pointing } = useGestures(frame, still ? undefined : view, moveCamera, onPress);
-  const inks = inksFor(isDark);
+  const inks = chartInks(isDark);
 
   useEffect(() => void loadChartData(), []);
 

@@ -1,6 +1,6 @@
 import { type Box, boxInView, overlaps, project, toPixel, type Viewport } from './camera';
 import type { Geography, Outline } from './geography';
-import type { Inks } from './inks';
+import type { ChartInks } from '../../../src/theme/chartInks';
 
 const SURVEYED_FROM_SCALE = 70;
 const SHALLOWS_WIDTHS = [22, 9];
@@ -54,7 +54,12 @@ function trace(outlines: Outline[], view: Viewport): Path2D {
   return path;
 }
 
-export function drawLand(pen: CanvasRenderingContext2D, view: Viewport, geography: Geography, inks: Inks) {
+export function drawLand(
+  pen: CanvasRenderingContext2D,
+  view: Viewport,
+  geography: Geography,
+  inks: ChartInks,
+) {
   const outline = (path: Path2D, color: string, width: number) => {
     pen.strokeStyle = color;
     pen.lineWidth = width;

@@ -1,6 +1,6 @@
 import { type Box, overlaps, type Point, toPixel, type Viewport } from './camera';
 import type { Town } from './geography';
-import type { Inks } from './inks';
+import type { ChartInks } from '../../../src/theme/chartInks';
 
 const TYPEFACE = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 const CREDIT = '© OpenStreetMap contributors';
@@ -34,7 +34,7 @@ function write(pen: CanvasRenderingContext2D, text: string, box: Box, color: str
   pen.fillText(text, box.left, box.top + LINE_HEIGHT / 2);
 }
 
-function drawCredit(pen: CanvasRenderingContext2D, view: Viewport, inks: Inks): Box {
+function drawCredit(pen: CanvasRenderingContext2D, view: Viewport, inks: ChartInks): Box {
   pen.font = `10px ${TYPEFACE}`;
   const { width } = pen.measureText(CREDIT);
   const box = boxAround({ x: 12 + width / 2, y: view.height - 11 }, width, LINE_HEIGHT);
@@ -48,7 +48,7 @@ export function drawNames(
   view: Viewport,
   towns: Town[],
   covered: Box[],
-  inks: Inks,
+  inks: ChartInks,
 ) {
   const taken = [drawCredit(pen, view, inks)];
   const isClear = (box: Box, others: Box[]) =>

@@ -6,6 +6,7 @@ import { calendar, calendarErrorWords } from './calendar';
 import { captains, captainErrorWords } from './captains';
 import { checklist, checklistErrorWords } from './checklist';
 import { conversations, conversationErrorWords } from './conversations';
+import { device } from './device';
 import { disputes, disputeErrorWords } from './disputes';
 import { guests, guestErrorWords } from './guests';
 import { guides, guideErrorWords } from './guides';
@@ -30,6 +31,7 @@ export const en = {
   captains,
   checklist,
   conversations,
+  device,
   disputes,
   guests,
   guides,

@@ -8,9 +8,9 @@ const light = {
   town: '#566d84',
 };
 
-export type Inks = typeof light;
+export type ChartInks = typeof light;
 
-const dark: Inks = {
+const dark: ChartInks = {
   sea: '#0c1f30',
   shallows: 'rgba(124, 203, 214, 0.05)',
   land: '#26384a',
@@ -20,4 +20,4 @@ const dark: Inks = {
   town: '#a9bccf',
 };
 
-export const inksFor = (isDark: boolean) => (isDark ? dark : light);
+export const chartInks = (isDark: boolean) => (isDark ? dark : light);

@@ -1,0 +1,1 @@
+export const device = { reminderChannel: 'Trip reminders' } as const;
