@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts/routes';
+import { alertRoutes } from './alerts/routes';
 import { boatRoutes } from './boats/routes';
 import { bookingRoutes } from './bookings/routes';
 import { calendarRoutes } from './calendar/routes';
@@ -21,6 +22,7 @@ import type { Route } from './core/route';
 /** Every call that the server answers. */
 export const ROUTE_TABLE: readonly Route[] = [
   accountRoutes,
+  alertRoutes,
   boatRoutes,
   bookingRoutes,
   calendarRoutes,

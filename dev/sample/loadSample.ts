@@ -1,0 +1,25 @@
+import type { Context } from '@eight-bells/server/core/context';
+
+/** In order: each part builds on the people and boats of those before it. */
+const PARTS: ((ctx: Context) => Promise<void>)[] = [
+  // People
+
+  // Captains and boats
+
+  // Requests, offers and conversations
+
+  // Bookings
+
+  // Payouts
+
+  // The store and disputes
+
+  // The operator
+];
+
+/** Fills a database that has no users yet, through the product's own functions. */
+export async function loadSample(ctx: Context): Promise<boolean> {
+  if (await ctx.db.selectFrom('users').select('id').limit(1).executeTakeFirst()) return false;
+  for (const load of PARTS) await load(ctx);
+  return true;
+}

@@ -1,0 +1,24 @@
+import type { Services } from '@eight-bells/server/core/context';
+import { realServices } from '@eight-bells/server/realServices';
+import { type RunningServer, type ServerOptions, startServer } from '@eight-bells/server/server';
+import { readSettings } from '@eight-bells/server/settings';
+import { addDevRoutes } from './devRoutes';
+import type { StandIns } from './standIns';
+
+interface DevServerOptions extends Pick<ServerOptions, 'host' | 'port' | 'sweepSchedule'> {
+  standIns: StandIns;
+  /** Production settings, laid over those of the stand-ins. */
+  settings: Record<string, string | undefined>;
+  services?: Partial<Services>;
+}
+
+/** The production server and its real adapters, talking to the stand-ins. */
+export async function startDevServer({ standIns, ...options }: DevServerOptions): Promise<RunningServer> {
+  const settings = readSettings({ ...standIns.settings, ...options.settings });
+  const services = { ...(await realServices(settings)), ...options.services };
+  return startServer(services, {
+    ...options,
+    trustedProxies: settings.TRUSTED_PROXIES,
+    extend: (http) => addDevRoutes(http, standIns, services.clock),
+  });
+}

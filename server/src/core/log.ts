@@ -1,0 +1,17 @@
+import { Logger as WorkerLogger } from 'graphile-worker';
+import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
+
+/** Keeps only what names a fault. An error's other fields can quote a row or a request body. */
+function describeError(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const { name, message, stack, cause, code } = error as NodeJS.ErrnoException;
+  return { type: name, message, code, stack, cause: cause ? describeError(cause) : undefined };
+}
+
+export const createLog = (level: LevelWithSilent, destination?: DestinationStream): Logger =>
+  pino({ level, serializers: { err: describeError } }, destination);
+
+export const workerLogger = (log: Logger): WorkerLogger =>
+  new WorkerLogger(() => (level: string, message) => {
+    log[level === 'error' || level === 'warning' ? 'warn' : 'debug']({ source: 'jobs' }, message);
+  });

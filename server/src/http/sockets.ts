@@ -1,0 +1,70 @@
+import type { Server as HttpServer } from 'node:http';
+import { LIMITS } from '@eight-bells/contract/core/limits';
+import { EVENT_TABLE } from '@eight-bells/contract/core/live';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { Server } from 'socket.io';
+import { viewerOf } from '../accounts/sessions';
+import type { EventHandler } from '../core/area';
+import type { Context, Services, SocketServer, Viewer } from '../core/context';
+import { refusalFor } from '../core/fault';
+import { sessionRoom, userRoom } from '../core/live';
+import { invalidFields, refuse } from '../core/refusal';
+
+export const createSockets = (server: HttpServer, { pool, log }: Services): SocketServer =>
+  new Server(server, {
+    serveClient: false,
+    maxHttpBufferSize: LIMITS.bodyKilobytes * 1024,
+    // A socket signs in by token and never by cookie, so its origin grants nothing.
+    cors: { origin: '*' },
+    adapter: createAdapter(pool, {
+      errorHandler: (err) => log.warn({ err }, 'An event did not reach the other servers'),
+    }),
+  });
+
+async function answerEvent(ctx: Context, viewer: Viewer, { name, answer }: EventHandler, sent: unknown) {
+  try {
+    const { payload, reply } = EVENT_TABLE[name];
+    const { data, error } = payload.safeParse(sent);
+    if (error) {
+      throw invalidFields(
+        error.issues.map(({ path, message }) => ({ field: path.join('.'), problem: message })),
+      );
+    }
+    return reply.parse(await answer(ctx, viewer, data as never));
+  } catch (error) {
+    return refusalFor(error, ctx.log, name).reply;
+  }
+}
+
+async function admitSocket(ctx: Context, token: unknown): Promise<Viewer> {
+  return (typeof token === 'string' && (await viewerOf(ctx, token))) || refuse('signed_out');
+}
+
+export function mountEvents(ctx: Context, handlers: readonly EventHandler[]): void {
+  ctx.io.use((socket, next) => {
+    admitSocket(ctx, socket.handshake.auth.token).then(
+      (viewer) => {
+        socket.data.viewer = viewer;
+        next();
+      },
+      (error: unknown) => next(new Error(refusalFor(error, ctx.log, 'connect').code)),
+    );
+  });
+
+  ctx.io.on('connection', (socket) => {
+    const { viewer } = socket.data;
+    void socket.join([userRoom(viewer.userId), sessionRoom(viewer.sessionId)]);
+
+    // One at a time, so that messages sent without waiting keep their order.
+    let turn = Promise.resolve();
+    for (const handler of handlers) {
+      socket.on(handler.name, (...sent: unknown[]) => {
+        turn = turn.then(async () => {
+          const reply = await answerEvent(ctx, viewer, handler, sent[0]);
+          const acknowledge = sent.at(-1);
+          if (typeof acknowledge === 'function') (acknowledge as (reply: unknown) => void)(reply);
+        });
+      });
+    }
+  });
+}

@@ -1,0 +1,36 @@
+import { access, constants, mkdir } from 'node:fs/promises';
+import { folderStore } from './adapters/folderStore';
+import { kannelSms } from './adapters/kannelSms';
+import { smtpMailer } from './adapters/smtpMailer';
+import type { Services } from './core/context';
+import { openPool } from './core/database';
+import { createLog } from './core/log';
+import { type Settings, SettingsError } from './settings';
+
+const blame = (name: keyof Settings) => (error: NodeJS.ErrnoException) => {
+  throw new SettingsError(`${name} does not work: ${error.message || error.code}.`);
+};
+
+/** Tries the database and the photo folder, so that a wrong setting shows at start-up. */
+export async function realServices(settings: Settings): Promise<Services> {
+  const { SMS_URL, SMS_USERNAME = '', SMS_PASSWORD = '', SMS_FROM = '' } = settings;
+  const log = createLog(settings.LOG_LEVEL);
+
+  await mkdir(settings.FILES_DIR, { recursive: true })
+    .then(() => access(settings.FILES_DIR, constants.W_OK))
+    .catch(blame('FILES_DIR'));
+  const pool = openPool(settings.DATABASE_URL, log);
+  await pool.query('select 1').catch(blame('DATABASE_URL'));
+
+  return {
+    pool,
+    log,
+    clock: { now: () => new Date() },
+    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    sms: SMS_URL
+      ? kannelSms({ url: SMS_URL, username: SMS_USERNAME, password: SMS_PASSWORD, from: SMS_FROM })
+      : null,
+    files: folderStore(settings.FILES_DIR),
+    addresses: { server: settings.PUBLIC_URL, app: 'eightbells://' },
+  };
+}
