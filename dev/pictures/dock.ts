@@ -63,13 +63,13 @@ const gate = (paints: Paints): Drawing =>
   );
 
 export function dock(seed: number): Drawing {
-  const scene = createScene(seed % 2 ? 'morning' : 'dawn', seed, HORIZON, 690);
+  const scene = createScene(seed % 2 ? 'morning' : 'dawn', seed, HORIZON, 880);
   const paints = mixPaints(seed % 3 ? 'white' : 'teal', scene);
   return [
     sky(scene),
     sea(scene),
     breakwater(scene),
-    placed({ x: 200, y: 496, scale: 0.56 }, boat({ hull: 'sloop', color: 'white' }, scene)),
+    placed({ x: 200, y: 496, scale: 0.56 }, boat({ hull: 'motorYacht', color: 'white' }, scene)),
     placed({ x: 1010, y: 498, scale: -0.52, scaleY: 0.52 }, boat({ hull: 'trawler', color: 'navy' }, scene)),
     walkway(scene, paints),
     gate(paints),

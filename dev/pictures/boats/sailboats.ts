@@ -1,4 +1,4 @@
-import { across, box, clipped, line, shape, times, type Drawing } from '../svg';
+import { across, box, clipped, line, placed, shape, times, type Drawing } from '../svg';
 import { hull, lifeRing, pennant, portholes, railing, windows, type Paints } from './parts';
 
 // Every boat faces right, floats on y = 0 and stays within 360 of x = 0.
@@ -62,7 +62,7 @@ export const schooner = (paints: Paints): Drawing => [
 ];
 
 export const catamaran = (paints: Paints): Drawing => [
-  line('M0-510L270-70M0-510L-120-70', paints.rigging, 1.2, 0.6),
+  line('M0-510L286-78M0-510L-120-70', paints.rigging, 1.2, 0.6),
   sails(
     paints,
     'M-6-526h-52C-140-420-190-300-206-184L-6-176z',
@@ -71,9 +71,9 @@ export const catamaran = (paints: Paints): Drawing => [
   line('M0-130V-532', paints.steel, 7),
   line('M-8-172L-210-178', paints.canvas, 14),
   // The far hull shows ahead of the near one, with the net stretched between them.
-  shape('M60-76L322-84 312-16H60z', paints.hull),
-  shape('M60-76L322-84 312-16H60z', paints.rigging, 0.35),
-  shape('M120-80L320-84 250-64H100z', paints.shade),
+  placed({ x: 74, y: -24 }, hull(paints, 'M-100-60Q80-66 254-66', 'L246 0H-100z', paints.cabin)),
+  shape('M150-86L322-88 250-64H100z', paints.rigging, 0.55),
+  line('M322-90L250-66', paints.steel, 5),
   shape('M-150-56v-76H30q60 8 124 72z', paints.cabin),
   shape('M-128-116H26q36 8 68 34H-128z', paints.glass),
   line('M-70-118v38M-10-118v38M40-116l14 36', paints.cabin, 5),

@@ -6,7 +6,7 @@ import { afloat, sea } from '../scenery/sea';
 import { sky } from '../scenery/sky';
 import { line, mix, oval, placed, ring, shape, times, type Drawing } from '../svg';
 import { lobsterBoat, motorYacht, passengerVessel, trawler } from './motorboats';
-import { lifeRing, mixPaints, type Paints } from './parts';
+import { mixPaints, type Paints } from './parts';
 import { catamaran, schooner, sloop } from './sailboats';
 
 const HULLS: Record<Hull, (paints: Paints) => Drawing> = {
@@ -33,12 +33,7 @@ export const boat = ({ hull, color }: Pick<BoatLook, 'hull' | 'color'>, scene: S
 
 function profile(look: BoatLook): Drawing {
   const scene = createScene(look.light, look.seed, 470, 950 + (look.seed % 5) * 22);
-  return [
-    sky(scene),
-    sea(scene),
-    coast(look.coast, scene, 1),
-    placed({ x: 612, y: 618, scale: 1.02 }, boat(look, scene)),
-  ];
+  return [sky(scene), sea(scene), coast(look.coast, scene, 1), placed({ x: 600, y: 636 }, boat(look, scene))];
 }
 
 function atSea(look: BoatLook): Drawing {
@@ -86,6 +81,17 @@ function flowersOnWater(look: BoatLook, { between, glint, lit, sea: [, , near] }
   );
 }
 
+function cleat({ brass, darkWood }: Paints): Drawing {
+  const rope = 'M-24 2L20-26M24 2L-20-26M-24 4h48C60 30 20 90 70 140';
+  return [
+    oval(0, 6, 44, 7, darkWood, 0.6),
+    line('M-14 2v-20M14 2v-20', mix(brass, darkWood, 0.3), 11),
+    line('M-54-24Q0-14 54-24', brass, 12),
+    line(rope, '#a8926a', 10),
+    line(rope, '#eadcbb', 7),
+  ];
+}
+
 function rail(paints: Paints): Drawing {
   const curve = 'M-20 650Q600 740 1220 640';
   return [
@@ -98,8 +104,7 @@ function rail(paints: Paints): Drawing {
     [-15, -3, 9].map((y) =>
       placed({ y }, line(curve, mix(paints.wood, '#ffe9c0', 0.5), y < -9 ? 4 : 1.2, 0.5)),
     ),
-    lifeRing(paints, 1090, 776, 6),
-    line('M1082 640v70M1092 638v72', '#e6d6b2', 7),
+    placed({ x: 880, y: 668, turn: -4.5 }, cleat(paints)),
     placed(
       { x: 400, y: 674 },
       line('M0 4Q-80 10-170-2', STEM, 5),

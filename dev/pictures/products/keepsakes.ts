@@ -1,20 +1,9 @@
 import { around, BLUSH, IVORY } from '../flowers';
-import {
-  box,
-  clipped,
-  dot,
-  line,
-  oval,
-  placed,
-  ring,
-  shape,
-  times,
-  type Between,
-  type Drawing,
-} from '../svg';
+import { box, clipped, dot, line, placed, ring, shape, times, type Between, type Drawing } from '../svg';
 import { rounded, shadow, sprig } from './urns';
 
 const BRASS = '#d2a855';
+const SEA_GLASS = 'M-22 40H24L70 126Q80 146 70 164L38 224Q26 242 6 232L-62 190Q-80 178-72 156z';
 const WALNUT = '#7a5234';
 
 const compassRose = (color: string): Drawing => [
@@ -75,8 +64,8 @@ export const keepsakeBox = (between: Between): Drawing => {
   return [
     shadow(340),
     rounded('front', 'M-244-170H244V0H-244z', WALNUT, grain, box(-250, -134, 500, 5, '#3f2716')),
-    rounded('lid', 'M-190-350H190L252-180v14H-252v-14z', '#a0734a', grain),
-    placed({ y: -264, scale: 2, scaleY: 1.2 }, compassRose('#f0d89c')),
+    rounded('lid', 'M-196-280H196L244-170H-244z', '#a0734a', grain),
+    placed({ y: -226, scale: 2, scaleY: 0.8 }, compassRose('#f0d89c')),
     box(-22, -150, 44, 50, BRASS, 8),
     dot(0, -120, 6, '#6c4426'),
     sprig(-220, BLUSH),
@@ -90,13 +79,8 @@ export const pendant = (): Drawing => [
   [-1, 1].map((side) =>
     times(44, (link) => line(ring(side * 170 * (link / 43) ** 0.68, -10 - link * 6.9, 4), '#dfe5ea', 2)),
   ),
-  oval(10, 150, 78, 86, '#0b1622', 0.3),
-  rounded(
-    'glass',
-    'M0 30C40 30 84 120 78 170 70 236-66 240-78 172-84 120-40 30 0 30z',
-    '#9fd8d2',
-    line('M-90 170q44-34 90-6t90-14', '#ffffff', 12, 0.4),
-  ),
-  shape('M-34 54Q0 2 34 54 0 66-34 54z', '#dfe5ea'),
+  placed({ x: 9, y: 10 }, shape(SEA_GLASS, '#0b1622', 0.35)),
+  rounded('glass', SEA_GLASS, '#9fd8cb', shape('M-14 60L-52 160 10 206 34 120z', '#ffffff', 0.22)),
+  box(-28, 24, 58, 26, '#dfe5ea', 7),
   line(ring(0, 8, 11, 18), '#f4f7f9', 6),
 ];

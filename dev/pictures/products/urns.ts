@@ -52,22 +52,16 @@ export const saltUrn = (between: Between): Drawing => [
   rounded(
     'body',
     'M-96-410C-240-370-210-130-104-8Q0 14 104-8C210-130 240-370 96-410z',
-    '#eba98f',
-    times(16, (index) =>
-      line(
-        `M-230 ${-440 + index * 32}q120 ${between(-40, 60)} 230 30t230 ${between(-10, 50)}`,
-        index % 3 ? '#fbe3d3' : '#cf7b62',
-        between(4, 26),
-        0.3,
-      ),
-    ),
+    '#f0c6b8',
+    grains(between, 70, 60, '#fff4ea', 0.13),
+    grains(between, 40, 50, '#d98f7c', 0.1),
     grains(between, 300, 3, '#fff4ea', 0.5),
   ),
   oval(0, -408, 100, 12, '#b56e58'),
   rounded(
     'lid',
     'M-112-418q0-44 112-48 112 4 112 48Q0-396-112-418z',
-    '#f0b9a1',
+    '#f3d0c3',
     grains(between, 300, 3, '#fff4ea', 0.5),
   ),
   sprig(-200, IVORY),

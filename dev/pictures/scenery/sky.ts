@@ -14,7 +14,7 @@ function clouds({ light, horizon, cloud, between }: Scene): Drawing {
   return [
     downward('cloud', [0, cloud], [1, cloud, heaped ? 0.35 : 0.7]),
     times(count, (index) => {
-      const height = between(light === 'dusk' ? 0.5 : 0.22, 0.8);
+      const height = between(light === 'dusk' ? 0.58 : 0.3, 0.8);
       const x = ((index + between(0.1, 0.9)) * WIDTH) / count;
       const size = 1.35 - height;
       return placed(
@@ -30,14 +30,14 @@ function moonAndStars({ horizon, sunX, between }: Scene): Drawing {
     times(34, () =>
       dot(between(0, WIDTH), between(0, horizon * 0.45), between(0.8, 1.8), '#ffffff', between(0.3, 0.8)),
     ),
-    placed({ x: sunX, y: 140 }, shape(CRESCENT, '#fdf0d5')),
+    placed({ x: sunX, y: 50 + horizon * 0.18 }, shape(CRESCENT, '#fdf0d5')),
   ];
 }
 
 function gulls({ land, sunX, between }: Scene): Drawing {
   const flock = times(3, (index) =>
     placed(
-      { x: sunX - 110 + index * 58, y: between(110, 190), scale: between(0.5, 0.9), turn: between(-14, 14) },
+      { x: sunX - 190 + index * 52, y: between(96, 160), scale: between(0.5, 0.9), turn: between(-14, 14) },
       shape(GULL, land),
     ),
   );

@@ -102,7 +102,7 @@ export const MID_ATLANTIC: SampleCaptain[] = [
         name: 'Quiet Passage',
         description:
           'I was a nurse for thirty years, so little worries me and nobody needs to apologize for anything. We round Sandy Hook and stop with the skyline far off to the north. The ferry from Manhattan lands a short walk from my slip.',
-        look: { hull: 'motorYacht', color: 'navy', light: 'morning', coast: 'lighthouse', seed: 29 },
+        look: { hull: 'motorYacht', color: 'navy', light: 'morning', coast: 'lowShore', seed: 29 },
         capacity: 6,
         departureName: 'Atlantic Highlands Harbor',
         city: 'Atlantic Highlands',
@@ -184,8 +184,8 @@ export const MID_ATLANTIC: SampleCaptain[] = [
       {
         name: 'Faithful',
         description:
-          'I retired from the Coast Guard as a chief, and about half the families I carry are military. The ocean begins at the end of our jetty. You will be there for all of it, and we will do it properly.',
-        look: { hull: 'motorYacht', color: 'white', light: 'overcast', coast: 'lighthouse', seed: 31 },
+          'I retired from the Coast Guard as a chief, and about half the families I carry are military. The ocean begins at the end of our jetty. We lower the ensign to half-mast, and we take the time to do it properly.',
+        look: { hull: 'motorYacht', color: 'white', light: 'overcast', coast: 'lowShore', seed: 31 },
         capacity: 22,
         departureName: 'Rudee Inlet',
         city: 'Virginia Beach',
