@@ -1,0 +1,46 @@
+import { fillPath, type Route, type RouteInput, type RouteReply } from '@eight-bells/contract/core/route';
+import { HOUR_MS } from '@eight-bells/contract/core/time';
+import { randomUUID } from 'expo-crypto';
+import type { CallParts } from '../services/api';
+import { CallFailure } from '../services/callFailure';
+import { runtime } from '../services/runtime';
+import { savedStore } from './savedStore';
+
+/** After this long, sending the same thing is a new wish and no longer a retry. */
+const RETRY_WINDOW_MS = 24 * HOUR_MS;
+
+interface OpenKey {
+  subject: string;
+  key: string;
+  takenAt: number;
+}
+
+// Saved, since someone left without an answer may well close the screen, or the app, before trying again.
+const useOpenKeys = savedStore<{ keys: OpenKey[] }>(
+  { name: 'idempotencyKeys', scope: 'personal', version: 1 },
+  () => ({ keys: [] }),
+);
+
+/** What a call is about: its path and the records that its body names. Nothing typed is part of it. */
+function subjectOf(route: Route, { params, body }: CallParts): string {
+  const named = Object.entries(body ?? {}).filter(([field]) => field.endsWith('Id'));
+  return JSON.stringify([route.method, fillPath(route, params), named]);
+}
+
+/** Calls with one `Idempotency-Key` until the outcome is definite, and with a new one after that. */
+export async function callOnce<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteReply<R>> {
+  const subject = subjectOf(route, input as object);
+  const keys = useOpenKeys.getState().keys.filter(({ takenAt }) => Date.now() - takenAt < RETRY_WINDOW_MS);
+  const open = keys.find((key) => key.subject === subject) ?? { subject, key: randomUUID(), takenAt: Date.now() };
+  const close = () => useOpenKeys.setState((state) => ({ keys: state.keys.filter((key) => key !== open) }));
+  if (!keys.includes(open)) await useOpenKeys.setState({ keys: [...keys, open] });
+
+  try {
+    const reply = await runtime().api.call(route, input, { idempotencyKey: open.key });
+    close();
+    return reply;
+  } catch (error) {
+    if (error instanceof CallFailure && error.isDefinite) close();
+    throw error;
+  }
+}
