@@ -25,7 +25,7 @@ interface CallOptions {
   idempotencyKey?: string;
 }
 
-interface UploadOptions {
+export interface UploadOptions {
   signal?: AbortSignal;
   /** From 0 to 1. */
   onProgress?: (fraction: number) => void;

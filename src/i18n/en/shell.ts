@@ -1,6 +1,7 @@
 export const shell = {
   appName: 'Eight Bells',
   tryAgain: 'Try again',
+  retry: 'Retry',
   failure: {
     offline: 'This needs a connection. Please try again when you are back online.',
     unreachable: 'We could not reach Eight Bells. Please try again in a moment.',
@@ -9,8 +10,8 @@ export const shell = {
   },
   banner: {
     offline: 'You are offline. You can still read what is saved.',
-    unreachable: 'Eight Bells is not answering. You can still read what is saved.',
-    timedOut: 'This is taking too long to load.',
+    unreachable: 'We cannot reach Eight Bells. You can still read what is saved.',
+    timedOut: 'Eight Bells is taking too long to answer.',
     slow: 'Still working on it…',
   },
   startFailed: {
@@ -32,13 +33,9 @@ export const shell = {
     Boats: 'Boats',
     Payouts: 'Payouts',
   },
-  tabWithBadge: '%{tab}, %{waiting} new',
   profile: 'Profile',
-  profileWithBadge: {
-    family: 'Profile, %{waiting} new in family mode',
-    captain: 'Profile, %{waiting} new in captain mode',
-  },
   signIn: 'Sign in',
+  signOut: { title: 'Sign out now?', confirm: 'Sign out anyway', cancel: 'Stay signed in' },
   invitation: {
     action: 'Sign in or create an account',
     messages: {

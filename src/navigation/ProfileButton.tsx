@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { t } from '../i18n/t';
+import { useModeBadge } from '../store/badges';
+import { otherMode, useMode } from '../store/mode';
+import { useIsSignedIn } from '../store/session';
+import { ActionButton } from '../ui/ActionButton';
+import { IconButton } from '../ui/IconButton';
+
+/** Profile holds the mode switch, so its badge counts what waits in the other mode. */
+export function ProfileButton() {
+  const navigation = useNavigation();
+  const isSignedIn = useIsSignedIn();
+  const waiting = useModeBadge(otherMode(useMode()));
+
+  if (!isSignedIn) {
+    return <ActionButton compact kind="secondary" label={t('shell.signIn')} onPress={() => navigation.navigate('SignIn')} />;
+  }
+  return (
+    <IconButton
+      kind="outlined"
+      icon="person-outline"
+      label={t('shell.profile')}
+      count={waiting}
+      onPress={() => navigation.navigate('Profile')}
+    />
+  );
+}
