@@ -1,4 +1,5 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 import { t } from '../i18n/t';
 import { useBadges } from '../store/badges';
@@ -12,7 +13,10 @@ import { Words } from '../ui/Words';
 import { type Tab, tabsOf } from './tabPlan';
 
 // VoiceOver says "tab, 2 of 5" only inside iOS's own tab bar trait, which no ARIA role gives.
-const BAR_ROLE = Platform.select<ViewProps>({ ios: { accessibilityRole: 'tabbar' }, default: { role: 'tablist' } });
+const BAR_ROLE = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; onPress: () => void }) {
   const styles = useStyles();
@@ -42,6 +46,7 @@ function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; on
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const tabs = tabsOf(useMode());
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
 
   function open({ name }: Tab): void {
     const target = state.routes.find((route) => route.name === name)?.key;
@@ -50,7 +55,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       <View {...BAR_ROLE} style={styles.tabs}>
         {tabs.map((tab) => (
           <TabButton

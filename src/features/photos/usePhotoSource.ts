@@ -4,11 +4,17 @@ import { useMemo } from 'react';
 import { runtime } from '../../services/runtime';
 import { useSession } from '../../store/session';
 
-/** What an image needs to show a photo on our server. It carries the token, since the photo may be private. */
-export function usePhotoSource(url: string | null | undefined, size: PhotoSize): ImageSource | undefined {
+/** What images need to show photos on our server. Each carries the token, since the photo may be private. */
+export function usePhotoSources(urls: readonly string[], size: PhotoSize): ImageSource[] {
   const token = useSession((session) => session.token);
+  // A new source object makes a browser fetch the photo again, so the list is compared by content.
+  const joined = urls.join(' ');
   return useMemo(() => {
     const { api } = runtime();
-    return url ? { uri: api.urlOf(url, { size }), headers: token ? api.authHeaders() : undefined } : undefined;
-  }, [url, size, token]);
+    const headers = token ? api.authHeaders() : undefined;
+    return joined ? joined.split(' ').map((url) => ({ uri: api.urlOf(url, { size }), headers })) : [];
+  }, [joined, size, token]);
 }
+
+export const usePhotoSource = (url: string | null | undefined, size: PhotoSize): ImageSource | undefined =>
+  usePhotoSources(url ? [url] : [], size)[0];
