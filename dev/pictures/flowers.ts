@@ -1,4 +1,4 @@
-import { dot, line, mix, oval, placed, ring, shape, times, type Between, type Drawing } from './svg';
+import { dot, line, mix, placed, ring, shape, times, type Between, type Drawing } from './svg';
 
 export const IVORY = '#fffaf0';
 export const BLUSH = '#f2c1bd';

@@ -1,17 +1,5 @@
 import { BLUSH, IVORY, leaf, petal, plumeria, rose, STEM } from '../flowers';
-import {
-  across,
-  clipped,
-  dot,
-  line,
-  mix,
-  oval,
-  placed,
-  shape,
-  times,
-  type Between,
-  type Drawing,
-} from '../svg';
+import { across, clipped, dot, line, oval, placed, shape, times, type Between, type Drawing } from '../svg';
 
 // Each piece stands on y = 0, centered on x = 0, lit from the left.
 
