@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 
 export interface ClearModalProps {
   label: string;
@@ -9,7 +9,7 @@ export interface ClearModalProps {
 }
 
 /** A see-through native modal that reaches every edge and turns with the device. */
-export function ClearModal({ label, onClose, children }: ClearModalProps) {
+export function ClearModal({ label, onClose, covered, children }: ClearModalProps & { covered?: boolean }) {
   return (
     <Modal
       transparent
@@ -17,6 +17,8 @@ export function ClearModal({ label, onClose, children }: ClearModalProps) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
+      // On a phone the modal in front is this one's descendant, and the system hides what it covers.
+      aria-hidden={Platform.select({ web: covered })}
       onRequestClose={onClose}
     >
       <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>

@@ -2,7 +2,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { t } from '../i18n/t';
 import { usePalette } from '../theme/ThemeProvider';
 import { themedStyles } from '../theme/themedStyles';
-import { corner, stroke } from '../theme/tokens';
+import { corner, space, stroke } from '../theme/tokens';
 import { CountBubble } from './CountBubble';
 import { Glyph, type GlyphName } from './Glyph';
 import { Tappable } from './Tappable';
@@ -50,5 +50,5 @@ const useStyles = themedStyles(({ accent, card, controlLine, tones }) => ({
   outlined: { backgroundColor: card, borderWidth: stroke.thin, borderColor: controlLine },
   filled: { backgroundColor: accent },
   disabled: { backgroundColor: tones.neutral.fill },
-  count: { position: 'absolute', top: 0, right: 0 },
+  count: { position: 'absolute', top: -space.hair, right: -space.xs },
 }));

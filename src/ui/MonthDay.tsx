@@ -1,11 +1,12 @@
 import { formatDay } from '@eight-bells/contract/core/time';
 import { createContext, use } from 'react';
+import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import { t } from '../i18n/t';
 import type { Tone } from '../theme/palettes';
 import { themedStyles } from '../theme/themedStyles';
 import { usePalette } from '../theme/ThemeProvider';
-import { corner, size, stroke, textGrowth } from '../theme/tokens';
+import { corner, size, space, stroke, textGrowth } from '../theme/tokens';
 import { Glyph, type GlyphName } from './Glyph';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
@@ -49,7 +50,12 @@ export function MonthDay({ date }: { date?: DateData }) {
       selected={selected || undefined}
       disabled={disabled}
       onPress={() => rules.onPick(day)}
-      style={[styles.day, mark && { backgroundColor: tones[mark.tone].fill }, selected && styles.selected]}
+      style={[
+        styles.day,
+        rules.marks && styles.roomy,
+        mark && { backgroundColor: tones[mark.tone].fill },
+        selected && styles.selected,
+      ]}
     >
       <Words
         kind={disabled ? 'body' : 'strong'}
@@ -59,7 +65,11 @@ export function MonthDay({ date }: { date?: DateData }) {
       >
         {date.day}
       </Words>
-      {mark && <Glyph name={mark.icon} tone={tone} size={size.iconSmall} />}
+      {mark && (
+        <View style={styles.mark}>
+          <Glyph name={mark.icon} tone={tone} size={space.lg} />
+        </View>
+      )}
     </Tappable>
   );
 }
@@ -73,6 +83,8 @@ const useStyles = themedStyles(({ accent, card, controlLine }) => ({
     borderWidth: stroke.thin,
     borderColor: card,
   },
+  roomy: { minHeight: size.touch + space.md },
+  mark: { position: 'absolute', bottom: space.hair },
   selected: { backgroundColor: accent },
   struck: { color: controlLine, textDecorationLine: 'line-through' },
 }));

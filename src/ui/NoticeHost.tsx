@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { size, space } from '../theme/tokens';
+import { themedStyles } from '../theme/themedStyles';
+import { corner, size, space } from '../theme/tokens';
 import { useIsInFront } from './layers';
 import { dismissNotice, useNotice } from './notice';
 import { StatusPanel } from './StatusPanel';
@@ -12,6 +13,7 @@ const LONG_MS = 15_000;
 
 /** Draws the banner. The shell mounts one, and each modal its own; only the one in front shows it. */
 export function NoticeHost({ layer }: { layer?: string }) {
+  const styles = useStyles();
   const inFront = useIsInFront(layer);
   const notice = useNotice((state) => (inFront ? state.notice : undefined));
   const insets = useSafeAreaInsets();
@@ -46,7 +48,7 @@ export function NoticeHost({ layer }: { layer?: string }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ scrim }) => ({
   strip: {
     position: 'absolute',
     left: space.md,
@@ -54,5 +56,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  banner: { width: '100%', maxWidth: size.sheet },
-});
+  // The app's one shadow, which tells a banner from the panels that it floats over.
+  banner: {
+    width: '100%',
+    maxWidth: size.sheet,
+    borderRadius: corner.card,
+    boxShadow: `0 ${space.sm}px ${space.xl}px -${space.sm}px ${scrim}`,
+  },
+}));
