@@ -44,8 +44,9 @@ export function useSignInDetour(navigation: NavigationContainerRefWithCurrent<St
     const closed = routes.filter((route) => accessOf(route) === 'private');
     const isSigningIn = routes.some((route) => accessOf(route) === 'signIn');
     const show = (next: Routes) => navigation.resetRoot({ index: next.length - 1, routes: next });
+    const wasSignedIn = lastUserId.current !== undefined;
 
-    if (!userId && closed.length > 0) {
+    if (!userId && (closed.length > 0 || wasSignedIn)) {
       detour.current = { waiting: closed, userId: lastUserId.current };
       show([...open, { name: 'SignIn' }]);
     } else if (userId && isSigningIn) {

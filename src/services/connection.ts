@@ -5,7 +5,7 @@ import { CallFailure } from './callFailure';
 
 const SLOW_AFTER_MS = 3000;
 
-type Reach = 'online' | 'offline' | 'unreachable';
+export type Reach = 'online' | 'offline' | 'unreachable';
 
 interface Connection {
   /** `offline` is no network; `unreachable` is a network on which our server does not answer. */
@@ -52,7 +52,8 @@ export function checkConnectionAgain(): void {
 }
 
 export function watchCall(call: Promise<unknown>): void {
-  const countSlow = (step: number) => useConnection.setState(({ slowCalls }) => ({ slowCalls: slowCalls + step }));
+  const countSlow = (step: number) =>
+    useConnection.setState(({ slowCalls }) => ({ slowCalls: slowCalls + step }));
   const startedAt = Date.now();
   let isSlow = false;
   const timer = setTimeout(() => {
