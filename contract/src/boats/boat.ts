@@ -20,9 +20,12 @@ export const priceItem = z.object({
 });
 export type PriceItem = z.infer<typeof priceItem>;
 
+export const MOST_PRICES = 20;
+export const DESCRIPTION_LENGTH = 2000;
+
 export const boatFields = z.object({
   name: line(80).min(1),
-  description: paragraph(2000).default(''),
+  description: paragraph(DESCRIPTION_LENGTH).default(''),
   photos: z.array(photoUrl).min(1).max(LIMITS.photosPerBoat),
   capacity: z.int().min(1).max(LIMITS.boatCapacity),
   departureName: line(120).min(1),
@@ -30,8 +33,12 @@ export const boatFields = z.object({
   lng: longitude,
   city: line(80).min(1),
   state: stateCode,
-  serviceTypes: z.array(serviceType).min(1).max(2),
-  prices: z.array(priceItem).min(1).max(20),
+  serviceTypes: z
+    .array(serviceType)
+    .min(1)
+    .max(2)
+    .overwrite((services) => [...new Set(services)]),
+  prices: z.array(priceItem).min(1).max(MOST_PRICES),
   boarding: boarding.default('steps'),
   hasRestroom: z.boolean().default(false),
   hasShade: z.boolean().default(false),

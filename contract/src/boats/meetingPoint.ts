@@ -3,6 +3,8 @@ import { latitude, longitude } from '../core/wire';
 import { line, paragraph } from '../input/text';
 import { photoUrl } from '../photos/photo';
 
+export const ARRIVE_EARLY_MIN = { usual: 20, most: 180 };
+
 /** Private until a booking is confirmed. Set once per boat, copied to each booking and changeable there. */
 export const meetingPoint = z.object({
   address: line(200).min(1),
@@ -15,8 +17,25 @@ export const meetingPoint = z.object({
   gateCode: line(40).default(''),
   stepFreeRoute: paragraph(400).default(''),
   photoUrl: photoUrl.nullable().default(null),
-  arriveEarlyMin: z.int().min(0).max(180).default(20),
+  arriveEarlyMin: z.int().min(0).max(ARRIVE_EARLY_MIN.most).default(ARRIVE_EARLY_MIN.usual),
 });
 export type MeetingPoint = z.infer<typeof meetingPoint>;
 
-export const whatToBring = z.array(line(200).min(1)).max(30);
+/** The same in a reply. */
+export const savedMeetingPoint = z.object({
+  address: z.string(),
+  dock: z.string(),
+  slip: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  directions: z.string(),
+  parking: z.string(),
+  gateCode: z.string(),
+  stepFreeRoute: z.string(),
+  photoUrl: z.string().nullable(),
+  arriveEarlyMin: z.int(),
+}) satisfies z.ZodType<MeetingPoint>;
+
+export const MOST_THINGS_TO_BRING = 30;
+export const thingToBring = line(200).min(1);
+export const whatToBring = z.array(thingToBring).max(MOST_THINGS_TO_BRING);

@@ -1,8 +1,5 @@
+import type { DayKind } from '@eight-bells/contract/calendar/month';
+
 export interface CalendarTables {
-  captainDays: {
-    captainId: string;
-    date: string;
-    kind: 'blocked' | 'held' | 'booked';
-    offerId: string | null;
-  };
+  captainDays: { captainId: string; date: string; kind: DayKind; offerId: string | null };
 }

@@ -1,17 +1,17 @@
-import type { Generated } from 'kysely';
+import type { Papers, Verification } from '@eight-bells/contract/captains/profile';
+import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export interface CaptainsTables {
-  captains: {
+  captains: Papers & {
     userId: string;
-    licenceNumber: string;
-    licencePhotoUrl: string;
-    insurer: string;
-    policyNumber: string;
-    policyExpiry: string;
-    certificateUrl: string;
-    verification: Generated<'pending' | 'verified' | 'rejected' | 'expired'>;
+    verification: Generated<Verification>;
+    renewal: JSONColumnType<Papers | null, string | null | undefined, string | null>;
     rejectionReason: string | null;
-    suspendedAt: Date | null;
+    awaitsReview: GeneratedAlways<boolean>;
+    submissionId: Generated<string>;
     submittedAt: Date;
+    suspendedAt: Date | null;
+    suspensionReason: string | null;
+    policyCheckOn: string | null;
   };
 }
