@@ -36,3 +36,10 @@ export async function runUntilStopped(server: { stop: () => Promise<void> }, chi
   await server.stop();
   process.exit(code);
 }
+
+export const appSettings = (serverUrl: string) => ({
+  EXPO_PUBLIC_API_URL: serverUrl,
+  EXPO_PUBLIC_SUPPORT_EMAIL: 'support@eightbells.example',
+});
+
+export const buildConsole = (): Promise<void> => Promise.resolve();
