@@ -1,8 +1,10 @@
 import type { Context } from '@eight-bells/server/core/context';
+import { loadFamilies } from './accounts';
 
 /** In order: each part builds on the people and boats of those before it. */
 const PARTS: ((ctx: Context) => Promise<void>)[] = [
   // People
+  loadFamilies,
 
   // Captains and boats
 

@@ -24,3 +24,12 @@ create table sessions (
   last_used_at timestamptz not null
 );
 create index on sessions (user_id);
+create index on sessions (last_used_at);
+
+create table one_time_codes (
+  -- A digest of what the code is for and where it went. A newer code takes the older one's place.
+  slot text primary key,
+  code_hash text not null,
+  tries integer not null,
+  expires_at timestamptz not null
+);

@@ -8,6 +8,7 @@ export const user = z.object({
   emailProved: z.boolean(),
   phone: z.string().nullable(),
   phoneProved: z.boolean(),
+  hasPassword: z.boolean(),
   roles: z.array(role),
   activeMode: role,
   emailAlerts: z.boolean(),

@@ -1,5 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@eight-bells/contract/core/time';
 import type { Context, Viewer } from '../core/context';
+import type { Sweep } from '../core/jobs';
+import { endSockets } from '../core/live';
 import { digest, newToken } from '../core/secrets';
 
 const SESSION_LIFE_MS = 180 * DAY_MS;
@@ -36,3 +38,33 @@ export async function viewerOf(ctx: Context, token: string): Promise<Viewer | un
   }
   return viewer;
 }
+
+const idsOf = (sessions: { id: string }[]) => sessions.map(({ id }) => id);
+
+export async function endSession(ctx: Context, sessionId: string): Promise<void> {
+  await ctx.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  endSockets(ctx, [sessionId]);
+}
+
+export async function endSessionsOf(ctx: Context, userId: string, sparedSessionId?: string): Promise<void> {
+  const ended = await ctx.db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', 'is distinct from', sparedSessionId ?? null)
+    .returning('id')
+    .execute();
+  endSockets(ctx, idsOf(ended));
+}
+
+export const endIdleSessions: Sweep = {
+  name: 'end-idle-sessions',
+  run: async (ctx) => {
+    const oldest = new Date(ctx.clock.now().getTime() - SESSION_LIFE_MS);
+    const ended = await ctx.db
+      .deleteFrom('sessions')
+      .where('lastUsedAt', '<', oldest)
+      .returning('id')
+      .execute();
+    endSockets(ctx, idsOf(ended));
+  },
+};

@@ -19,4 +19,5 @@ export interface AccountsTables {
     deletedAt: Date | null;
   };
   sessions: { id: Generated<string>; tokenHash: string; userId: string; lastUsedAt: Date };
+  oneTimeCodes: { slot: string; codeHash: string; tries: number; expiresAt: Date };
 }

@@ -1,0 +1,52 @@
+import { alertUser } from '../alerts/alertUser';
+import type { Context, Viewer } from '../core/context';
+import { enqueue } from '../core/jobs';
+import { mailFormerAddress, phoneProved } from './alerts';
+import { redeemCode } from './codes';
+import { requireCurrentPassword } from './passwordChange';
+import { mailCode, textCode } from './sendCode';
+import { lockAccount, readUser, updateUser, type UserRow } from './users';
+
+// That another account has an address or number is said only to someone who has just proved it theirs.
+
+export async function requestEmailCode(
+  ctx: Context,
+  { userId }: Viewer,
+  { email, currentPassword }: { email: string; currentPassword?: string },
+): Promise<void> {
+  const user = await readUser(ctx, userId);
+  if (email !== user.email) await requireCurrentPassword(ctx, user, currentPassword);
+  await mailCode(ctx, { purpose: 'proveEmail', to: email, userId });
+}
+
+export async function takeProvedEmail(tx: Context, before: UserRow, email: string): Promise<UserRow> {
+  const user = await updateUser(tx, before.id, { email, emailProved: true });
+  const provedBefore = before.emailProved ? before.email : null;
+  if (provedBefore === email) return user;
+
+  if (provedBefore) await enqueue(tx, mailFormerAddress, { to: provedBefore });
+  return user;
+}
+
+export const proveEmail = (
+  ctx: Context,
+  viewer: Viewer,
+  { email, code }: { email: string; code: string },
+): Promise<UserRow> =>
+  redeemCode(ctx, { purpose: 'proveEmail', to: email, userId: viewer.userId }, code, async (tx) =>
+    takeProvedEmail(tx, await lockAccount(tx, viewer), email),
+  );
+
+export const requestPhoneCode = (ctx: Context, { userId }: Viewer, phone: string): Promise<void> =>
+  textCode(ctx, { purpose: 'provePhone', to: phone, userId });
+
+export const provePhone = (
+  ctx: Context,
+  viewer: Viewer,
+  { phone, code }: { phone: string; code: string },
+): Promise<UserRow> =>
+  redeemCode(ctx, { purpose: 'provePhone', to: phone, userId: viewer.userId }, code, async (tx) => {
+    const { id, emailProved } = await lockAccount(tx, viewer);
+    if (emailProved) await alertUser(tx, id, phoneProved(phone));
+    return updateUser(tx, id, { phone, phoneProved: true });
+  });
