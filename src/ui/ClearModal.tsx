@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 export interface ClearModalProps {
   label: string;
@@ -22,7 +23,8 @@ export function ClearModal({ label, onClose, covered, children }: ClearModalProp
       onRequestClose={onClose}
     >
       <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
-        {children}
+        {/* The page behind may have used up an inset that a modal must still keep clear of. */}
+        <SafeAreaProvider>{children}</SafeAreaProvider>
       </View>
     </Modal>
   );

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { themedStyles } from '../theme/themedStyles';
 import { size, space, textGrowth } from '../theme/tokens';
 import type { ChoiceGroupProps } from './ChoiceGroup';
 import { useControlStyles } from './controlStyles';
@@ -15,6 +16,7 @@ export function KeyGrid({
   onChange,
   columns,
 }: ChoiceGroupProps<number> & { columns: number }) {
+  const styles = useStyles();
   const control = useControlStyles();
   return (
     <Stack gap="xs">
@@ -28,9 +30,13 @@ export function KeyGrid({
               role="radio"
               aria-checked={option.value === value}
               onPress={() => onChange(option.value)}
-              style={[control.outline, styles.key, option.value === value && control.chosen]}
+              style={[control.outline, styles.key, option.value === value && styles.chosen]}
             >
-              <Words kind="strong" maxFontSizeMultiplier={textGrowth.large}>
+              <Words
+                kind="strong"
+                tone={option.value === value ? 'onAccent' : 'plain'}
+                maxFontSizeMultiplier={textGrowth.large}
+              >
                 {option.label}
               </Words>
             </Tappable>
@@ -41,8 +47,9 @@ export function KeyGrid({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ accent }) => ({
   grid: { marginHorizontal: -space.hair },
   cell: { padding: space.hair },
   key: { minHeight: size.touch, justifyContent: 'center' },
-});
+  chosen: { borderColor: accent, backgroundColor: accent },
+}));

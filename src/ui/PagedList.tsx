@@ -7,7 +7,7 @@ import { t } from '../i18n/t';
 import { describeFailure } from '../services/failure';
 import { space } from '../theme/tokens';
 import { ActionButton } from './ActionButton';
-import { NotLoaded, type QueryProgress } from './NotLoaded';
+import { isOffline, NotLoaded, type QueryProgress } from './NotLoaded';
 import { Spinner } from './Spinner';
 import { Stack } from './Stack';
 import { StatusPanel } from './StatusPanel';
@@ -35,9 +35,9 @@ interface PagedListProps<Item> {
 const HALF_GAP = space.md / 2;
 
 function NextPage({ query }: { query: PagedQuery<unknown> }) {
-  if (query.fetchStatus === 'paused')
-    return <StatusPanel tone="neutral" icon="cloud-off" body={t('ui.load.moreWhenOnline')} />;
   if (query.isFetchingNextPage) return <Spinner />;
+  if (isOffline(query.error))
+    return <StatusPanel tone="neutral" icon="cloud-off" body={t('ui.load.moreWhenOnline')} />;
   if (!query.isFetchNextPageError)
     return <ActionButton kind="quiet" label={t('ui.load.more')} onPress={query.fetchNextPage} />;
   return (

@@ -1,9 +1,6 @@
-import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { t } from '../i18n/t';
 import { usePalette } from '../theme/ThemeProvider';
-import { showNotice } from './notice';
 
 /** A refresh control that spins for a pull, and not for refreshes in the background. */
 export function usePullToRefresh(refresh: (() => unknown) | undefined) {
@@ -12,9 +9,6 @@ export function usePullToRefresh(refresh: (() => unknown) | undefined) {
   if (!refresh) return undefined;
 
   const pull = async () => {
-    // Offline, a refetch waits for the network, and the wheel would spin until then.
-    if (!onlineManager.isOnline())
-      return showNotice({ tone: 'neutral', text: t('ui.load.refreshWhenOnline') });
     setRefreshing(true);
     try {
       await refresh();

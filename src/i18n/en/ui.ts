@@ -18,7 +18,6 @@ export const ui = {
     offline: 'You are offline',
     nothingSaved: 'This is not saved on your device yet. It will load when you are back online.',
     moreWhenOnline: 'The rest will load when you are back online.',
-    refreshWhenOnline: 'This will refresh when you are back online.',
   },
   field: {
     optional: 'Optional',
