@@ -19,6 +19,8 @@ export interface BoatsTables {
     state: string;
     serviceTypes: ServiceType[];
     prices: JSONColumnType<PriceItem[]>;
+    burialPrices: number[];
+    scatteringPrices: number[];
     boarding: Boarding;
     hasRestroom: boolean;
     hasShade: boolean;

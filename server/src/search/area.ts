@@ -1,3 +1,33 @@
-import type { Area } from '../core/area';
+import { searchRoutes } from '@eight-bells/contract/search/routes';
+import { type Area, serve } from '../core/area';
+import { findAlternatives } from './alternatives';
+import { currentCensus, withBoatCount } from './census';
+import { citiesByCoast } from './coasts';
+import { nearestTown } from './places/gazetteer';
+import { readBoat } from './readBoat';
+import { dockPins, searchBoats } from './searchBoats';
+import { suggestPlaces } from './suggestPlaces';
 
-export const searchArea: Area = { routes: [] };
+const SUGGESTIONS = 8;
+
+/** A position farther than this from every US place is taken to be abroad. */
+const ABROAD_MILES = 30;
+
+const onePage = <Item>(items: Item[]) => ({ items, nextCursor: null });
+
+export const searchArea: Area = {
+  routes: [
+    serve(searchRoutes.cities, async (ctx, { query: { q = '' } }) => {
+      const census = await currentCensus(ctx);
+      return onePage(suggestPlaces(census, q, SUGGESTIONS).map((place) => withBoatCount(census, place)));
+    }),
+    serve(searchRoutes.nearestCity, (_ctx, { query }) => ({
+      place: nearestTown(query, ABROAD_MILES) ?? null,
+    })),
+    serve(searchRoutes.coasts, async (ctx) => onePage(citiesByCoast(await currentCensus(ctx)))),
+    serve(searchRoutes.boats, (ctx, { query }) => searchBoats(ctx, query)),
+    serve(searchRoutes.pins, async (ctx, { query }) => onePage(await dockPins(ctx, query))),
+    serve(searchRoutes.alternatives, (ctx, { query }) => findAlternatives(ctx, query)),
+    serve(searchRoutes.boat, (ctx, { params }) => readBoat(ctx, params.id)),
+  ],
+};

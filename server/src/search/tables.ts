@@ -1,1 +1,3 @@
-export interface SearchTables {}
+export interface SearchTables {
+  fleetVersion: { version: string };
+}
