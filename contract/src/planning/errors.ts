@@ -1,3 +1,25 @@
 import type { ErrorTable } from '../core/errors';
 
-export const planningErrors = {} as const satisfies ErrorTable;
+export const planningErrors = {
+  date_not_future: [400, 'The date must be tomorrow or later at the departure point.'],
+  date_too_far: [400, 'The date must be within %{limit} days.'],
+  start_time_passed: [400, 'This start time has passed.'],
+  start_time_skipped: [400, 'The clocks skip this time on that day.'],
+  group_too_large: [400, 'This boat takes at most %{limit} guests.'],
+  service_not_offered: [400, 'This boat does not offer that service.'],
+  own_boat: [403, 'Nobody can request their own boat.'],
+  pair_blocked: [403, 'One of these two people has blocked the other.'],
+  day_taken: [409, 'The captain is not available on that day.'],
+  boat_unavailable: [409, 'This boat is not listed at present.'],
+  boat_no_longer_fits: [409, 'The boat no longer takes this group or offers this service.'],
+  request_not_open: [409, 'This request is no longer open.'],
+  offer_expired: [409, 'This offer has expired.'],
+  offer_replaced: [409, 'The captain has replaced this offer with a new one.'],
+  offer_withdrawn: [409, 'This offer was withdrawn.'],
+  offer_declined: [409, 'This offer was declined.'],
+  offer_accepted: [409, 'This offer has already been accepted.'],
+  offer_held: [409, 'A payment for this offer is under way.'],
+  request_changed: [409, 'The family has changed the request since it was read.'],
+  too_many_offers: [409, 'A request takes at most %{limit} offers.'],
+  too_many_replies: [409, 'A captain can keep at most %{limit} saved replies.'],
+} as const satisfies ErrorTable;

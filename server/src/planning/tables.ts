@@ -1,5 +1,7 @@
 import type { ServiceType } from '@eight-bells/contract/core/wire';
-import type { Generated } from 'kysely';
+import type { OfferReason, OfferStatus } from '@eight-bells/contract/planning/offer';
+import type { RequestReason, RequestStatus, TripBasics } from '@eight-bells/contract/planning/request';
+import type { Generated, JSONColumnType } from 'kysely';
 
 export interface PlanningTables {
   requests: {
@@ -10,24 +12,34 @@ export interface PlanningTables {
     date: string;
     groupSize: number;
     serviceType: ServiceType;
-    wishes: string;
+    wishes: Generated<string>;
     inMemoryOf: Generated<string>;
     mobilityNeeds: Generated<string>;
     flexibleDates: Generated<boolean>;
-    status: Generated<'new' | 'offered' | 'booked' | 'declined' | 'closed'>;
+    status: Generated<RequestStatus>;
+    reason: RequestReason | null;
+    revision: Generated<number>;
+    revisedAt: Date | null;
+    silenceCheckAt: Date | null;
     createdAt: Date;
   };
   offers: {
     id: Generated<string>;
     requestId: string;
+    number: Generated<number>;
     amountCents: number;
     date: string;
     startTime: Date;
     timeZone: string;
     durationMin: number;
     inclusions: string;
+    contactHidden: Generated<boolean>;
+    answered: JSONColumnType<TripBasics | null, never, string>;
     expiresAt: Date;
-    status: Generated<'open' | 'accepted' | 'declined' | 'expired' | 'withdrawn'>;
+    remindAt: Date | null;
+    status: Generated<OfferStatus>;
+    reason: OfferReason | null;
     createdAt: Date;
   };
+  savedReplies: { id: Generated<string>; captainId: string; text: string; createdAt: Date };
 }
