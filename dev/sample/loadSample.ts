@@ -1,5 +1,6 @@
 import type { Context } from '@eight-bells/server/core/context';
 import { loadFamilies } from './accounts';
+import { loadCaptains } from './captains';
 
 /** In order: each part builds on the people and boats of those before it. */
 const PARTS: ((ctx: Context) => Promise<void>)[] = [
@@ -7,6 +8,7 @@ const PARTS: ((ctx: Context) => Promise<void>)[] = [
   loadFamilies,
 
   // Captains and boats
+  loadCaptains,
 
   // Requests, offers and conversations
 

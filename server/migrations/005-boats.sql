@@ -25,7 +25,7 @@ create table boats (
   created_at timestamptz not null,
   deleted_at timestamptz
 );
-create index on boats (captain_id);
+create index on boats (captain_id, created_at, id);
 
 create function set_listed_until() returns trigger language plpgsql as $$
 begin

@@ -56,7 +56,7 @@ export async function freeBlockedDay(tx: Context, captainId: string, date: strin
   announce(tx, freed);
 }
 
-interface Span {
+export interface Span {
   from: string;
   to: string;
 }

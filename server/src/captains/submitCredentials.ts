@@ -1,23 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { type Credentials, policyDaysLeft } from '@eight-bells/contract/captains/profile';
+import { recordPhone } from '../accounts/profile';
+import { readUser, updateUser } from '../accounts/users';
 import { type Context, transact } from '../core/context';
-import { announceChange } from '../core/live';
 import { refuse } from '../core/refusal';
 import { requireOwnPhotos } from '../photos/photos';
 import { changeCaptain, requireLockedCaptain } from './captainRow';
 
-async function giveCaptainRole(tx: Context, userId: string, givenPhone: string | undefined) {
-  const user = await tx.db
-    .selectFrom('users')
-    .select(['phone', 'phoneProved'])
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  const phone = givenPhone ?? user.phone ?? refuse('required', { field: 'phone' });
-  // A proved number signs its owner in, so only a code may replace it.
-  if (user.phoneProved && phone !== user.phone) refuse('captain_phone_proved', { field: 'phone' });
-  await tx.db.updateTable('users').set({ isCaptain: true, phone }).where('id', '=', userId).execute();
-  announceChange(tx, [userId], ['/me']);
+async function giveCaptainRole(tx: Context, userId: string, phone: string | undefined) {
+  if (phone) await recordPhone(tx, userId, phone);
+  const user = await readUser(tx, userId);
+  if (!user.phone) refuse('required', { field: 'phone' });
+  if (!user.isCaptain) await updateUser(tx, userId, { isCaptain: true, activeMode: 'captain' });
 }
 
 /** Puts papers up for review and returns the submission's id. A verified captain stays listed meanwhile. */

@@ -4,7 +4,6 @@ export const captains = {} as const;
 
 export const captainErrorWords = {
   policy_date_passed: 'This policy has already ended. Give one that is in force.',
-  captain_phone_proved: 'You sign in with another number. You can change it in Profile.',
   papers_changed: 'Newer papers have been sent since these were opened.',
   papers_already_reviewed: 'These papers have already been reviewed.',
 } satisfies Record<keyof typeof captainErrors, string>;
