@@ -8,7 +8,7 @@ import { PhotoChooser } from '../../src/features/photos/PhotoChooser';
 import { useKeptPhotoSource } from '../../src/features/photos/useKeptPhotoSource';
 import { usePhotoSource } from '../../src/features/photos/usePhotoSource';
 import { useSignOut } from '../../src/features/session/useSignOut';
-import { useRead } from '../../src/hooks/useRead';
+import { useRead, useReadPages } from '../../src/hooks/useRead';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useWrite } from '../../src/hooks/useWrite';
 import type { Area } from '../../src/navigation/area';
@@ -16,6 +16,8 @@ import { otherMode, switchMode, useMode } from '../../src/store/mode';
 import { savedStore } from '../../src/store/savedStore';
 import { FormError } from '../../src/ui/FormError';
 import { Loaded } from '../../src/ui/Loaded';
+import { Page } from '../../src/ui/Page';
+import { PagedList } from '../../src/ui/PagedList';
 import { TextField } from '../../src/ui/TextField';
 
 // The smallest screens that use each part of the frame, so that its tests stand apart from any real area.
@@ -25,6 +27,7 @@ const payment = z.object({ card: z.string().min(4) });
 export const routes = defineRoutes({
   booking: { method: 'GET', path: '/bookings/:id', summary: '', access: 'party' },
   guide: { method: 'GET', path: '/guides/:id', summary: '', access: 'public' },
+  orders: { method: 'GET', path: '/orders', summary: '', access: 'user' },
   pay: { method: 'POST', path: '/orders', summary: '', access: 'user', body: payment, idempotent: true },
 });
 
@@ -50,14 +53,16 @@ const screenOf = (draw) =>
   };
 
 function tabSaying(text: string) {
-  const SampleTab = () => <Text>{text}</Text>;
+  const SampleTab = () => <Page title={text} />;
   return { component: SampleTab };
 }
 
 function Find() {
   const navigation = useNavigation();
   return (
-    <Button title="Open booking" onPress={() => navigation.navigate('BookingDetail', { bookingId: '7' })} />
+    <Page title="Find">
+      <Button title="Open booking" onPress={() => navigation.navigate('BookingDetail', { bookingId: '7' })} />
+    </Page>
   );
 }
 
@@ -81,6 +86,17 @@ function Checkout() {
       <TextField control={form.control} name="card" label="Card" />
       <FormError error={form.formState.errors.root} />
       <Button title="Pay" onPress={form.submit((body) => pay.mutateAsync({ body }))} />
+    </>
+  );
+}
+
+function Orders() {
+  const orders = useReadPages(routes.orders, { query: { limit: 1 } }, { saved: 'recent' });
+  return (
+    <>
+      <Text>{`${orders.items.length} loaded`}</Text>
+      <Button title="More" onPress={orders.loadMore} />
+      <PagedList query={orders} renderItem={({ id }) => <Text>{id}</Text>} />
     </>
   );
 }
@@ -120,6 +136,7 @@ export const AREAS: Area[] = [
     screens: {
       SignIn: { component: screenOf(() => <Text>Who are you?</Text>), access: 'signIn' },
       Profile: { component: Profile, access: 'private', path: 'profile' },
+      Orders: { component: Orders, access: 'private', path: 'orders' },
       Checkout: { component: Checkout, access: 'private', path: 'checkout' },
       CaptainOnboarding: { component: Photos, access: 'private', path: 'photos' },
       PayoutAccount: { component: Back, access: 'private', path: 'bank', mode: 'captain' },

@@ -65,11 +65,13 @@ export function watchCall(call: Promise<unknown>): void {
     const { reach, timedOutAt } = useConnection.getState();
     if (timedOutAt !== null && startedAt >= timedOutAt) useConnection.setState({ timedOutAt: null });
     if (reach === 'unreachable') useConnection.setState({ reach: 'online' });
+    if (reach === 'offline') void NetInfo.refresh();
   }
 
   function onFailed(error: unknown): void {
-    const isTimedOut = error instanceof CallFailure && error.kind === 'timedOut';
-    if (isTimedOut) useConnection.setState({ timedOutAt: Date.now() });
+    if (!(error instanceof CallFailure)) return;
+    if (error.kind === 'timedOut') useConnection.setState({ timedOutAt: Date.now() });
+    if (error.isDefinite) onAnswered();
   }
 
   void call.then(onAnswered, onFailed).finally(() => {
