@@ -28,8 +28,20 @@ export type StackParams = {
 
   SignIn: undefined;
   SignUp: undefined;
+  PhoneSignIn: undefined;
+  PhoneCode: { phone: string };
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
 
   Profile: undefined;
+  ProfileName: undefined;
+  ProfileEmail: undefined;
+  ProfilePhone: undefined;
+  ProfilePassword: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
+  Privacy: undefined;
+  Terms: undefined;
 
   BoatDetail: { boatId: string };
 

@@ -115,4 +115,10 @@ export const accountRoutes = defineRoutes({
     body: z.object({ currentPassword, password: newPassword }),
     response: user,
   },
+  deleteMe: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete the account. Money records, and anything owed, are kept',
+    access: 'user',
+  },
 });

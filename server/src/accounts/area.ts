@@ -4,6 +4,7 @@ import { type Area, serve } from '../core/area';
 import { type RateLimit, throttle } from '../core/throttle';
 import { mailFormerAddress } from './alerts';
 import { forgetExpiredCodes } from './codes';
+import { deleteAccount } from './deleteAccount';
 import { changePassword } from './passwordChange';
 import { mailResetCode, requestResetCode, resetPassword } from './passwordReset';
 import { updateProfile } from './profile';
@@ -44,6 +45,7 @@ export const accountsArea: Area = {
     serve(routes.changePassword, (ctx, { viewer, body }) =>
       changePassword(ctx, viewer, body).then(presentUser),
     ),
+    serve(routes.deleteMe, (ctx, { viewer }) => deleteAccount(ctx, viewer)),
   ],
   jobs: [mailResetCode, mailFormerAddress],
   sweeps: [forgetExpiredCodes, endIdleSessions],

@@ -1,5 +1,90 @@
 import type { accountErrors } from '@eight-bells/contract/accounts/errors';
 
-export const accounts = {} as const;
+export const accounts = {
+  continue: 'Continue',
+  field: {
+    name: 'Your name',
+    email: 'Email',
+    phone: 'Phone number',
+    password: 'Password',
+    newPassword: 'New password',
+    currentPassword: 'Current password',
+    passwordHint: 'At least %{length} characters.',
+    phoneHint: 'A US mobile number.',
+  },
+  code: {
+    label: 'Code',
+    hint: 'It has %{digits} digits and works for %{minutes} minutes.',
+    sentTo: 'We sent a code to %{recipient}.',
+    mailMe: 'Email me a code',
+    textMe: 'Text me a code',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way. The earlier one no longer works.',
+  },
+  signIn: {
+    title: 'Sign in',
+    heading: 'Welcome to Eight Bells',
+    body: 'Your conversations and plans, kept in one place.',
+    forgot: 'Forgot your password?',
+    byPhone: 'Use a phone number instead',
+    signUp: 'New here? Create an account',
+  },
+  signUp: {
+    title: 'Create an account',
+    heading: 'A few details to begin',
+    body: 'Nothing is charged until you accept a captain’s offer.',
+    submit: 'Create account',
+    signIn: 'I already have an account',
+    agreement: 'By creating an account, you agree to our terms and privacy policy.',
+  },
+  byPhone: {
+    title: 'Sign in by phone',
+    heading: 'No password needed',
+    body: 'We will text you a code. If you are new here, this also creates your account.',
+    codeHeading: 'Check your text messages',
+    nameHeading: 'What is your name?',
+    nameBody: 'This number is new to Eight Bells. Captains will see your name when you write to them.',
+  },
+  reset: {
+    title: 'Reset your password',
+    heading: 'We will help you back in',
+    body: 'Enter your email address and we will send you a code.',
+    codeHeading: 'Check your email',
+    codeBody: 'If %{email} has an account, a code is on its way there.',
+    otherDevices: 'A new password signs you out on your other devices.',
+    submit: 'Save and sign in',
+  },
+  prove: {
+    submit: 'Confirm',
+    email: {
+      title: 'Confirm your email',
+      body: 'Until you confirm %{recipient}, our emails leave out the details of your plans.',
+      change: 'Use a different address',
+      done: 'Your email address is confirmed.',
+    },
+    phone: {
+      title: 'Confirm your phone number',
+      body: 'Confirm %{recipient} to get text messages about requests, offers and bookings.',
+      change: 'Use a different number',
+      done: 'Your phone number is confirmed.',
+    },
+  },
+} as const;
 
-export const accountErrorWords = {} satisfies Record<keyof typeof accountErrors, string>;
+export const accountErrorWords = {
+  code_invalid: 'Enter the %{limit} digits of the code.',
+  code_wrong: 'That is not the code we sent. Please check the newest one.',
+  code_expired: 'This code no longer works. Please ask for a new one.',
+  name_needed: 'Please tell us your name.',
+  credentials_wrong: 'That email and password do not match. Please check them, or reset your password.',
+  password_wrong: 'That is not your current password.',
+  email_taken: 'An account already has this address. You can sign in to it, or reset its password.',
+  phone_taken: 'Another account has this number. To reach that account, sign out and sign in by phone.',
+  phone_needs_code: 'To change a confirmed phone number, please open Profile.',
+  password_needs_email: 'Please add an email address first. A password is used with it.',
+  account_has_bookings: 'You have an upcoming booking. Please cancel it first, or wait until after the trip.',
+  account_has_trips: 'A family has an upcoming booking with you. Please complete or cancel it first.',
+  account_has_open_payment: 'A payment is still being checked. Please try again once it has been settled.',
+  texts_unavailable: 'Codes by text message are unavailable just now. Please use your email address.',
+  code_not_sent: 'We could not send the code. Please check what you entered, or try again in a few minutes.',
+} satisfies Record<keyof typeof accountErrors, string>;

@@ -1,0 +1,3 @@
+import { ProofPrompt } from './ProofPrompt';
+
+export const ProveEmailPrompt = () => <ProofPrompt kind="email" offersChange />;

@@ -1,0 +1,3 @@
+import { ProofPrompt } from './ProofPrompt';
+
+export const ProvePhonePrompt = () => <ProofPrompt kind="phone" offersChange />;
