@@ -1,12 +1,12 @@
 import { type CSSProperties, useEffect, useLayoutEffect, useRef } from 'react';
 import type { MapSurfaceProps } from '../../../src/services/mapSurface';
+import { chartInks } from '../../../src/theme/chartInks';
 import { space } from '../../../src/theme/tokens';
 import type { Box, Size } from './camera';
 import { ChartPin } from './ChartPin';
 import { drawLand } from './drawLand';
 import { drawNames } from './drawNames';
 import { loadChartData, useChartData } from './geography';
-import { chartInks } from '../../../src/theme/chartInks';
 import { useCamera } from './useCamera';
 import { useGestures } from './useGestures';
 import { ZoomButtons } from './ZoomButtons';

@@ -1,11 +1,10 @@
-import { type Box, boxInView, overlaps, project, toPixel, type Viewport } from './camera';
-import type { Geography, Outline } from './geography';
 import type { ChartInks } from '../../../src/theme/chartInks';
+import { type Box, boxInView, project, type Viewport } from './camera';
+import type { Geography } from './geography';
+import { trace } from './trace';
 
 const SURVEYED_FROM_SCALE = 70;
 const SHALLOWS_WIDTHS = [22, 9];
-const OFFSCREEN_MARGIN = 30;
-const SHORTEST_STEP = 1.5;
 
 function boxBetween(west: number, south: number, east: number, north: number): Box {
   const yAt = (lat: number) => project({ lat, lng: 0 }).y;
@@ -26,32 +25,6 @@ function isSurveyed(view: Viewport) {
     view.scale >= SURVEYED_FROM_SCALE &&
     SURVEYED.some((box) => box.left <= left && right <= box.right && box.top <= top && bottom <= box.bottom)
   );
-}
-
-const sideOf = (value: number, length: number) =>
-  value < -OFFSCREEN_MARGIN ? -1 : value > length + OFFSCREEN_MARGIN ? 1 : 0;
-
-/** The mainland has 55,000 corners. Only those that can be seen, or told apart, go into the path. */
-function trace(outlines: Outline[], view: Viewport): Path2D {
-  const path = new Path2D();
-  const visible = boxInView(view);
-  for (const { box, points } of outlines) {
-    const extent = (box.right - box.left + box.bottom - box.top) * view.scale;
-    if (extent < 4 * SHORTEST_STEP || !overlaps(box, visible)) continue;
-
-    const pixels = points.map((point) => toPixel(view, point));
-    // Zone 0 is the view, and eight more surround it. A run inside one of those needs only its ends.
-    const zones = pixels.map(({ x, y }) => sideOf(x, view.width) + 3 * sideOf(y, view.height));
-    let last = { x: 0, y: 0 };
-    pixels.forEach((pixel, index) => {
-      const zone = zones[index];
-      const isMidRun = zone === zones[index - 1] && zone === zones[index + 1];
-      if (isMidRun && (zone !== 0 || Math.hypot(pixel.x - last.x, pixel.y - last.y) < SHORTEST_STEP)) return;
-      path[index === 0 ? 'moveTo' : 'lineTo'](pixel.x, pixel.y);
-      last = pixel;
-    });
-  }
-  return path;
 }
 
 export function drawLand(

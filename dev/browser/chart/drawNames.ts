@@ -1,6 +1,6 @@
+import type { ChartInks } from '../../../src/theme/chartInks';
 import { type Box, overlaps, type Point, toPixel, type Viewport } from './camera';
 import type { Town } from './geography';
-import type { ChartInks } from '../../../src/theme/chartInks';
 
 const TYPEFACE = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 const CREDIT = '© OpenStreetMap contributors';
