@@ -5,6 +5,7 @@ export const FAMILY: User = {
   name: 'Ruth Alder',
   email: 'ruth@example.com',
   emailProved: true,
+  hasPassword: true,
   phone: null,
   phoneProved: false,
   roles: ['family'],

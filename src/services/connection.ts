@@ -40,8 +40,8 @@ export function watchConnection(healthUrl: string): () => void {
   return NetInfo.addEventListener((state) => useConnection.setState({ reach: reachOf(state) }));
 }
 
-/** A call went unanswered: look now, without waiting for the next probe. */
-export async function hasNetwork(): Promise<boolean> {
+/** For when the server did not answer: probes at once, and says whether there is a network at all. */
+export async function probeConnection(): Promise<boolean> {
   if (reachNow() === 'online') await NetInfo.refresh();
   return reachNow() !== 'offline';
 }

@@ -19,6 +19,7 @@ function keepLive({ socket, setToken, reconnect }: Live): Stop[] {
   socket.on('changed', ({ paths }) => void refreshPaths(paths));
   // Whatever changed while it was closed went unannounced.
   socket.on('connect', () => void refreshPaths(['/']));
+  socket.on('connect_error', () => void probeConnection());
   setToken(useSession.getState().token);
 
   return [
