@@ -2,7 +2,13 @@ import { healthRoutes } from '@eight-bells/contract/health/routes';
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { createApi } from '../services/api';
-import { checkConnectionAgain, hasNetwork, useConnection, watchCall, watchConnection } from '../services/connection';
+import {
+  checkConnectionAgain,
+  probeConnection,
+  useConnection,
+  watchCall,
+  watchConnection,
+} from '../services/connection';
 import type { Device } from '../services/device';
 import { createLive, type Live } from '../services/live';
 import { createQueryClient, refreshPaths } from '../services/reads';
@@ -46,7 +52,14 @@ function watchAppState(): Stop {
 export async function startApp(device: Device, baseUrl: string, signal: AbortSignal): Promise<void> {
   const onSignedOut = () => void suspendSession();
   const getToken = () => useSession.getState().token;
-  const api = createApi({ baseUrl, keptFiles: device.keptFiles, getToken, onSignedOut, hasNetwork, watch: watchCall });
+  const api = createApi({
+    baseUrl,
+    keptFiles: device.keptFiles,
+    getToken,
+    onSignedOut,
+    hasNetwork: probeConnection,
+    watch: watchCall,
+  });
   const live = createLive({ baseUrl, onSignedOut });
   const queryClient = createQueryClient();
   const savedCache = createSavedCache(queryClient, device.savedData, reportError);
