@@ -1,5 +1,22 @@
 import type { MeetingPoint } from '@eight-bells/contract/boats/meetingPoint';
+import type {
+  BookingStatus,
+  CancellationActor,
+  ChangedField,
+  WeatherStatus,
+} from '@eight-bells/contract/bookings/booking';
+import type { BackupContact } from '@eight-bells/contract/bookings/input';
+import type { Position, Role } from '@eight-bells/contract/core/wire';
 import type { Generated, JSONColumnType } from 'kysely';
+
+type NullableJson<Value extends object> = JSONColumnType<Value | null, never, string | null>;
+
+export interface StoredProposal {
+  id: string;
+  proposedBy: Role;
+  startMs: number;
+  note: string;
+}
 
 export interface BookingsTables {
   bookings: {
@@ -22,13 +39,25 @@ export interface BookingsTables {
     amountCents: number;
     meeting: JSONColumnType<MeetingPoint>;
     whatToBring: string[];
-    weather: 'goingAhead' | 'watching' | 'postponed' | null;
+    changedFields: Generated<ChangedField[]>;
+    changedAt: Date | null;
+    changeAcknowledged: Generated<boolean>;
+    familyPhone: string | null;
+    backupContact: NullableJson<BackupContact>;
+    weather: WeatherStatus | null;
     weatherNote: Generated<string>;
+    weatherPostedAt: Date | null;
+    proposal: NullableJson<StoredProposal>;
     revision: Generated<number>;
-    status: Generated<'confirmed' | 'completed' | 'cancelled' | 'refunded'>;
+    status: Generated<BookingStatus>;
     createdAt: Date;
+    remindAt: Date | null;
     completedAt: Date | null;
+    servicePosition: NullableJson<Position>;
+    serviceTime: Date | null;
+    epaFiler: Role | null;
     cancelledAt: Date | null;
+    cancelledBy: CancellationActor | null;
     releaseAt: Date | null;
   };
 }
