@@ -1,3 +1,5 @@
+import type { InboxGroup } from '@eight-bells/contract/conversations/conversation';
+import type { ConversationEvent } from '@eight-bells/contract/conversations/message';
 import type { Generated, JSONColumnType } from 'kysely';
 
 export interface ConversationsTables {
@@ -7,9 +9,18 @@ export interface ConversationsTables {
     familyId: string;
     captainId: string;
     timeZone: string;
+    inboxGroup: Generated<InboxGroup>;
     lastSeq: Generated<number>;
     lastMessageAt: Date;
     firstReplyAt: Date | null;
+    familyReadSeq: Generated<number>;
+    familyUnreadCount: Generated<number>;
+    familyAlertDueAt: Date | null;
+    familyAlertedAt: Date | null;
+    captainReadSeq: Generated<number>;
+    captainUnreadCount: Generated<number>;
+    captainAlertDueAt: Date | null;
+    captainAlertedAt: Date | null;
     createdAt: Date;
   };
   messages: {
@@ -21,7 +32,9 @@ export interface ConversationsTables {
     text: Generated<string>;
     photoUrl: string | null;
     offerId: string | null;
-    event: JSONColumnType<object | null, string | null, never>;
+    event: JSONColumnType<ConversationEvent | null, string | null, never>;
+    contactHidden: Generated<boolean>;
     sentAt: Date;
   };
+  blocks: { blockerId: string; blockedId: string; createdAt: Date };
 }

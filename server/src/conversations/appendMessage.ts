@@ -1,0 +1,46 @@
+import type { ConversationEvent, Message } from '@eight-bells/contract/conversations/message';
+import { sql } from 'kysely';
+import type { Context } from '../core/context';
+import { emitTo } from '../core/live';
+import { refuse } from '../core/refusal';
+import { type MessageRow, serializeMessage } from './serializeMessage';
+
+export interface MessageInput {
+  conversationId: string;
+  /** Null for an event that no participant caused. */
+  senderId: string | null;
+  clientId?: string;
+  text?: string;
+  photoUrl?: string | null;
+  offerId?: string;
+  event?: ConversationEvent;
+  contactHidden?: boolean;
+}
+
+/**
+ * Stores a message under the next sequence number and emits `message:new` to both participants after commit.
+ * Does no authorization. Text and photos schedule the unread alert; callers send their own alerts for
+ * offers and events.
+ */
+export async function appendMessage(ctx: Context, input: MessageInput): Promise<Message> {
+  const { rows } = await sql<MessageRow & { familyId: string; captainId: string; timeZone: string }>`
+    with conversation as (
+      select * from advance_conversation(
+        ${input.conversationId}, ${input.senderId}, ${ctx.clock.now()}, ${Boolean(input.text || input.photoUrl)}
+      )
+    ), message as (
+      insert into messages
+        (conversation_id, seq, sent_at, sender_id, client_id, text, photo_url, offer_id, event, contact_hidden)
+      select id, last_seq, last_message_at, ${input.senderId}, ${input.clientId ?? null}, ${input.text ?? ''},
+        ${input.photoUrl ?? null}, ${input.offerId ?? null}, ${input.event ? JSON.stringify(input.event) : null},
+        ${input.contactHidden ?? false}
+      from conversation
+      returning *
+    )
+    select message.*, family_id, captain_id, time_zone from message, conversation
+  `.execute(ctx.db);
+  const row = rows[0] ?? refuse('not_found');
+  const message = serializeMessage(row, row.timeZone);
+  emitTo(ctx, [row.familyId, row.captainId], 'message:new', message);
+  return message;
+}
