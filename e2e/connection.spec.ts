@@ -3,7 +3,10 @@ import { givenPerson } from '../dev/given/accounts';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
 
-test('a sign-in outlasts every kind of lost connection, and ends when the server says so', async ({ world, openApp }) => {
+test('a sign-in outlasts every kind of lost connection, and ends when the server says so', async ({
+  world,
+  openApp,
+}) => {
   const person = await givenPerson(world.ctx, { name: 'Ruth Okafor', password: 'a long calm harbor' });
   const page = await openApp({ as: person, path: '/profile' });
   const banner = (words) => page.getByRole('status').filter({ hasText: words });

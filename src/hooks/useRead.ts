@@ -30,8 +30,15 @@ export function useRead<R extends Route>(route: R, input: RouteInput<R>, setting
 }
 
 /** Reads a list page by page. `items` holds every page so far, and `loadMore` is safe to call at any time. */
-export function useReadPages<R extends PagedRoute>(route: R, input: RouteInput<R>, settings: ReadSettings = {}) {
-  const query = useInfiniteQuery({ ...pagesOptions(route, input, settings), ...useQuerySettings(route, settings) });
+export function useReadPages<R extends PagedRoute>(
+  route: R,
+  input: RouteInput<R>,
+  settings: ReadSettings = {},
+) {
+  const query = useInfiniteQuery({
+    ...pagesOptions(route, input, settings),
+    ...useQuerySettings(route, settings),
+  });
   const pages = query.data?.pages as Page<ItemOf<R>>[] | undefined;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
 

@@ -1,5 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type DefaultValues, type FieldValues, get, type Path, useForm, type UseFormProps } from 'react-hook-form';
+import {
+  type DefaultValues,
+  type FieldValues,
+  get,
+  type Path,
+  useForm,
+  type UseFormProps,
+} from 'react-hook-form';
 import type { z } from 'zod';
 import { CallFailure } from '../services/callFailure';
 import { describeFailure } from '../services/failure';

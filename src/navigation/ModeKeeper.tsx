@@ -19,7 +19,8 @@ export function ModeKeeper({ state, navigation }: Pick<BottomTabBarProps, 'state
     const wanted = openTab?.mode === mode ? openTab : tabsOf(mode)[0];
     // A reset also clears the history, so that Android's Back never crosses into the other mode.
     const reset = () =>
-      wanted && navigation.dispatch({ ...CommonActions.reset({ routes: [{ name: wanted.name }] }), target: state.key });
+      wanted &&
+      navigation.dispatch({ ...CommonActions.reset({ routes: [{ name: wanted.name }] }), target: state.key });
 
     if (hasSwitched) reset();
     else if (!openTab || openTab === wanted) return;

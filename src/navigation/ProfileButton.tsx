@@ -13,7 +13,14 @@ export function ProfileButton() {
   const waiting = useModeBadge(otherMode(useMode()));
 
   if (!isSignedIn) {
-    return <ActionButton compact kind="secondary" label={t('shell.signIn')} onPress={() => navigation.navigate('SignIn')} />;
+    return (
+      <ActionButton
+        compact
+        kind="secondary"
+        label={t('shell.signIn')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    );
   }
   return (
     <IconButton

@@ -12,7 +12,13 @@ import type { Tab } from './tabPlan';
 const profileButton = <ProfileButton />;
 
 /** Frames a tab's screen, or invites a visitor to sign in where the tab is private. */
-export function TabRoot({ tab: { name, mode, icon, invitation }, children }: { tab: Tab; children: ReactNode }) {
+export function TabRoot({
+  tab: { name, mode, icon, invitation },
+  children,
+}: {
+  tab: Tab;
+  children: ReactNode;
+}) {
   const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
   const isInMode = useMode() === mode;

@@ -8,4 +8,5 @@ export const SCREENS = AREAS.flatMap((area) =>
   Object.entries(area.screens ?? {}).map(([name, screen]) => ({ name, ...screen }) as Screen),
 );
 
-export const screenNamed = (name: string): Screen | undefined => SCREENS.find((screen) => screen.name === name);
+export const screenNamed = (name: string): Screen | undefined =>
+  SCREENS.find((screen) => screen.name === name);

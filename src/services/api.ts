@@ -127,7 +127,8 @@ export function createApi({ baseUrl, keptFiles, getToken, onSignedOut, hasNetwor
     },
 
     /** With `authHeaders`, for what the system fetches by itself: images and downloads. */
-    urlOf: (path: string, query?: object): string => http.getUri({ url: path, params: query, allowAbsoluteUrls: false }),
+    urlOf: (path: string, query?: object): string =>
+      http.getUri({ url: path, params: query, allowAbsoluteUrls: false }),
     authHeaders,
   };
 }

@@ -50,7 +50,11 @@ const toQuery = ({ saved, updatedAt, data, ...query }: SavedRead): DehydratedSta
 
 export type SavedCache = ReturnType<typeof createSavedCache>;
 
-export function createSavedCache(queryClient: QueryClient, storage: SavedData, onError: (error: Error) => void) {
+export function createSavedCache(
+  queryClient: QueryClient,
+  storage: SavedData,
+  onError: (error: Error) => void,
+) {
   const reads = createSavedReads(storage);
   // One read can have several users. The strongest wish in this run holds, or else that of the last run.
   const wished = new Map<string, Saved>();
@@ -74,10 +78,16 @@ export function createSavedCache(queryClient: QueryClient, storage: SavedData, o
 
   async function deserialize(text: string): Promise<PersistedClient> {
     const { format = 0, entries = [] } = (parseSaved(text) ?? {}) as Partial<Index>;
-    const found = (await Promise.all(entries.map((entry) => reads.read(entry)))).filter((read) => read !== null);
+    const found = (await Promise.all(entries.map((entry) => reads.read(entry)))).filter(
+      (read) => read !== null,
+    );
     const current = MIGRATIONS.slice(format).reduce((migrated, step) => step(migrated), found);
     for (const { queryHash, saved } of current) restored.set(queryHash, saved);
-    return { timestamp: Date.now(), buster: '', clientState: { mutations: [], queries: current.map(toQuery) } };
+    return {
+      timestamp: Date.now(),
+      buster: '',
+      clientState: { mutations: [], queries: current.map(toQuery) },
+    };
   }
 
   const persister = createAsyncStoragePersister({
@@ -85,7 +95,10 @@ export function createSavedCache(queryClient: QueryClient, storage: SavedData, o
     key: INDEX_KEY,
     throttleTime: SAVE_EVERY_MS,
     serialize: async ({ clientState }) =>
-      JSON.stringify({ format: MIGRATIONS.length, entries: await write(clientState.queries) } satisfies Index),
+      JSON.stringify({
+        format: MIGRATIONS.length,
+        entries: await write(clientState.queries),
+      } satisfies Index),
     deserialize,
     // The next change saves again.
     retry: ({ error }) => void onError(error),

@@ -31,7 +31,11 @@ function subjectOf(route: Route, { params, body }: CallParts): string {
 export async function callOnce<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteReply<R>> {
   const subject = subjectOf(route, input as object);
   const keys = useOpenKeys.getState().keys.filter(({ takenAt }) => Date.now() - takenAt < RETRY_WINDOW_MS);
-  const open = keys.find((key) => key.subject === subject) ?? { subject, key: randomUUID(), takenAt: Date.now() };
+  const open = keys.find((key) => key.subject === subject) ?? {
+    subject,
+    key: randomUUID(),
+    takenAt: Date.now(),
+  };
   const close = () => useOpenKeys.setState((state) => ({ keys: state.keys.filter((key) => key !== open) }));
   if (!keys.includes(open)) await useOpenKeys.setState({ keys: [...keys, open] });
 

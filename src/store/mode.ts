@@ -4,9 +4,12 @@ import { runtime } from '../services/runtime';
 import { savedStore } from './savedStore';
 import { useSession } from './session';
 
-export const useLastMode = savedStore<{ mode: Role }>({ name: 'mode', scope: 'personal', version: 1 }, () => ({
-  mode: 'family',
-}));
+export const useLastMode = savedStore<{ mode: Role }>(
+  { name: 'mode', scope: 'personal', version: 1 },
+  () => ({
+    mode: 'family',
+  }),
+);
 
 export const useIsCaptain = (): boolean => useSession(({ user }) => user?.roles.includes('captain') ?? false);
 

@@ -65,5 +65,7 @@ export async function loadSavedStores(): Promise<void> {
 }
 
 export async function emptyPersonalStores(): Promise<void> {
-  await Promise.all([...stores.values()].filter(({ scope }) => scope === 'personal').map(({ empty }) => empty()));
+  await Promise.all(
+    [...stores.values()].filter(({ scope }) => scope === 'personal').map(({ empty }) => empty()),
+  );
 }

@@ -22,8 +22,11 @@ export async function keepPhoto({ uri, width, height }: PickedPhoto): Promise<Ke
 }
 
 /** The file stays on the device until it is discarded. */
-export const uploadKeptPhoto = (name: string, purpose: Purpose, options?: UploadOptions): Promise<SavedPhoto> =>
-  runtime().api.upload(photoRoutes.upload, { query: { purpose } }, name, options);
+export const uploadKeptPhoto = (
+  name: string,
+  purpose: Purpose,
+  options?: UploadOptions,
+): Promise<SavedPhoto> => runtime().api.upload(photoRoutes.upload, { query: { purpose } }, name, options);
 
 /** Keeps a copy of a photo from the server, to be shown with no connection. */
 export function downloadPhoto(name: string, url: string): Promise<void> {
