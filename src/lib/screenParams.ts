@@ -43,7 +43,8 @@ export type StackParams = {
   Privacy: undefined;
   Terms: undefined;
 
-  BoatDetail: { boatId: string };
+  BoatDetail: { boatId: string; prefill?: RequestPrefill };
+  Shortlist: undefined;
 
   RequestForm: { boatId: string; prefill?: RequestPrefill };
 

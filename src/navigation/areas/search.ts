@@ -1,3 +1,6 @@
+import { FindScreen } from '../../screens/search/FindScreen';
 import type { Area } from '../area';
 
-export const search: Area = {};
+export const search: Area = {
+  tabs: { Find: { component: FindScreen } },
+};

@@ -1,0 +1,14 @@
+import { MOST_COUNTED } from '@eight-bells/contract/search/query';
+import { t } from '../../i18n/t';
+
+export function formatDistance(miles: number): string {
+  if (miles < 1) return t('search.card.underOneMile');
+  const count = Math.round(miles);
+  return t('search.card.distance', { count, miles: count.toLocaleString('en-US') });
+}
+
+/** Formats a count from `GET /boats/alternatives`, which stops counting at its limit. */
+export const formatCappedBoatCount = (count: number): string =>
+  count < MOST_COUNTED
+    ? t('search.boatCount', { count })
+    : t('search.cappedBoatCount', { limit: MOST_COUNTED });
