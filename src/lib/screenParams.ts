@@ -60,6 +60,11 @@ export type StackParams = {
   Orders: undefined;
 
   CaptainOnboarding: undefined;
+  CaptainPapers: undefined;
+  CaptainStatus: undefined;
+  OwnBoat: { boatId: string };
+  AddBoat: undefined;
+  EditBoat: { boatId: string; section: string };
 
   PayoutAccount: undefined;
 

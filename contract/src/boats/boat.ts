@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../core/limits';
+import { problem } from '../core/problem';
 import { latitude, longitude, serviceType } from '../core/wire';
 import { stateCode } from '../input/address';
 import { centsBetween } from '../input/amount';
@@ -26,7 +27,7 @@ export const DESCRIPTION_LENGTH = 2000;
 export const boatFields = z.object({
   name: line(80).min(1),
   description: paragraph(DESCRIPTION_LENGTH).default(''),
-  photos: z.array(photoUrl).min(1).max(LIMITS.photosPerBoat),
+  photos: z.array(photoUrl).min(1, problem('photo_required')).max(LIMITS.photosPerBoat),
   capacity: z.int().min(1).max(LIMITS.boatCapacity),
   departureName: line(120).min(1),
   lat: latitude,
@@ -35,10 +36,10 @@ export const boatFields = z.object({
   state: stateCode,
   serviceTypes: z
     .array(serviceType)
-    .min(1)
+    .min(1, problem('service_required'))
     .max(2)
     .overwrite((services) => [...new Set(services)]),
-  prices: z.array(priceItem).min(1).max(MOST_PRICES),
+  prices: z.array(priceItem).max(MOST_PRICES),
   boarding: boarding.default('steps'),
   hasRestroom: z.boolean().default(false),
   hasShade: z.boolean().default(false),

@@ -1,6 +1,9 @@
 import type { ErrorTable } from '../core/errors';
 
 export const boatErrors = {
+  photo_required: [400, 'Give at least one photo.'],
+  pin_required: [400, 'Give a position.'],
+  service_required: [400, 'Give at least one service type.'],
   scattering_package_needed: [400, 'Give a package price for ash scattering.'],
   burial_package_needed: [400, 'Give a package price for full-body burial.'],
   price_for_other_service: [400, 'A price is tied to a service that this boat does not offer.'],

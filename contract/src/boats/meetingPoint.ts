@@ -37,5 +37,11 @@ export const savedMeetingPoint = z.object({
 }) satisfies z.ZodType<MeetingPoint>;
 
 export const MOST_THINGS_TO_BRING = 30;
-export const thingToBring = line(200).min(1);
-export const whatToBring = z.array(thingToBring).max(MOST_THINGS_TO_BRING);
+const thingToBringText = line(200);
+export const thingToBring = thingToBringText.min(1);
+
+/** Blank entries are dropped, so a form may submit an empty row. */
+export const whatToBring = z
+  .array(thingToBringText)
+  .overwrite((items) => items.filter((item) => item !== ''))
+  .max(MOST_THINGS_TO_BRING);

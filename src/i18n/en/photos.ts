@@ -2,6 +2,8 @@ import type { photoErrors } from '@eight-bells/contract/photos/errors';
 
 export const photos = {
   add: { one: 'Add a photo', other: 'Add photos' },
+  replace: 'Replace',
+  remove: 'Remove',
   library: {
     choose: 'Choose from your photos',
     deniedTitle: 'Eight Bells cannot see your photos',
