@@ -32,6 +32,12 @@ export async function addDevRoutes(http: FastifyInstance, standIns: StandIns, cl
   http.get('/dev/mailbox', (_request, reply) =>
     reply.type('text/html').send(mailboxPage(standIns.mailbox.deliveries)),
   );
+  http.get('/dev/charges', () => ({
+    items: standIns.gateway
+      .listCharges()
+      .map(({ amountCents, refundedCents }) => ({ amountCents, refundedCents })),
+    nextCursor: null,
+  }));
   http.get('/dev/towns', (_request, reply) => {
     reply.header('cache-control', 'max-age=86400');
     return readTowns();

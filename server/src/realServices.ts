@@ -1,5 +1,6 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import { folderStore } from './adapters/folderStore';
+import { createHyperswitchGateway } from './adapters/hyperswitch/hyperswitchGateway';
 import { kannelSms } from './adapters/kannelSms';
 import { smtpMailer } from './adapters/smtpMailer';
 import type { Services } from './core/context';
@@ -14,6 +15,7 @@ const blame = (name: keyof Settings) => (error: NodeJS.ErrnoException) => {
 /** Tries the database and the photo folder, so that a wrong setting shows at start-up. */
 export async function realServices(settings: Settings): Promise<Services> {
   const { SMS_URL, SMS_USERNAME = '', SMS_PASSWORD = '', SMS_FROM = '' } = settings;
+  const { GATEWAY_URL, GATEWAY_API_KEY = '', GATEWAY_PROFILE_ID } = settings;
   const log = createLog(settings.LOG_LEVEL);
 
   await mkdir(settings.FILES_DIR, { recursive: true })
@@ -29,6 +31,12 @@ export async function realServices(settings: Settings): Promise<Services> {
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     sms: SMS_URL
       ? kannelSms({ url: SMS_URL, username: SMS_USERNAME, password: SMS_PASSWORD, from: SMS_FROM })
+      : null,
+    gateway: GATEWAY_URL
+      ? createHyperswitchGateway(
+          { url: GATEWAY_URL, apiKey: GATEWAY_API_KEY, profileId: GATEWAY_PROFILE_ID },
+          log,
+        )
       : null,
     files: folderStore(settings.FILES_DIR),
     addresses: { server: settings.PUBLIC_URL, app: 'eightbells://' },

@@ -27,6 +27,9 @@ const shape = {
   SMS_USERNAME: z.string().optional().describe('a sendsms user'),
   SMS_PASSWORD: z.string().optional().describe("that user's password"),
   SMS_FROM: phoneNumber.optional().describe('the US number that texts come from'),
+  GATEWAY_URL: httpAddress.optional().describe('the http(s):// address of Hyperswitch'),
+  GATEWAY_API_KEY: z.string().optional().describe("the merchant's secret API key"),
+  GATEWAY_PROFILE_ID: z.string().optional().describe("one of the merchant's business profiles"),
 };
 
 type Name = keyof typeof shape;
@@ -34,6 +37,7 @@ type Name = keyof typeof shape;
 /** Setting a service's address makes the rest of its settings required. */
 const NEEDED_WITH: Partial<Record<Name, Name[]>> = {
   SMS_URL: ['SMS_USERNAME', 'SMS_PASSWORD', 'SMS_FROM'],
+  GATEWAY_URL: ['GATEWAY_API_KEY'],
 };
 
 const settings = z.object(shape);

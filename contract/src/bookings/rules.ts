@@ -1,5 +1,5 @@
 import type { Role } from '../core/wire';
-import { familyRefund } from '../payments/refundRule';
+import { calculateFamilyRefund } from '../payments/refundRule';
 import type { BookingStatus, CancellationActor } from './booking';
 
 /** Days after its planned start within which a postponed booking needs a new date. */
@@ -35,6 +35,6 @@ export function calculateRefundCents(
 ): number {
   const { amountCents, refundedCents, startMs, isPostponed } = terms;
   const totalCents =
-    actor === 'family' && !isPostponed ? familyRefund(amountCents, startMs, nowMs) : amountCents;
+    actor === 'family' && !isPostponed ? calculateFamilyRefund(amountCents, startMs, nowMs) : amountCents;
   return Math.max(0, totalCents - refundedCents);
 }

@@ -8,11 +8,11 @@ interface RefundStep {
   refundCents: number;
 }
 
-/** What a family gets back by canceling at or before each moment. After the last, nothing. */
-export const refundSteps = (amountCents: number, startMs: number): RefundStep[] => [
+/** The refund for a family cancellation at or before each `untilMs`. After the last step it is zero. */
+export const getRefundSteps = (amountCents: number, startMs: number): RefundStep[] => [
   { untilMs: startMs - FULL_REFUND_HOURS * HOUR_MS, refundCents: amountCents },
   { untilMs: startMs - HALF_REFUND_HOURS * HOUR_MS, refundCents: Math.round(amountCents / 2) },
 ];
 
-export const familyRefund = (amountCents: number, startMs: number, nowMs: number): number =>
-  refundSteps(amountCents, startMs).find(({ untilMs }) => nowMs <= untilMs)?.refundCents ?? 0;
+export const calculateFamilyRefund = (amountCents: number, startMs: number, nowMs: number): number =>
+  getRefundSteps(amountCents, startMs).find(({ untilMs }) => nowMs <= untilMs)?.refundCents ?? 0;

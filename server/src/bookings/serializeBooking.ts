@@ -3,7 +3,7 @@ import { formatMeetingPoint } from '@eight-bells/contract/bookings/format';
 import { disclosesDetails } from '@eight-bells/contract/bookings/rules';
 import { splitFare } from '@eight-bells/contract/payments/fee';
 import { dateIn, zoned } from '../core/harborTime';
-import { refundDeadlinesOf } from '../payments/refundDeadlines';
+import { getRefundDeadlines } from '../payments/refundDeadlines';
 import type { BookingRow } from './bookingRow';
 import { getArrivalTime, getRebookingDeadline, getReturnTime } from './schedule';
 
@@ -58,7 +58,7 @@ function serializeProposal({ proposal, amountCents, timeZone }: BookingRow, now:
     proposedBy: proposal.proposedBy,
     note: proposal.note,
     ...zoned('startTime', startTime, timeZone),
-    refundDeadlines: refundDeadlinesOf(amountCents, startTime, timeZone),
+    refundDeadlines: getRefundDeadlines(amountCents, startTime, timeZone),
   };
 }
 
@@ -114,7 +114,7 @@ export function serializeBooking(row: BookingRow, now: Date): Booking {
     amountCents,
     refundCents,
     platformFeeCents: splitFare(amountCents - refundCents).feeCents,
-    refundDeadlines: refundDeadlinesOf(amountCents, startTime, timeZone),
+    refundDeadlines: getRefundDeadlines(amountCents, startTime, timeZone),
 
     ...zoned('createdAt', row.createdAt, timeZone),
     ...serializeOptionalInstant('cancelledAt', row.cancelledAt, timeZone),

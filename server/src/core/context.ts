@@ -4,6 +4,7 @@ import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { DefaultEventsMap, Server } from 'socket.io';
 import type { FileStore } from '../adapters/folderStore';
+import type { Gateway } from '../adapters/gateway';
 import type { SmsSender } from '../adapters/kannelSms';
 import type { Mailer } from '../adapters/smtpMailer';
 import type { Tables } from '../tables';
@@ -28,6 +29,8 @@ export interface Services {
   mailer: Mailer;
   /** Null when no SMS address is set. */
   sms: SmsSender | null;
+  /** Null when GATEWAY_URL is unset. */
+  gateway: Gateway | null;
   files: FileStore;
   addresses: {
     /** Where people reach this server, with no slash at the end. */
