@@ -47,6 +47,10 @@ export async function updateUser(
 
 export const selectUsers = (ctx: Context) => ctx.db.selectFrom('users').selectAll();
 
+/** A subquery that yields `userId` if that account is deleted, and no row otherwise. */
+export const selectDeletedUserId = (ctx: Context, userId: string) =>
+  ctx.db.selectFrom('users').select('id').where('id', '=', userId).where('deletedAt', 'is not', null);
+
 export const readUser = (ctx: Context, userId: string): Promise<UserRow> =>
   selectUsers(ctx).where('id', '=', userId).executeTakeFirstOrThrow();
 

@@ -1,4 +1,5 @@
-import type { Generated } from 'kysely';
+import type { DisputeResolution, DisputeSubject } from '@eight-bells/contract/disputes/dispute';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 export interface DisputesTables {
   disputes: {
@@ -7,8 +8,15 @@ export interface DisputesTables {
     bookingId: string | null;
     orderId: string | null;
     conversationId: string | null;
+    subject: GeneratedAlways<DisputeSubject['subject']>;
+    subjectId: GeneratedAlways<string>;
     description: string;
     createdAt: Date;
     closedAt: Date | null;
+    resolution: Generated<DisputeResolution>;
+    refundCents: Generated<number>;
+    outcomeNote: Generated<string>;
   };
 }
+
+export type DisputeRow = Selectable<DisputesTables['disputes']>;
