@@ -11,13 +11,13 @@ create table requests (
   mobility_needs text not null default '',
   flexible_dates boolean not null default false,
   status text not null default 'new' check (status in ('new', 'offered', 'booked', 'declined', 'closed')),
-  -- Why it has ended, or is new again.
+  -- Why the request ended or returned to 'new'.
   reason text,
-  -- How often, and when last, the date, group size or service changed.
+  -- Incremented when date, group_size or service_type changes.
   revision integer not null default 0,
   revised_at timestamptz,
-  -- When to look next at whether the captain has answered.
-  silence_check_at timestamptz,
+  -- When the sweep next checks for a captain reply.
+  reply_check_at timestamptz,
   created_at timestamptz not null,
   check (family_id <> captain_id)
 );
@@ -25,7 +25,7 @@ create index requests_of_family on requests (family_id, created_at, id);
 create index requests_of_captain on requests (captain_id, status);
 create index requests_for_boat on requests (boat_id, status);
 create index requests_to_close on requests (date) where status = 'new';
-create index silences_to_check on requests (silence_check_at) where silence_check_at is not null;
+create index requests_by_reply_check on requests (reply_check_at) where reply_check_at is not null;
 
 create table offers (
   id uuid primary key default gen_random_uuid(),
@@ -39,8 +39,8 @@ create table offers (
   duration_min integer not null check (duration_min > 0),
   inclusions text not null,
   contact_hidden boolean not null default false,
-  -- The date, group size and service that it answered, once the request no longer says the same.
-  answered jsonb,
+  -- Snapshot of the request's date, group size and service, taken when the request is revised.
+  request_snapshot jsonb,
   expires_at timestamptz not null,
   remind_at timestamptz,
   status text not null default 'open' check (status in ('open', 'accepted', 'declined', 'expired', 'withdrawn')),

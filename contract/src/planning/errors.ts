@@ -13,6 +13,7 @@ export const planningErrors = {
   boat_unavailable: [409, 'This boat is not listed at present.'],
   boat_no_longer_fits: [409, 'The boat no longer takes this group or offers this service.'],
   request_not_open: [409, 'This request is no longer open.'],
+  request_not_booked: [409, 'This request has not been booked.'],
   offer_expired: [409, 'This offer has expired.'],
   offer_replaced: [409, 'The captain has replaced this offer with a new one.'],
   offer_withdrawn: [409, 'This offer was withdrawn.'],

@@ -13,26 +13,26 @@ const FULL_WIDTH_SHIFT = 0xfee0;
 const PUNCTUATION = String.raw`[^\p{L}\p{N}]*`;
 const SPOKEN_PUNCTUATION = `${PUNCTUATION}(?:(?:at|dot|dash|hyphen|underscore|plus)${PUNCTUATION})?`;
 
-const eitherWidth = (character: string) =>
+const buildCharacterPattern = (character: string) =>
   `[${character}${String.fromCharCode(character.charCodeAt(0) + FULL_WIDTH_SHIFT)}]`;
 
-const digitsPattern = (digits: string) =>
-  Array.from(digits, (digit) => `(?:${eitherWidth(digit)}|${DIGIT_WORDS[Number(digit)]})`).join(
+const buildDigitsPattern = (digits: string) =>
+  Array.from(digits, (digit) => `(?:${buildCharacterPattern(digit)}|${DIGIT_WORDS[Number(digit)]})`).join(
     SPOKEN_PUNCTUATION,
   );
 
-function phonePatterns(phone: string): string[] {
-  const whole = String.raw`(?:\+ ?1[ .-]?|(?<![\p{L}\p{N}])1[.-]?)?\(?${digitsPattern(phone.slice(-10))}`;
-  const local = digitsPattern(phone.slice(-7));
+function buildPhonePatterns(phone: string): string[] {
+  const fullNumber = String.raw`(?:\+ ?1[ .-]?|(?<![\p{L}\p{N}])1[.-]?)?\(?${buildDigitsPattern(phone.slice(-10))}`;
+  const local = buildDigitsPattern(phone.slice(-7));
   // Seven digits can be dialed too. After another area code they are someone else's, and after "$" a price.
   const areaCode = String.raw`(?<![$\d],?)1?[2-9](?:${PUNCTUATION}\d){2}${PUNCTUATION}`;
-  return [whole, String.raw`(?=${local})(?<![$\p{N}]|${areaCode})${local}(?!\p{N})`];
+  return [fullNumber, String.raw`(?=${local})(?<![$\p{N}]|${areaCode})${local}(?!\p{N})`];
 }
 
-function emailPattern(email: string): string {
+function buildEmailPattern(email: string): string {
   const words = email.match(/[a-z\d]+/gi) ?? [];
   const address = words
-    .map((word) => Array.from(word, eitherWidth).join(PUNCTUATION))
+    .map((word) => Array.from(word, buildCharacterPattern).join(PUNCTUATION))
     .join(SPOKEN_PUNCTUATION);
   return String.raw`(?<![a-z\d])${address}(?![a-z\d])`;
 }
@@ -40,8 +40,8 @@ function emailPattern(email: string): string {
 /** Replaces these numbers and addresses however they are punctuated or spelled out, and leaves all others. */
 export function hideContactDetails(text: string, { phones, emails }: Contacts): string {
   // Addresses go first, since one may have a phone number in it.
-  return [...emails.map(emailPattern), ...phones.flatMap(phonePatterns)].reduce(
-    (rest, pattern) => rest.replace(new RegExp(pattern, 'giu'), HIDDEN_CONTACT),
+  return [...emails.map(buildEmailPattern), ...phones.flatMap(buildPhonePatterns)].reduce(
+    (result, pattern) => result.replace(new RegExp(pattern, 'giu'), HIDDEN_CONTACT),
     text,
   );
 }

@@ -67,12 +67,12 @@ export const offer = offerTerms.extend({
 });
 export type Offer = z.infer<typeof offer>;
 
-interface Expiring {
+interface OfferExpiry {
   status: OfferStatus;
   held: boolean;
   expiresAt: string | Date;
 }
 
-/** An offer's status at a moment, whether or not its expiry has been recorded yet. */
-export const offerStatusAt = ({ status, held, expiresAt }: Expiring, nowMs: number): OfferStatus =>
+/** The effective status at `nowMs`, including an expiry that is not stored yet. */
+export const getOfferStatus = ({ status, held, expiresAt }: OfferExpiry, nowMs: number): OfferStatus =>
   status === 'open' && !held && new Date(expiresAt).getTime() <= nowMs ? 'expired' : status;

@@ -9,7 +9,7 @@ import { offer, offerEnding } from './offer';
 export const MOBILITY_NEEDS_LENGTH = 300;
 
 /** Hours without a word from the captain until the captain is reminded, and the family shown other boats. */
-export const SILENCE_HOURS = { remindCaptain: 24, showOtherBoats: 48 };
+export const REPLY_TIMEOUT_HOURS = { remindCaptain: 24, showOtherBoats: 48 };
 
 export const requestFields = z.object({
   date: calendarDate,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../core/limits';
 import { paragraph } from '../input/text';
 
-export const MOST_SAVED_REPLIES = 20;
+export const MAX_SAVED_REPLIES = 20;
 
 export const newSavedReply = z.object({ text: paragraph(LIMITS.messageLength).min(1) });
 

@@ -3,6 +3,7 @@ import { type Context, transact, type Viewer } from '../core/context';
 import { announceChange } from '../core/live';
 import { refuse } from '../core/refusal';
 import { deletePhotosOf } from '../photos/photos';
+import { deletePlanningData } from '../planning/deletePlanningData';
 import { endSessionsOf } from './sessions';
 import { lockAccount, updateUser } from './users';
 
@@ -20,6 +21,7 @@ const forgetDetails = (tx: Context, userId: string) =>
 
 /** Each area's part, in order. */
 const FORGET: ((tx: Context, userId: string) => Promise<unknown>)[] = [
+  deletePlanningData,
   deletePhotosOf,
   forgetDetails,
   endSessionsOf,

@@ -20,7 +20,7 @@ export interface PlanningTables {
     reason: RequestReason | null;
     revision: Generated<number>;
     revisedAt: Date | null;
-    silenceCheckAt: Date | null;
+    replyCheckAt: Date | null;
     createdAt: Date;
   };
   offers: {
@@ -34,7 +34,7 @@ export interface PlanningTables {
     durationMin: number;
     inclusions: string;
     contactHidden: Generated<boolean>;
-    answered: JSONColumnType<TripBasics | null, never, string>;
+    requestSnapshot: JSONColumnType<TripBasics | null, never, string>;
     expiresAt: Date;
     remindAt: Date | null;
     status: Generated<OfferStatus>;

@@ -15,6 +15,7 @@ export const planningErrorWords = {
   boat_unavailable: 'This boat is not taking bookings at the moment.',
   boat_no_longer_fits: 'This boat no longer takes your group or offers this service. Please ask the captain.',
   request_not_open: 'This request is no longer open.',
+  request_not_booked: 'This trip is not booked, so your other requests stay open.',
   offer_expired: 'This offer has expired.',
   offer_replaced: 'This offer was replaced. The new one is in the conversation.',
   offer_withdrawn: 'This offer was withdrawn.',

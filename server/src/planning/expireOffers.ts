@@ -1,0 +1,24 @@
+import { sql } from 'kysely';
+import { type Context, transact } from '../core/context';
+import { eachDue } from '../core/jobs';
+import { endOffer } from './endOffer';
+import { hasParticipant, isHeld, lockOffer } from './rows';
+
+/** Expires open offers past `expiresAt`: those of `userId` before a read, or all of them in a sweep. */
+export async function expireDueOffers(ctx: Context, userId?: string): Promise<void> {
+  const dueOffers = ctx.db
+    .selectFrom('offers')
+    .innerJoin('requests', 'requests.id', 'offers.requestId')
+    .select('offers.id')
+    .where('offers.status', '=', sql.lit('open'))
+    .where('expiresAt', '<=', ctx.clock.now())
+    .where((eb) => eb.not(isHeld));
+  const due = await (userId ? dueOffers.where(hasParticipant(userId)) : dueOffers).execute();
+
+  await eachDue(due, ({ id }) =>
+    transact(ctx, async (tx) => {
+      const offer = await lockOffer(tx, id);
+      if (offer.status === 'open' && !offer.held) await endOffer(tx, offer, 'offerExpired');
+    }),
+  );
+}
