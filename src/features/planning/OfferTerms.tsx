@@ -1,0 +1,45 @@
+import { formatDay, formatDuration, formatTime } from '@eight-bells/contract/core/time';
+import type { Offer } from '@eight-bells/contract/planning/offer';
+import { t } from '../../i18n/t';
+import { Stack } from '../../ui/Stack';
+import { Words } from '../../ui/Words';
+import { formatGuests, formatService } from './formatRequest';
+import { IconLine } from './IconLine';
+import { splitInclusions } from './offerChanges';
+
+/** An offer's date, time, group and inclusions. The caller renders the price. */
+export function OfferTerms({ offer }: { offer: Offer }) {
+  const inclusions = splitInclusions(offer.inclusions);
+  const schedule = t('planning.offer.timeAndDuration', {
+    time: formatTime(offer.startTime, offer.startTimeZone),
+    duration: formatDuration(offer.durationMin),
+  });
+  const service = t('planning.offer.serviceForGuests', {
+    service: formatService(offer.serviceType),
+    guests: formatGuests(offer.groupSize),
+  });
+  return (
+    <Stack>
+      <Stack gap="xs">
+        <IconLine icon="event" text={formatDay(offer.date)} />
+        {offer.date !== offer.requestedDate && (
+          <IconLine
+            icon="warning-amber"
+            tone="caution"
+            text={t('planning.offer.otherDate', { date: formatDay(offer.requestedDate, 'short') })}
+          />
+        )}
+        <IconLine icon="schedule" text={schedule} />
+        <IconLine icon="people-outline" text={service} />
+      </Stack>
+      {inclusions.length > 0 && (
+        <Stack gap="xs">
+          <Words kind="label">{t('planning.field.inclusions')}</Words>
+          {inclusions.map((item) => (
+            <IconLine key={item} icon="check" text={item} />
+          ))}
+        </Stack>
+      )}
+    </Stack>
+  );
+}

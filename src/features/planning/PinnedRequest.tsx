@@ -1,0 +1,145 @@
+import { HOUR_MS } from '@eight-bells/contract/core/time';
+import { REPLY_TIMEOUT_HOURS, type RequestReason, type TripRequest } from '@eight-bells/contract/planning/request';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { t } from '../../i18n/t';
+import { themedStyles } from '../../theme/themedStyles';
+import { size, space, stroke, textGrowth } from '../../theme/tokens';
+import { ActionButton } from '../../ui/ActionButton';
+import { Glyph } from '../../ui/Glyph';
+import { ListRow } from '../../ui/ListRow';
+import { Row } from '../../ui/Row';
+import { Tappable } from '../../ui/Tappable';
+import { TappableRow } from '../../ui/TappableRow';
+import { Words } from '../../ui/Words';
+import { formatRequestStatus, formatService, formatTrip } from './formatRequest';
+import { RequestSheet } from './RequestSheet';
+import { useOpenOffers } from './useOpenOffers';
+import { useRequest } from './useRequest';
+import { useViewerRole } from './useViewerRole';
+
+/** Reasons that leave the family without a boat for their date. */
+const NO_BOAT_REASONS: RequestReason[] = ['declined', 'dayTaken', 'boatRemoved'];
+
+function CompareButton() {
+  const navigation = useNavigation();
+  const { offers } = useOpenOffers();
+  if (offers.length < 2) return null;
+  return (
+    <ActionButton
+      compact
+      kind="secondary"
+      label={t('planning.compare.short')}
+      aria-label={t('planning.compare.prompt', { count: offers.length })}
+      onPress={() => navigation.navigate('CompareOffers')}
+    />
+  );
+}
+
+function NextActionButton({ request }: { request: TripRequest }) {
+  const navigation = useNavigation();
+  const viewerRole = useViewerRole(request);
+  const { id: requestId, bookingId, status } = request;
+  if (bookingId) {
+    return (
+      <ActionButton
+        compact
+        kind="secondary"
+        label={t('planning.request.viewBooking')}
+        onPress={() => navigation.navigate('BookingDetail', { bookingId })}
+      />
+    );
+  }
+  if (viewerRole === 'family') return status === 'offered' ? <CompareButton /> : null;
+  if (status !== 'new' || !request.boat.listed) return null;
+  return (
+    <ActionButton
+      compact
+      label={t('planning.offerForm.send')}
+      onPress={() => navigation.navigate('OfferForm', { requestId })}
+    />
+  );
+}
+
+function OtherBoatsRow({ request: { id, reason, unansweredSince } }: { request: TripRequest }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const nowMs = useNow().getTime();
+  const waitedMs = unansweredSince ? nowMs - Date.parse(unansweredSince) : 0;
+  const isReplyOverdue = waitedMs >= REPLY_TIMEOUT_HOURS.showOtherBoats * HOUR_MS;
+  const needsAnotherBoat = reason !== null && NO_BOAT_REASONS.includes(reason);
+  if (!isReplyOverdue && !needsAnotherBoat) return null;
+  return (
+    <View style={styles.suggestion}>
+      <ListRow
+        icon="sailing"
+        label={t(needsAnotherBoat ? 'planning.request.askAnother' : 'planning.request.noReply')}
+        onPress={() => navigation.navigate('OtherBoats', { requestId: id })}
+      />
+    </View>
+  );
+}
+
+function RequestStrip({ request }: { request: TripRequest }) {
+  const styles = useStyles();
+  const viewerRole = useViewerRole(request);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const headline = formatTrip({ date: request.date, groupSize: request.groupSize });
+  const detail = `${formatRequestStatus(request, viewerRole)} · ${formatService(request.serviceType)}`;
+  return (
+    <>
+      <Row style={styles.row}>
+        <Tappable
+          aria-label={t('planning.request.open', { summary: `${headline} · ${detail}` })}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.summary}
+        >
+          <Row gap="hair">
+            <Words kind="strong" tone="accent" numberOfLines={1} maxFontSizeMultiplier={textGrowth.fixed}>
+              {headline}
+            </Words>
+            <Glyph name="expand-more" tone="accent" />
+          </Row>
+          <Words kind="detail" tone="soft" numberOfLines={1} maxFontSizeMultiplier={textGrowth.fixed}>
+            {detail}
+          </Words>
+        </Tappable>
+        <View style={styles.action}>
+          <NextActionButton request={request} />
+        </View>
+      </Row>
+      {viewerRole === 'family' && <OtherBoatsRow request={request} />}
+      {isSheetOpen && <RequestSheet request={request} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+/** The compact strip above a conversation. It opens the request's details and shows the next action. */
+export function PinnedRequest({ requestId }: { requestId: string }) {
+  const styles = useStyles();
+  const { data: request, isError, refetch } = useRequest(requestId);
+  return (
+    <View style={styles.strip}>
+      {request ? (
+        <RequestStrip key={request.id} request={request} />
+      ) : (
+        <TappableRow
+          label={t(isError ? 'planning.request.loadFailed' : 'planning.request.loading')}
+          disabled={!isError}
+          onPress={refetch}
+          style={styles.row}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ card, line, tones }) => ({
+  strip: { borderBottomWidth: stroke.thin, borderColor: line, backgroundColor: card },
+  row: { minHeight: size.bar + space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  summary: { flex: 1, justifyContent: 'center' },
+  action: { maxWidth: '45%' },
+  suggestion: { paddingHorizontal: space.lg, backgroundColor: tones.info.fill },
+}));

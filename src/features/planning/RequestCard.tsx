@@ -1,0 +1,35 @@
+import type { TripRequest } from '@eight-bells/contract/planning/request';
+import { StyleSheet } from 'react-native';
+import { t } from '../../i18n/t';
+import { size } from '../../theme/tokens';
+import { Card } from '../../ui/Card';
+import { Divider } from '../../ui/Divider';
+import { Words } from '../../ui/Words';
+import { RequestFacts } from './RequestFacts';
+import { useRequest } from './useRequest';
+import { useViewerRole } from './useViewerRole';
+
+function LoadedRequestCard({ request }: { request: TripRequest }) {
+  const viewerRole = useViewerRole(request);
+  return (
+    <Card style={styles.card}>
+      <RequestFacts request={request} />
+      {viewerRole === 'family' && request.unansweredSince !== null && (
+        <>
+          <Divider />
+          <Words kind="detail" tone="soft">
+            {t('planning.request.nextStep', { name: request.captain.name })} {t('planning.nothingCharged')}
+          </Words>
+        </>
+      )}
+    </Card>
+  );
+}
+
+/** The current request at the start of the conversation, so that the wishes are visible without a tap. */
+export function RequestCard({ requestId }: { requestId: string }) {
+  const { data: request } = useRequest(requestId, { staleTime: Infinity });
+  return request ? <LoadedRequestCard request={request} /> : null;
+}
+
+const styles = StyleSheet.create({ card: { width: '100%', maxWidth: size.sheet, alignSelf: 'center' } });

@@ -1,0 +1,34 @@
+import { formatDay } from '@eight-bells/contract/core/time';
+import type { RequestSummary } from '@eight-bells/contract/planning/request';
+import { t } from '../../i18n/t';
+import { FactRow } from '../../ui/FactRow';
+import { Stack } from '../../ui/Stack';
+import { formatGuests, formatService } from './formatRequest';
+import { IconLine } from './IconLine';
+
+const NOTE_FIELDS = [
+  { name: 'inMemoryOf', icon: 'local-florist' },
+  { name: 'mobilityNeeds', icon: 'accessible' },
+  { name: 'wishes', icon: 'notes' },
+] as const;
+
+export function RequestFacts({ request }: { request: RequestSummary }) {
+  const date = formatDay(request.date);
+  const service = t('planning.offer.serviceForGuests', {
+    service: formatService(request.serviceType),
+    guests: formatGuests(request.groupSize),
+  });
+  const boat = t('planning.request.boatAt', { boat: request.boat.name, harbor: request.boat.departureName });
+  return (
+    <Stack>
+      <Stack gap="xs">
+        <IconLine icon="event" text={request.flexibleDates ? t('planning.request.flexibleDate', { date }) : date} />
+        <IconLine icon="people-outline" text={service} />
+        <IconLine icon="sailing" text={boat} />
+      </Stack>
+      {NOTE_FIELDS.filter(({ name }) => request[name]).map(({ name, icon }) => (
+        <FactRow key={name} icon={icon} label={t(`planning.field.${name}`)} value={request[name]} />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,24 @@
+import { formatDay } from '@eight-bells/contract/core/time';
+import type { Role, ServiceType } from '@eight-bells/contract/core/wire';
+import type { RequestSummary, TripBasics } from '@eight-bells/contract/planning/request';
+import { t } from '../../i18n/t';
+
+export const formatGuests = (count: number): string => t('planning.guests', { count });
+
+export const formatService = (serviceType: ServiceType): string => t(`planning.service.${serviceType}`);
+
+/** Joins the fields that are present, for example "Ash scattering · Sat, Mar 6 · 6 guests". */
+export function formatTrip({ serviceType, date, groupSize }: Partial<TripBasics>): string {
+  const parts = [
+    serviceType && formatService(serviceType),
+    date && formatDay(date, 'short'),
+    groupSize && formatGuests(groupSize),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatRequestStatus({ status, reason }: RequestSummary, viewerRole: Role): string {
+  if (reason) return t(`planning.request.reason.${reason}`);
+  if (status === 'new' && viewerRole === 'family') return t('planning.request.status.waiting');
+  return t(`planning.request.status.${status}`);
+}
