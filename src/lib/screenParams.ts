@@ -8,6 +8,8 @@ export interface RequestPrefill {
   guests?: number;
   serviceType?: ServiceType;
   wheelchair?: boolean;
+  /** An earlier request whose wishes and other details are copied. */
+  sourceRequestId?: string;
 }
 
 export type TabParams = {
@@ -47,6 +49,10 @@ export type StackParams = {
   Shortlist: undefined;
 
   RequestForm: { boatId: string; prefill?: RequestPrefill };
+  ChangeRequest: { requestId: string };
+  OtherBoats: { requestId: string };
+  OfferForm: { requestId: string };
+  CompareOffers: undefined;
 
   Conversation: { conversationId: string };
 

@@ -1,6 +1,5 @@
 import type { z } from 'zod';
 import { type ConversationBroadcasts, conversationEvents } from '../conversations/socketEvents';
-import type { Offer } from '../planning/offer';
 import type { ErrorReply } from './wire';
 
 /** Every event that the server listens for. */
@@ -19,7 +18,6 @@ export type ClientEvents = {
 };
 
 export interface ServerEvents extends ConversationBroadcasts {
-  'offer:new': (offer: Offer) => void;
   /** What the API answers at or under these paths is no longer what the app holds. */
   changed: (change: { paths: string[] }) => void;
 }

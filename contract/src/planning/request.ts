@@ -77,6 +77,9 @@ export const tripRequest = requestSummary.extend({
   }),
   offers: z.array(offer).describe('Newest first'),
   bookingId: z.string().nullable(),
+  bookingStartTime: instant
+    .nullable()
+    .describe("Differs from the accepted offer's once the booking is moved"),
   unansweredSince: instant.nullable().describe('When it was sent or changed, if the captain is silent since'),
 });
 export type TripRequest = z.infer<typeof tripRequest>;

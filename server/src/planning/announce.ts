@@ -27,11 +27,11 @@ export async function recordEvent(
   event: PlanningEvent,
   { senderId, note }: EventSource,
 ): Promise<void> {
-  const line = { conversationId: participants.conversationId, senderId: senderId ?? null };
+  const envelope = { conversationId: participants.conversationId, senderId: senderId ?? null };
   announcePlanningChange(tx, participants);
-  await appendMessage(tx, { ...line, event });
+  await appendMessage(tx, { ...envelope, event });
   if (!note) return;
   const isFromCaptain = senderId === participants.captainId;
   const text = isFromCaptain ? hideContactDetails(note, await readCaptainContacts(tx, senderId)) : note;
-  await appendMessage(tx, { ...line, text });
+  await appendMessage(tx, { ...envelope, text, contactHidden: text !== note });
 }

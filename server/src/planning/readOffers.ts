@@ -6,7 +6,7 @@ import type { Context } from '../core/context';
 import { zoned } from '../core/harborTime';
 import { mapPage, pageByTime } from '../core/paging';
 import { refuse } from '../core/refusal';
-import { refundDeadlinesOf } from '../payments/refundDeadlines';
+import { getRefundDeadlines } from '../payments/refundDeadlines';
 import { hasParticipant, isHeld, selectOffers } from './rows';
 
 const selectOffersWithPrevious = (ctx: Context) =>
@@ -42,7 +42,7 @@ function serializeOffer(
     ...zoned('expiresAt', row.expiresAt, timeZone),
     status,
     reason: status === 'expired' ? 'offerExpired' : row.reason,
-    refundDeadlines: refundDeadlinesOf(row.amountCents, row.startTime, timeZone),
+    refundDeadlines: getRefundDeadlines(row.amountCents, row.startTime, timeZone),
     previous: previous && {
       ...previous,
       ...zoned('startTime', new Date(previous.startTime), previous.timeZone),

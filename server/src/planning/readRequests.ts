@@ -18,7 +18,7 @@ export async function readRequest(ctx: Context, requestId: string, userId: strin
   await expireDueOffers(ctx, userId);
   const row = await selectRequests(ctx)
     .leftJoin('bookings', 'bookings.requestId', 'requests.id')
-    .select(['bookings.id as bookingId', unansweredSince])
+    .select(['bookings.id as bookingId', 'bookings.startTime as bookingStartTime', unansweredSince])
     .where('requests.id', '=', requestId)
     .where(hasParticipant(userId))
     .executeTakeFirst();
@@ -26,6 +26,7 @@ export async function readRequest(ctx: Context, requestId: string, userId: strin
   return {
     ...serializeSummary(row),
     bookingId: row.bookingId,
+    bookingStartTime: row.bookingStartTime && instantIn(row.bookingStartTime, row.boat.timeZone),
     unansweredSince: row.unansweredSince && instantIn(row.unansweredSince, row.boat.timeZone),
     offers: await listRequestOffers(ctx, requestId),
   };

@@ -5,7 +5,6 @@ import { isOpenRequest } from '@eight-bells/contract/planning/request';
 import { alertUser } from '../alerts/alertUser';
 import { appendMessage } from '../conversations/appendMessage';
 import { type Context, transact } from '../core/context';
-import { fromWallClock, instantIn } from '../core/harborTime';
 import { emitTo } from '../core/live';
 import { refuse } from '../core/refusal';
 import { buildNewOfferAlert } from './alerts';
@@ -16,7 +15,7 @@ import { setOfferEnded } from './endOffer';
 import { readOffer } from './readOffers';
 import { lockRequest, findOpenOffer, type RequestRow } from './rows';
 import { setRequestStatus } from './setRequestStatus';
-import { requireFutureDay } from './tripDays';
+import { requireFutureDay, resolveStartTime } from './tripDays';
 
 function buildSchedule(ctx: Context, request: RequestRow, terms: NewOffer) {
   const { date = request.date, localTime, expiresInDays } = terms;
@@ -24,12 +23,7 @@ function buildSchedule(ctx: Context, request: RequestRow, terms: NewOffer) {
   const createdAt = ctx.clock.now();
   // `request.date` may be today by now. It remains valid until `localTime` has passed.
   if (date !== request.date) requireFutureDay(ctx, date, timeZone);
-  const startTime = fromWallClock(date, localTime, timeZone);
-  if (startTime <= createdAt) refuse('start_time_passed', { field: 'localTime' });
-  if (!instantIn(startTime, timeZone).startsWith(`${date}T${localTime}`)) {
-    refuse('start_time_skipped', { field: 'localTime' });
-  }
-
+  const startTime = resolveStartTime(ctx, date, localTime, timeZone);
   const expiresAt = new Date(Math.min(createdAt.getTime() + expiresInDays * DAY_MS, startTime.getTime()));
   const remindAt = new Date(expiresAt.getTime() - DAY_MS);
   return {

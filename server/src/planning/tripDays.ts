@@ -3,11 +3,11 @@ import { shiftDay } from '@eight-bells/contract/core/time';
 import type { BoatDays } from '@eight-bells/contract/planning/boat';
 import { takenDays } from '../calendar/captainDays';
 import type { Context } from '../core/context';
-import { dateIn } from '../core/harborTime';
+import { dateIn, fromWallClock, instantIn } from '../core/harborTime';
 import { refuse } from '../core/refusal';
 
 /** The inclusive range of dates that can be requested in `timeZone`. */
-export function getRequestableRange(ctx: Context, timeZone: string) {
+function getRequestableRange(ctx: Context, timeZone: string) {
   const today = dateIn(ctx.clock.now(), timeZone);
   return { from: shiftDay(today, 1), to: shiftDay(today, LIMITS.daysAhead) };
 }
@@ -18,6 +18,21 @@ export function requireFutureDay(ctx: Context, date: string, timeZone: string): 
   if (date > to) refuse('date_too_far', { field: 'date', limit: LIMITS.daysAhead });
 }
 
+/** Converts a wall-clock time to an instant. Refuses a past time, and one that daylight saving time skips. */
+export function resolveStartTime(ctx: Context, date: string, localTime: string, timeZone: string): Date {
+  const startTime = fromWallClock(date, localTime, timeZone);
+  if (startTime <= ctx.clock.now()) refuse('start_time_passed', { field: 'localTime' });
+  if (!instantIn(startTime, timeZone).startsWith(`${date}T${localTime}`)) {
+    refuse('start_time_skipped', { field: 'localTime' });
+  }
+  return startTime;
+}
+
+export async function readCaptainDays(ctx: Context, captainId: string, timeZone: string): Promise<BoatDays> {
+  const range = getRequestableRange(ctx, timeZone);
+  return { ...range, taken: await takenDays(ctx, captainId, range) };
+}
+
 export async function readBoatDays(ctx: Context, boatId: string): Promise<BoatDays> {
   const boat = await ctx.db
     .selectFrom('boats')
@@ -26,6 +41,5 @@ export async function readBoatDays(ctx: Context, boatId: string): Promise<BoatDa
     .where('listedUntil', '>', ctx.clock.now())
     .executeTakeFirst();
   if (!boat) refuse('not_found');
-  const span = getRequestableRange(ctx, boat.timeZone);
-  return { ...span, taken: await takenDays(ctx, boat.captainId, span) };
+  return readCaptainDays(ctx, boat.captainId, boat.timeZone);
 }

@@ -113,6 +113,13 @@ function LoadedOfferCard({ offer, request }: { offer: Offer; request: TripReques
           )}
         </Stack>
         {isOpen ? <OpenOfferBody offer={offer} /> : <EndedOfferBody offer={offer} />}
+        {status === 'accepted' &&
+          request.bookingStartTime &&
+          request.bookingStartTime !== offer.startTime && (
+            <Words kind="detail" tone="caution">
+              {t('planning.offer.rescheduled')}
+            </Words>
+          )}
         <OfferActions offer={offer} status={status} request={request} />
       </Stack>
     </Card>

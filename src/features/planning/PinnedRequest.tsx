@@ -1,5 +1,9 @@
 import { HOUR_MS } from '@eight-bells/contract/core/time';
-import { REPLY_TIMEOUT_HOURS, type RequestReason, type TripRequest } from '@eight-bells/contract/planning/request';
+import {
+  REPLY_TIMEOUT_HOURS,
+  type RequestReason,
+  type TripRequest,
+} from '@eight-bells/contract/planning/request';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -14,7 +18,7 @@ import { Row } from '../../ui/Row';
 import { Tappable } from '../../ui/Tappable';
 import { TappableRow } from '../../ui/TappableRow';
 import { Words } from '../../ui/Words';
-import { formatRequestStatus, formatService, formatTrip } from './formatRequest';
+import { formatRequestStatus, formatService, formatTrip, getTripDate } from './formatRequest';
 import { RequestSheet } from './RequestSheet';
 import { useOpenOffers } from './useOpenOffers';
 import { useRequest } from './useRequest';
@@ -86,7 +90,7 @@ function RequestStrip({ request }: { request: TripRequest }) {
   const styles = useStyles();
   const viewerRole = useViewerRole(request);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const headline = formatTrip({ date: request.date, groupSize: request.groupSize });
+  const headline = formatTrip({ date: getTripDate(request), groupSize: request.groupSize });
   const detail = `${formatRequestStatus(request, viewerRole)} · ${formatService(request.serviceType)}`;
   return (
     <>

@@ -1,9 +1,9 @@
 import { formatDay } from '@eight-bells/contract/core/time';
-import type { RequestSummary } from '@eight-bells/contract/planning/request';
+import type { TripRequest } from '@eight-bells/contract/planning/request';
 import { t } from '../../i18n/t';
 import { FactRow } from '../../ui/FactRow';
 import { Stack } from '../../ui/Stack';
-import { formatGuests, formatService } from './formatRequest';
+import { formatGuests, formatService, getTripDate } from './formatRequest';
 import { IconLine } from './IconLine';
 
 const NOTE_FIELDS = [
@@ -12,8 +12,8 @@ const NOTE_FIELDS = [
   { name: 'wishes', icon: 'notes' },
 ] as const;
 
-export function RequestFacts({ request }: { request: RequestSummary }) {
-  const date = formatDay(request.date);
+export function RequestFacts({ request }: { request: TripRequest }) {
+  const date = formatDay(getTripDate(request));
   const service = t('planning.offer.serviceForGuests', {
     service: formatService(request.serviceType),
     guests: formatGuests(request.groupSize),
@@ -22,7 +22,12 @@ export function RequestFacts({ request }: { request: RequestSummary }) {
   return (
     <Stack>
       <Stack gap="xs">
-        <IconLine icon="event" text={request.flexibleDates ? t('planning.request.flexibleDate', { date }) : date} />
+        <IconLine
+          icon="event"
+          text={
+            request.flexibleDates && !request.bookingId ? t('planning.request.flexibleDate', { date }) : date
+          }
+        />
         <IconLine icon="people-outline" text={service} />
         <IconLine icon="sailing" text={boat} />
       </Stack>

@@ -60,16 +60,24 @@ export function RequestSheet({ request, onClose }: RequestSheetProps) {
     onClose();
     navigation.navigate(screen, { requestId: request.id });
   };
-  const title = isFamily ? t('planning.request.familyTitle') : t('planning.request.captainTitle', request.family);
+  const title = isFamily
+    ? t('planning.request.familyTitle')
+    : t('planning.request.captainTitle', request.family);
   return (
     <Sheet title={title} onClose={onClose}>
       <Tag label={formatRequestStatus(request, viewerRole)} tone={STATUS_TONES[request.status]} />
       <RequestFacts request={request} />
-      {isOpen && !request.boat.listed && <StatusPanel tone="caution" body={t('planning.request.boatUnlisted')} />}
+      {isOpen && !request.boat.listed && (
+        <StatusPanel tone="caution" body={t('planning.request.boatUnlisted')} />
+      )}
       {(isOpen || canAskAnother) && (
         <RowGroup>
           {isEditable && isFamily && (
-            <ListRow icon="edit" label={t('planning.request.change')} onPress={() => openScreen('ChangeRequest')} />
+            <ListRow
+              icon="edit"
+              label={t('planning.request.change')}
+              onPress={() => openScreen('ChangeRequest')}
+            />
           )}
           {isEditable && !isFamily && (
             <ListRow
@@ -79,7 +87,11 @@ export function RequestSheet({ request, onClose }: RequestSheetProps) {
             />
           )}
           {canAskAnother && (
-            <ListRow icon="sailing" label={t('planning.request.askAnother')} onPress={() => openScreen('OtherBoats')} />
+            <ListRow
+              icon="sailing"
+              label={t('planning.request.askAnother')}
+              onPress={() => openScreen('OtherBoats')}
+            />
           )}
           {isOpen && (
             <ListRow

@@ -22,7 +22,9 @@ interface QuestionsSheetProps {
 }
 
 function QuestionsSheet({ request, onSelect, onClose }: QuestionsSheetProps) {
-  const questions = [request.serviceType, ...COMMON_QUESTIONS].map((key) => t(`planning.replies.question.${key}`));
+  const questions = [request.serviceType, ...COMMON_QUESTIONS].map((key) =>
+    t(`planning.replies.question.${key}`),
+  );
   return (
     <Sheet title={t('planning.replies.questionsTitle')} onClose={onClose}>
       <Words tone="soft">{t('planning.replies.questionsHint')}</Words>
@@ -74,7 +76,9 @@ export function SuggestedReplies({ requestId, draft, onSelect }: SuggestedReplie
         onPress={openSheet}
       />
       {isOpen && isCaptain && <SavedRepliesSheet draft={draft} onSelect={selectText} onClose={closeSheet} />}
-      {isOpen && !isCaptain && <QuestionsSheet request={request} onSelect={selectText} onClose={closeSheet} />}
+      {isOpen && !isCaptain && (
+        <QuestionsSheet request={request} onSelect={selectText} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -1,11 +1,11 @@
-import { formatDay } from '@eight-bells/contract/core/time';
+import { dayOf, formatDay } from '@eight-bells/contract/core/time';
 import type { Role, ServiceType } from '@eight-bells/contract/core/wire';
-import type { RequestSummary, TripBasics } from '@eight-bells/contract/planning/request';
+import type { RequestSummary, TripBasics, TripRequest } from '@eight-bells/contract/planning/request';
 import { t } from '../../i18n/t';
 
-export const formatGuests = (count: number): string => t('planning.guests', { count });
+export const formatGuests = (count: number): string => t('search.guests', { count });
 
-export const formatService = (serviceType: ServiceType): string => t(`planning.service.${serviceType}`);
+export const formatService = (serviceType: ServiceType): string => t(`search.service.${serviceType}`);
 
 /** Joins the fields that are present, for example "Ash scattering · Sat, Mar 6 · 6 guests". */
 export function formatTrip({ serviceType, date, groupSize }: Partial<TripBasics>): string {
@@ -16,6 +16,10 @@ export function formatTrip({ serviceType, date, groupSize }: Partial<TripBasics>
   ];
   return parts.filter(Boolean).join(' · ');
 }
+
+/** The booked date once there is a booking, because an offer or a reschedule can change it. */
+export const getTripDate = ({ bookingStartTime, date }: TripRequest): string =>
+  bookingStartTime ? dayOf(bookingStartTime) : date;
 
 export function formatRequestStatus({ status, reason }: RequestSummary, viewerRole: Role): string {
   if (reason) return t(`planning.request.reason.${reason}`);

@@ -21,7 +21,9 @@ function describePriceChange(previous: Terms, current: Terms): string {
 
 function describeStartChange(previous: Terms, current: Terms): string {
   const format = dayOf(previous.startTime) === dayOf(current.startTime) ? formatTime : formatMoment;
-  return t('planning.offer.changes.startTime', { previous: format(previous.startTime, previous.startTimeZone) });
+  return t('planning.offer.changes.startTime', {
+    previous: format(previous.startTime, previous.startTimeZone),
+  });
 }
 
 /** One line for each difference between two consecutive offers. */

@@ -1,8 +1,6 @@
 import type { planningErrors } from '@eight-bells/contract/planning/errors';
 
 export const planning = {
-  service: { scattering: 'Ash scattering', burial: 'Full-body burial' },
-  guests: { one: '1 guest', other: '%{count} guests' },
   nothingCharged: 'Nothing is charged until you accept an offer.',
   field: {
     date: 'Date',
@@ -110,7 +108,9 @@ export const planning = {
     otherDate: 'This is a different day. The request was for %{date}.',
     openUntil: 'Open until %{time}',
     expiredHint: 'It ended on %{time}. You can ask the captain to send it again.',
-    contactHidden: 'We replaced your phone number or email address. The family gets your contact details after booking.',
+    contactHidden:
+      'We replaced your phone number or email address. The family gets your contact details after booking.',
+    rescheduled: 'The trip has since been moved. The booking has the current date and time.',
     showDetails: 'Show details',
     hideDetails: 'Hide details',
     accept: 'Accept',
@@ -196,7 +196,8 @@ export const planning = {
     },
   },
   otherBoats: {
-    intro: 'These boats near %{city} can take your group. Choose one and we fill in the same request for you.',
+    intro:
+      'These boats near %{city} can take your group. Choose one and we fill in the same request for you.',
     anyDate: 'Include boats that are busy that day',
     alreadyAsked: 'Already asked',
     emptyTitle: 'No other boats match nearby',
@@ -210,13 +211,11 @@ export const planning = {
     promptDetail: 'See price, time and boat side by side.',
     scrollHint: 'Slide sideways to see all %{count} offers.',
     lowest: 'Lowest',
-    capacity: 'Up to %{count} guests',
     restroom: 'Restroom',
     noRestroom: 'No restroom',
     shade: 'Shade',
     noShade: 'No shade',
     boarding: 'Boarding',
-    boardingType: { rollOn: 'Wheelchair roll-on', assisted: 'With help from the crew', steps: 'By steps' },
     otherDate: 'Not the day you asked for',
     noInclusions: 'Nothing listed',
     accept: 'Accept the offer for %{boat}',
@@ -230,7 +229,10 @@ export const planning = {
     title: { one: 'You have one other request open', other: 'You have %{count} other requests open' },
     body: 'You also asked about %{boats}. We can send your thanks and say that you have booked another boat.',
     action: { one: 'Close the other request', other: 'Close the other requests' },
-    done: { one: 'We closed the request and thanked the captain.', other: 'We closed %{count} requests and thanked the captains.' },
+    done: {
+      one: 'We closed the request and thanked the captain.',
+      other: 'We closed %{count} requests and thanked the captains.',
+    },
     held: 'A payment is under way for the other request, so it stays open.',
   },
   event: {
