@@ -1,7 +1,7 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { PALETTES } from '../../../src/theme/palettes';
-import { corner, size, space, stroke } from '../../../src/theme/tokens';
+import { corner, size, stroke } from '../../../src/theme/tokens';
 import { type Camera, SCALE, type Viewport, zoomed } from './camera';
 
 const STEPS = [
