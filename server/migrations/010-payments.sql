@@ -23,6 +23,7 @@ create table payments (
   created_at timestamptz not null,
   constraint refunds_within_charge check (refund_cents between 0 and amount_cents),
   check (refund_owed_cents between 0 and refund_cents),
+  check ((status = 'failed') = (failure is not null)),
   check (num_nonnulls(offer_id, order_id) = 1)
 );
 create unique index one_live_payment_per_offer on payments (offer_id) where status in ('open', 'paid');
