@@ -1,8 +1,15 @@
 import type { ServiceType } from '../core/wire';
 import type { PriceItem } from './boat';
 
-const costOf = (item: PriceItem, guests: number): number =>
-  item.unit === 'perGuest' ? item.amountCents * guests : item.amountCents;
+/** The items that apply to `service`, each with its cost for `guests` people. */
+function listItemCosts(prices: readonly PriceItem[], service: ServiceType, guests: number) {
+  return prices
+    .filter((item) => (item.serviceType ?? service) === service)
+    .map((item) => ({ item, costCents: item.amountCents * (item.unit === 'perGuest' ? guests : 1) }));
+}
+
+export const listExtras = (prices: readonly PriceItem[], service: ServiceType, guests: number) =>
+  listItemCosts(prices, service, guests).filter(({ item }) => item.kind === 'extra');
 
 export interface Estimate {
   lines: { item: PriceItem; costCents: number }[];
@@ -15,14 +22,12 @@ export function estimatePrice(
   service: ServiceType,
   guests: number,
 ): Estimate | null {
-  const costed = prices
-    .filter((item) => (item.serviceType ?? service) === service)
-    .map((item) => ({ item, costCents: costOf(item, guests) }));
-  const [cheapest] = costed
+  const itemCosts = listItemCosts(prices, service, guests);
+  const [cheapest] = itemCosts
     .filter(({ item }) => item.kind === 'package')
     .sort((a, b) => a.costCents - b.costCents);
   if (!cheapest) return null;
-  const lines = [cheapest, ...costed.filter(({ item }) => item.kind === 'required')];
+  const lines = [cheapest, ...itemCosts.filter(({ item }) => item.kind === 'required')];
   return { lines, totalCents: lines.reduce((total, { costCents }) => total + costCents, 0) };
 }
 

@@ -4,7 +4,9 @@ import { t } from '../../i18n/t';
 import { size } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
+import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
+import { ProveEmailPrompt } from '../accounts/ProveEmailPrompt';
 import { RequestFacts } from './RequestFacts';
 import { useRequest } from './useRequest';
 import { useViewerRole } from './useViewerRole';
@@ -12,17 +14,20 @@ import { useViewerRole } from './useViewerRole';
 function LoadedRequestCard({ request }: { request: TripRequest }) {
   const viewerRole = useViewerRole(request);
   return (
-    <Card style={styles.card}>
-      <RequestFacts request={request} />
-      {viewerRole === 'family' && request.unansweredSince !== null && (
-        <>
-          <Divider />
-          <Words kind="detail" tone="soft">
-            {t('planning.request.nextStep', { name: request.captain.name })} {t('planning.nothingCharged')}
-          </Words>
-        </>
-      )}
-    </Card>
+    <Stack style={styles.card}>
+      <Card>
+        <RequestFacts request={request} />
+        {viewerRole === 'family' && request.unansweredSince !== null && (
+          <>
+            <Divider />
+            <Words kind="detail" tone="soft">
+              {t('planning.request.nextStep', { name: request.captain.name })} {t('planning.nothingCharged')}
+            </Words>
+          </>
+        )}
+      </Card>
+      {viewerRole === 'family' && <ProveEmailPrompt />}
+    </Stack>
   );
 }
 
