@@ -76,6 +76,7 @@ export function fakeDevice() {
         outcome: 'picked',
         photos: [{ uri: 'file:///cache/picked.jpg', width: 1200, height: 800 }],
       }),
+      recoverPendingPhoto: answering(null),
     },
     keptFiles: fakeKeptFiles(),
     reminders: { ...allowed(), replaceAll: answering(), onOpened: jest.fn(() => () => {}) },

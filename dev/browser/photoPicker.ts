@@ -4,4 +4,5 @@ import { testControls } from './testControls';
 
 export const photoPicker: PhotoPicker = {
   pick: (source, limit) => (testControls().photoPicker ?? real).pick(source, limit),
+  recoverPendingPhoto: real.recoverPendingPhoto,
 };

@@ -4,7 +4,7 @@ import type { Locator, Permission, PhotoPicker, Reminder } from '../../src/servi
 interface TestControls {
   apiUrl?: string;
   locator?: Partial<Locator>;
-  photoPicker?: PhotoPicker;
+  photoPicker?: Pick<PhotoPicker, 'pick'>;
   /** Saved data refuses a longer value, as Android does near 2 MB. */
   storageLimitBytes?: number;
   /** The answer to the reminders prompt, which is otherwise `granted`. */

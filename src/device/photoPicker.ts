@@ -49,6 +49,12 @@ async function fromLibrary(limit: number): Promise<PhotoPick> {
   return convert(result, limit);
 }
 
+async function recoverPendingPhoto(): Promise<PickedPhoto | null> {
+  const result = await ImagePicker.getPendingResultAsync();
+  const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+  return asset ? toJpeg(asset.uri) : null;
+}
+
 // Before Android 10 the camera also asks for storage, and reports a refusal as this error.
 const isRefusal = (error: unknown) =>
   error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS';
@@ -58,4 +64,5 @@ export const photoPicker: PhotoPicker = {
     (source === 'camera' ? fromCamera() : fromLibrary(limit)).catch((error: unknown) => ({
       outcome: isRefusal(error) ? 'denied' : 'unreadable',
     })),
+  recoverPendingPhoto,
 };

@@ -43,6 +43,8 @@ export type PhotoPick =
 
 export interface PhotoPicker {
   pick: (source: 'library' | 'camera', limit: number) => Promise<PhotoPick>;
+  /** The photo picked just before Android killed the app behind the picker, or null. Returned once. */
+  recoverPendingPhoto: () => Promise<PickedPhoto | null>;
 }
 
 /** Files that outlive a restart. Save the name and not the address: iOS moves the folder on update. */

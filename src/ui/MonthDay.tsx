@@ -22,6 +22,8 @@ export interface DayMark {
 export interface DayRules {
   onPick: (day: string) => void;
   selected?: string;
+  /** Outlined, and the month that the grid opens on when nothing is selected. */
+  today?: string;
   min?: string;
   max?: string;
   isDisabled?: (day: string) => boolean;
@@ -54,6 +56,7 @@ export function MonthDay({ date }: { date?: DateData }) {
         styles.day,
         rules.marks && styles.roomy,
         mark && { backgroundColor: tones[mark.tone].fill },
+        day === rules.today && styles.today,
         selected && styles.selected,
       ]}
     >
@@ -85,6 +88,7 @@ const useStyles = themedStyles(({ accent, card, controlLine }) => ({
   },
   roomy: { minHeight: size.touch + space.md },
   mark: { position: 'absolute', bottom: space.hair },
+  today: { borderWidth: stroke.bold, borderColor: accent },
   selected: { backgroundColor: accent },
   struck: { color: controlLine, textDecorationLine: 'line-through' },
 }));

@@ -33,7 +33,7 @@ function monthWithin(day: string, { min, max }: DayRules): string {
 export function MonthGrid({ onMonthChange, years, steady, ...rules }: MonthGridProps & { steady?: boolean }) {
   const styles = useStyles();
   const [month, setMonth] = useState(() =>
-    monthWithin(rules.selected || format(new Date(), 'yyyy-MM-dd'), rules),
+    monthWithin(rules.selected || rules.today || format(new Date(), 'yyyy-MM-dd'), rules),
   );
 
   const turn = (months: number) => {

@@ -22,15 +22,18 @@ interface PhotoChooserProps {
   limit?: number;
   onClose: () => void;
   onChosen: (photos: KeptPhoto[]) => unknown;
+  /** Awaited with `true` before the system picker opens, and called with `false` after it closes. */
+  onPickingChange?: (isPicking: boolean) => unknown;
 }
 
 /** Offers the library or the camera. Keep it mounted while closed: it also shows the hint after a denial. */
-export function PhotoChooser({ open, limit = 1, onClose, onChosen }: PhotoChooserProps) {
+export function PhotoChooser({ open, limit = 1, onClose, onChosen, onPickingChange }: PhotoChooserProps) {
   const { photoPicker, openSettings } = useDevice();
   const [denied, setDenied] = useState<Source | null>(null);
 
-  async function pick(source: Source): Promise<void> {
+  async function pickPhotos(source: Source): Promise<void> {
     try {
+      await onPickingChange?.(true);
       const result = await photoPicker.pick(source, limit);
       if (result.outcome === 'picked') onChosen(await Promise.all(result.photos.map(keepPhoto)));
       if (result.outcome === 'denied') setDenied(source);
@@ -39,11 +42,12 @@ export function PhotoChooser({ open, limit = 1, onClose, onChosen }: PhotoChoose
       reportError(error);
       showNotice({ tone: 'danger', text: t('photos.notKept') });
     }
+    onPickingChange?.(false);
   }
 
   function choose(source: Source): void {
     onClose();
-    afterDismissal(() => void pick(source));
+    afterDismissal(() => void pickPhotos(source));
   }
 
   function goToSettings(): void {

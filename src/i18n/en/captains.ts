@@ -4,7 +4,6 @@ export const captains = {
   title: 'License and insurance',
   onboardingTitle: 'Become a captain',
   continue: 'Continue',
-  finishLater: 'Finish later',
   status: {
     pending: {
       title: 'We are reviewing your papers',
@@ -80,7 +79,7 @@ export const captains = {
     send: 'Send for review',
     sent: 'Your papers are sent.',
   },
-  papers: { current: 'Papers on file', submitted: 'What you sent' },
+  papers: { current: 'Papers on file', submitted: 'New papers' },
   next: {
     boats: 'Your boats',
     boatsDetail: 'Add a boat or change a listing',

@@ -1,3 +1,4 @@
+import { CalendarScreen } from '../../screens/calendar/CalendarScreen';
 import type { Area } from '../area';
 
-export const calendar: Area = {};
+export const calendar: Area = { tabs: { Calendar: { component: CalendarScreen } } };

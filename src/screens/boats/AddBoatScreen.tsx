@@ -1,0 +1,32 @@
+import type { BoatInput } from '@eight-bells/contract/boats/boat';
+import { boatRoutes } from '@eight-bells/contract/boats/routes';
+import { clearBoatDraft, NEW_BOAT_DRAFT_KEY } from '../../features/boats/boatDrafts';
+import { BoatEditor } from '../../features/boats/BoatEditor';
+import { ALL_SECTIONS, EMPTY_BOAT_VALUES } from '../../features/boats/boatForm';
+import { showBoatSaved } from '../../features/boats/showBoatSaved';
+import { useWrite } from '../../hooks/useWrite';
+import { t } from '../../i18n/t';
+import type { ScreenProps } from '../../lib/screenParams';
+
+/** Leaving needs no confirmation: the draft is kept, and the Boats tab offers to resume or discard it. */
+export function AddBoatScreen({ navigation }: ScreenProps<'AddBoat'>) {
+  const creation = useWrite(boatRoutes.create, { refreshes: [boatRoutes.list.path] });
+
+  async function createBoat(listing: BoatInput): Promise<void> {
+    const boat = await creation.mutateAsync({ body: listing });
+    showBoatSaved(boat, t('boats.form.created', { name: boat.name }));
+    if (navigation.isFocused()) navigation.goBack();
+    clearBoatDraft(NEW_BOAT_DRAFT_KEY);
+  }
+
+  return (
+    <BoatEditor
+      title={t('boats.add')}
+      draftKey={NEW_BOAT_DRAFT_KEY}
+      sections={ALL_SECTIONS}
+      initialValues={EMPTY_BOAT_VALUES}
+      saveLabel={t('boats.form.create')}
+      onSave={createBoat}
+    />
+  );
+}
