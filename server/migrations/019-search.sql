@@ -45,7 +45,9 @@ returns table (
   price integer, chord float8, dock_lat float8, dock_lng float8
 ) language sql stable as $$
   select id, captain_id, name, photos, capacity, departure_name, lat, lng, city, state, service_types, boarding,
-    price, spot <-> origin, round(lat * 1000) / 1000, round(lng * 1000) / 1000
+    price, spot <-> origin,
+    -- A dock is a position rounded to 3 decimals, half up as in the app. round() would round half to even.
+    floor(lat * 1000 + 0.5) / 1000, floor(lng * 1000 + 0.5) / 1000
   from boats, lateral (
     select case search.service
       when 'burial' then burial_prices[search.guests]
@@ -53,7 +55,9 @@ returns table (
       else least(burial_prices[search.guests], scattering_prices[search.guests])
     end as price
   ) party
-  where listed_until > 'epoch'
+  -- Evaluated once per query: a day that is out of range in every time zone skips the scan.
+  where (search.day is null or search.day - (search.as_of at time zone 'UTC')::date between 0 and search.days_ahead + 1)
+    and listed_until > 'epoch'
     and spot <@ cube_enlarge(origin, search.reach, 3)
     and capacity >= search.guests
     and least_price <= search.max_price

@@ -27,9 +27,11 @@ export const boatCard = publicBoat.extend({
 });
 export type BoatCard = z.infer<typeof boatCard>;
 
-export const boatDetail = publicBoat.extend({
+export const pricedBoat = publicBoat.extend({ prices: z.array(priceItem.extend({ label: z.string() })) });
+export type PricedBoat = z.infer<typeof pricedBoat>;
+
+export const boatDetail = pricedBoat.extend({
   description: z.string(),
-  prices: z.array(priceItem.extend({ label: z.string() })),
   hasRestroom: z.boolean(),
   hasShade: z.boolean(),
   seating: z.string(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, latitude, longitude, pageQuery, serviceType } from '../core/wire';
+import { calendarDate, id, latitude, longitude, pageQuery, serviceType } from '../core/wire';
 
 export const PLACE_TEXT_LENGTH = 120;
 
@@ -54,3 +54,13 @@ export const boatListQuery = searchQuery.extend({
   limit: pageQuery.shape.limit,
 });
 export type BoatListQuery = z.infer<typeof boatListQuery>;
+
+export const MAX_SHORTLIST_SIZE = 30;
+
+export const shortlistQuery = z.object({
+  ids: z
+    .string()
+    .describe('Comma-separated boat ids')
+    .transform((ids) => ids.split(','))
+    .pipe(z.array(id).max(MAX_SHORTLIST_SIZE)),
+});

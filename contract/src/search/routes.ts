@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { defineRoutes } from '../core/route';
 import { idParams, latitude, longitude, pageOf } from '../core/wire';
-import { alternatives, boatCard, boatDetail, dockPin } from './listing';
+import { alternatives, boatCard, boatDetail, dockPin, pricedBoat } from './listing';
 import { city, coastCities, place } from './place';
-import { boatListQuery, placeText, searchQuery } from './query';
+import { boatListQuery, placeText, searchQuery, shortlistQuery } from './query';
 
 export const searchRoutes = defineRoutes({
   cities: {
@@ -55,6 +55,14 @@ export const searchRoutes = defineRoutes({
     access: 'public',
     query: searchQuery,
     response: alternatives,
+  },
+  shortlist: {
+    method: 'GET',
+    path: '/boats/shortlist',
+    summary: 'The boats among the given ids that are still listed',
+    access: 'public',
+    query: shortlistQuery,
+    response: pageOf(pricedBoat),
   },
   boat: {
     method: 'GET',

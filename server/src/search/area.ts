@@ -3,6 +3,7 @@ import { type Area, serve } from '../core/area';
 import { findAlternatives } from './alternatives';
 import { currentCensus, withBoatCount } from './census';
 import { citiesByCoast } from './coasts';
+import { listBoatsById } from './listBoatsById';
 import { nearestTown } from './places/gazetteer';
 import { readBoat } from './readBoat';
 import { dockPins, searchBoats } from './searchBoats';
@@ -28,6 +29,7 @@ export const searchArea: Area = {
     serve(searchRoutes.boats, (ctx, { query }) => searchBoats(ctx, query)),
     serve(searchRoutes.pins, async (ctx, { query }) => onePage(await dockPins(ctx, query))),
     serve(searchRoutes.alternatives, (ctx, { query }) => findAlternatives(ctx, query)),
+    serve(searchRoutes.shortlist, async (ctx, { query }) => onePage(await listBoatsById(ctx, query.ids))),
     serve(searchRoutes.boat, (ctx, { params }) => readBoat(ctx, params.id)),
   ],
 };

@@ -12,3 +12,9 @@ export const formatCappedBoatCount = (count: number): string =>
   count < MOST_COUNTED
     ? t('search.boatCount', { count })
     : t('search.cappedBoatCount', { limit: MOST_COUNTED });
+
+export function formatReplyTime(minutes: number): string {
+  const hours = Math.max(1, Math.ceil(minutes / 60));
+  if (hours <= 12) return t('search.boat.replyWithinHours', { count: hours });
+  return t('search.boat.replyWithinDays', { count: Math.ceil(hours / 24) });
+}

@@ -15,13 +15,14 @@ export type SearchOrigin =
 interface SearchState {
   origin: SearchOrigin | null;
   filters: BoatFilters;
+  isMapVisible: boolean;
   recentPlaces: Place[];
 }
 
 /** Only `recentPlaces` is persisted: `origin` can hold the device's position, which must never be stored. */
 export const useSearchStore = savedStore<SearchState>(
   { name: 'search', scope: 'personal', version: 1, partialize: ({ recentPlaces }) => ({ recentPlaces }) },
-  () => ({ origin: null, filters: {}, recentPlaces: [] }),
+  () => ({ origin: null, filters: {}, isMapVisible: false, recentPlaces: [] }),
 );
 
 export function setOrigin(origin: SearchOrigin | null): void {
@@ -34,6 +35,10 @@ export function searchPlace({ id, name, state, zip, lat, lng }: Place): void {
     origin: { source: 'place', position: { lat, lng }, place },
     recentPlaces: [place, ...recentPlaces.filter((recent) => recent.id !== id)].slice(0, MAX_RECENT_PLACES),
   }));
+}
+
+export function setMapVisible(isMapVisible: boolean): void {
+  useSearchStore.setState({ isMapVisible });
 }
 
 export function clearRecentPlaces(): void {

@@ -1,33 +1,96 @@
 import { placeLabel } from '@eight-bells/contract/search/place';
-import { searchRoutes } from '@eight-bells/contract/search/routes';
-import { useNavigation } from '@react-navigation/native';
-import { BoatResultCard } from '../../features/search/BoatResultCard';
-import { PlaceField } from '../../features/search/PlaceField';
-import { searchPlace, useSearchStore } from '../../features/search/searchStore';
-import { useReadPages } from '../../hooks/useRead';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { PlaceSuggestions } from '../../features/search/PlaceSuggestions';
+import { SearchResults } from '../../features/search/results/SearchResults';
+import { SearchBar } from '../../features/search/SearchBar';
+import { type SearchOrigin, searchPlace, setOrigin, useSearchStore } from '../../features/search/searchStore';
+import { useShortlist } from '../../features/search/shortlistStore';
+import { StartView } from '../../features/search/StartView';
+import { useNearMe } from '../../features/search/useNearMe';
+import { usePlaceInput } from '../../features/search/usePlaceInput';
+import { useLayout } from '../../hooks/useLayout';
 import { t } from '../../i18n/t';
-import { BlankState } from '../../ui/BlankState';
+import { space } from '../../theme/tokens';
+import { IconButton } from '../../ui/IconButton';
 import { Page } from '../../ui/Page';
-import { PagedList } from '../../ui/PagedList';
+
+function formatOrigin(origin: SearchOrigin | null): string {
+  if (!origin) return '';
+  if (origin.source === 'place') return placeLabel(origin.place);
+  if (origin.source === 'device')
+    return t('search.place.nearPlace', { place: placeLabel(origin.nearestPlace) });
+  return t('search.place.mapArea');
+}
+
+/** While `isEnabled` and the screen is focused, Android's Back button calls `handler` instead of leaving the app. */
+function useAndroidBack(isEnabled: boolean, handler: () => void): void {
+  const isFocused = useIsFocused();
+  const handleBack = useEffectEvent(handler);
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isEnabled || !isFocused) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled, isFocused]);
+}
 
 export function FindScreen() {
   const navigation = useNavigation();
+  const { gutter } = useLayout();
   const origin = useSearchStore((state) => state.origin);
-  const boats = useReadPages(searchRoutes.boats, { query: { ...origin?.position } });
-  const value = origin?.source === 'place' ? placeLabel(origin.place) : '';
+  const hasShortlist = useShortlist().length > 0;
+  const nearMe = useNearMe();
+  const input = usePlaceInput({
+    value: formatOrigin(origin),
+    onSelect: searchPlace,
+    onChangeText: (text) => {
+      nearMe.cancel();
+      if (text.trim() === '') setOrigin(null);
+    },
+  });
+
+  useAndroidBack(origin !== null || input.isSuggesting, () => {
+    if (input.isSuggesting) input.discardDraft();
+    else setOrigin(null);
+  });
+
+  const shortlistButton = hasShortlist && (
+    <IconButton
+      icon="bookmarks"
+      label={t('search.shortlist.title')}
+      onPress={() => navigation.navigate('Shortlist')}
+    />
+  );
   return (
-    <Page title={t('search.title')} scroll={false}>
-      <PagedList
-        query={boats}
-        header={<PlaceField label={t('search.place.label')} value={value} onSelect={searchPlace} />}
-        empty={<BlankState icon="sailing" title={t('search.empty.title')} />}
-        renderItem={(boat) => (
-          <BoatResultCard
-            boat={boat}
-            onPress={() => navigation.navigate('BoatDetail', { boatId: boat.id })}
-          />
-        )}
-      />
+    <Page title={t('search.title')} actions={shortlistButton} scroll={false} width="full">
+      <View style={styles.searchBar}>
+        <SearchBar input={input} nearMe={nearMe} />
+      </View>
+      {origin && !input.isSuggesting ? (
+        <SearchResults origin={origin} />
+      ) : (
+        <ScrollView
+          key={input.isSuggesting ? 'suggestions' : 'start'}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
+        >
+          {input.isSuggesting ? (
+            <PlaceSuggestions input={input} />
+          ) : (
+            <StartView onSelect={input.selectPlace} />
+          )}
+        </ScrollView>
+      )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  searchBar: { paddingVertical: space.sm },
+  content: { gap: space.xl, paddingTop: space.sm, paddingBottom: space.xxl },
+});

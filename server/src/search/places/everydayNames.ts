@@ -15,6 +15,7 @@ export const EVERYDAY_NAMES: Readonly<Record<string, readonly string[]>> = {
   'Jacksonville, FL': ['Jax'],
   'St. Petersburg, FL': ['St. Pete'],
   'Marathon, FL': ['Florida Keys', 'The Keys'],
+  'Annapolis, MD': ['Chesapeake Bay'],
   'Virginia Beach, VA': ['VA Beach'],
   'Nags Head, NC': ['Outer Banks', 'OBX'],
   'Point Pleasant, NJ': ['Jersey Shore'],

@@ -1,41 +1,54 @@
 import { gazetteer, type Town } from './gazetteer';
-import type { Reading } from './readPlaceText';
+import type { TownQuery } from './parsePlaceText';
 
-/** Orders towns that fit the text equally well: lowest first. Size settles what this leaves level. */
-export type TieBreak = (town: Town) => number;
+/** Ranks towns that match the text equally well, lowest first. Population breaks the remaining ties. */
+type GetPriority = (town: Town) => number;
 
-interface Match {
+export interface TownMatch {
   town: Town;
-  /** 0 for the exact name, 1 for its beginning, then the same two for each slip. */
-  misfit: number;
-  standing: number;
+  editDistance: number;
+  /** False when the text matches only a prefix of the name. */
+  isWholeName: boolean;
+  priority: number;
 }
 
-// One slip would turn a very short name into too many others.
-const slipsAllowedIn = ({ length }: string) => (length < 4 ? 0 : length < 6 ? 1 : 2);
+// A single edit turns a very short name into too many other names.
+function getEditDistanceLimit(name: string): number {
+  if (name.length < 4) return 0;
+  return name.length < 6 ? 1 : 2;
+}
 
-const byRank = (a: Match, b: Match) =>
-  a.misfit - b.misfit || a.standing - b.standing || a.town.sizeRank - b.town.sizeRank;
+const compareMatches = (a: TownMatch, b: TownMatch) =>
+  a.editDistance - b.editDistance ||
+  Number(b.isWholeName) - Number(a.isWholeName) ||
+  a.priority - b.priority ||
+  a.town.sizeRank - b.town.sizeRank;
 
-function bestMatches(readings: Reading[], allowed: number, tieBreak: TieBreak, limit: number): Match[] {
-  let best: Match[] = [];
-  for (const { name, states } of readings) {
-    gazetteer().names.search(name, Math.min(allowed, slipsAllowedIn(name)), (town, slips, whole) => {
+function findBestMatches(
+  queries: TownQuery[],
+  maxEditDistance: number,
+  getPriority: GetPriority,
+  limit: number,
+) {
+  let bestMatches: TownMatch[] = [];
+  for (const { name, states } of queries) {
+    const allowedEdits = Math.min(maxEditDistance, getEditDistanceLimit(name));
+    gazetteer().names.search(name, allowedEdits, (town, editDistance, isWholeName) => {
       if (states && !states.includes(town.state)) return;
-      const match = { town, misfit: slips * 2 + (whole ? 0 : 1), standing: tieBreak(town) };
-      const toBeat = best.find((held) => held.town === town) ?? best[limit - 1];
-      if (toBeat && byRank(match, toBeat) >= 0) return;
-      best = [...best.filter((held) => held !== toBeat), match].sort(byRank);
+      const match = { town, editDistance, isWholeName, priority: getPriority(town) };
+      const replaced = bestMatches.find((other) => other.town === town) ?? bestMatches[limit - 1];
+      if (replaced && compareMatches(match, replaced) >= 0) return;
+      bestMatches = [...bestMatches.filter((other) => other !== replaced), match].sort(compareMatches);
     });
   }
-  return best;
+  return bestMatches;
 }
 
-/** The towns that best fit any of the readings. The wider, slower searches run only when needed. */
-export function matchTowns(readings: Reading[], tieBreak: TieBreak, limit: number): Match[] {
-  let matches = bestMatches(readings, 0, tieBreak, limit);
-  // A slip can spell some other town, so near misses fill whatever room is left.
-  if (matches.length < limit) matches = bestMatches(readings, 1, tieBreak, limit);
-  if (matches.length === 0) matches = bestMatches(readings, 2, tieBreak, limit);
+/** Returns the `limit` best matches for any of `queries`. The slower fuzzy passes run only when needed. */
+export function matchTowns(queries: TownQuery[], getPriority: GetPriority, limit: number): TownMatch[] {
+  let matches = findBestMatches(queries, 0, getPriority, limit);
+  // A typo can spell another town's name exactly, so fuzzy matches fill the remaining slots.
+  if (matches.length < limit) matches = findBestMatches(queries, 1, getPriority, limit);
+  if (matches.length === 0) matches = findBestMatches(queries, 2, getPriority, limit);
   return matches;
 }

@@ -1,0 +1,77 @@
+import { useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDevice } from '../../hooks/useDevice';
+import { useLayout } from '../../hooks/useLayout';
+import { t } from '../../i18n/t';
+import { size } from '../../theme/tokens';
+import { ActionButton } from '../../ui/ActionButton';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/Row';
+import { Stack } from '../../ui/Stack';
+import { StatusPanel } from '../../ui/StatusPanel';
+import { TextBox } from '../../ui/TextBox';
+import { Words } from '../../ui/Words';
+import type { NearMe } from './useNearMe';
+import type { PlaceInput } from './usePlaceInput';
+
+const MIN_INPUT_WIDTH = 186;
+
+export function SearchBar({ input, nearMe }: { input: PlaceInput; nearMe: NearMe }) {
+  const { isTablet, gutter } = useLayout();
+  const { openSettings } = useDevice();
+  const inputRef = useRef<TextInput>(null);
+  const { failure, isLocating } = nearMe;
+  const failureText = failure && t(`search.nearMe.failure.${failure.reason}`);
+  const settingsAction = { label: t('search.nearMe.openSettings'), onPress: openSettings };
+  const nearMeAction = { icon: 'near-me', label: t('search.nearMe.label'), onPress: searchNearMe } as const;
+
+  function searchNearMe(): void {
+    input.discardDraft();
+    Keyboard.dismiss();
+    void nearMe.start();
+  }
+
+  useAnnouncement(isLocating ? t('search.nearMe.locating') : failureText);
+  useEffect(() => {
+    if (failure) inputRef.current?.focus();
+  }, [failure]);
+
+  return (
+    <Stack gap="sm" style={{ paddingHorizontal: gutter }}>
+      <Row wrap>
+        <TextBox
+          {...input.inputProps}
+          ref={inputRef}
+          label={t('search.place.label')}
+          placeholder={t(isTablet ? 'search.place.label' : 'search.place.placeholder')}
+          boxStyle={styles.input}
+        />
+        {isTablet || input.inputProps.value === '' ? (
+          <ActionButton {...nearMeAction} kind="secondary" busy={isLocating} />
+        ) : (
+          <IconButton {...nearMeAction} kind="outlined" disabled={isLocating} style={styles.iconButton} />
+        )}
+      </Row>
+      {isLocating && (
+        <Words kind="detail" tone="soft">
+          {t('search.nearMe.locating')}
+        </Words>
+      )}
+      {failure && (
+        <StatusPanel
+          tone="info"
+          icon="location-off"
+          body={failureText}
+          action={failure.reason === 'blocked' ? settingsAction : undefined}
+          onDismiss={nearMe.cancel}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flexGrow: 1, flexBasis: MIN_INPUT_WIDTH },
+  iconButton: { width: size.control, height: size.control },
+});
