@@ -6,7 +6,7 @@ import { type Message, message } from './message';
 export const inboxGroup = z.enum(['new', 'offered', 'booked', 'closed']);
 export type InboxGroup = z.infer<typeof inboxGroup>;
 
-export const conversationSummary = z.object({
+export const conversation = z.object({
   id: z.string(),
   requestId: z.string(),
   participantIds: z.array(z.string()),
@@ -21,10 +21,6 @@ export const conversationSummary = z.object({
   unreadCount: z.int(),
   readSeq: z.int().describe('The highest `seq` that the caller has read'),
   counterpartReadSeq: z.int(),
-});
-export type ConversationSummary = z.infer<typeof conversationSummary>;
-
-export const conversation = conversationSummary.extend({
   restriction: z
     .enum(['blockedByViewer', 'blockedByCounterpart', 'counterpartDeleted'])
     .nullable()

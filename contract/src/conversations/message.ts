@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { bookingEvent } from '../bookings/events';
 import { LIMITS } from '../core/limits';
 import { problem } from '../core/problem';
 import { id, instant, zoneLabel } from '../core/wire';
@@ -8,10 +9,10 @@ import { planningEvent } from '../planning/events';
 
 const MAX_CLIENT_ID_LENGTH = 100;
 
-const conversationEvent = z.discriminatedUnion('kind', [...planningEvent.options]);
+const conversationEvent = z.discriminatedUnion('kind', [...planningEvent.options, ...bookingEvent.options]);
 export type ConversationEvent = z.infer<typeof conversationEvent>;
 
-/** Has text and/or a photo, or an offer, or an event. With none, its sender's account was deleted. */
+/** Has text and/or a photo, an offer, or an event with an optional note. With none, its sender's account was deleted. */
 export const message = z.object({
   id: z.string(),
   conversationId: z.string(),

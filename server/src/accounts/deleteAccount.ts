@@ -1,4 +1,5 @@
 import { lockCaptain } from '../captains/lockCaptain';
+import { eraseMessages } from '../conversations/eraseMessages';
 import { type Context, transact, type Viewer } from '../core/context';
 import { announceChange } from '../core/live';
 import { refuse } from '../core/refusal';
@@ -22,6 +23,7 @@ const forgetDetails = (tx: Context, userId: string) =>
 /** Each area's part, in order. */
 const FORGET: ((tx: Context, userId: string) => Promise<unknown>)[] = [
   deletePlanningData,
+  eraseMessages,
   deletePhotosOf,
   forgetDetails,
   endSessionsOf,

@@ -23,10 +23,11 @@ export interface MessageInput {
  * offers and events.
  */
 export async function appendMessage(ctx: Context, input: MessageInput): Promise<Message> {
+  const schedulesAlert = !input.event && !input.offerId;
   const { rows } = await sql<MessageRow & { familyId: string; captainId: string; timeZone: string }>`
     with conversation as (
       select * from advance_conversation(
-        ${input.conversationId}, ${input.senderId}, ${ctx.clock.now()}, ${Boolean(input.text || input.photoUrl)}
+        ${input.conversationId}, ${input.senderId}, ${ctx.clock.now()}, ${schedulesAlert}
       )
     ), message as (
       insert into messages
