@@ -48,3 +48,14 @@ export async function callOnce<R extends Route>(route: R, input: RouteInput<R>):
     throw error;
   }
 }
+
+/** The key of an earlier call to `route` with `parts` whose outcome is still unknown. It survives a restart. */
+export function usePendingKey(route: Route, parts: CallParts): string | undefined {
+  const subject = subjectOf(route, parts);
+  return useOpenKeys(({ keys }) => keys.find((entry) => entry.subject === subject)?.key);
+}
+
+/** Discards `key` when its outcome was learned from another route, so that the next call gets a new key. */
+export function discardKey(key: string): void {
+  useOpenKeys.setState(({ keys }) => ({ keys: keys.filter((entry) => entry.key !== key) }));
+}

@@ -17,6 +17,7 @@ const paymentFailure = z.enum([
 export type PaymentFailure = z.infer<typeof paymentFailure>;
 
 const paymentAttempt = z.object({
+  id: z.string(),
   status: z
     .enum(['checking', 'overdue', 'paid', 'failed', 'returned'])
     .describe(

@@ -3,6 +3,7 @@ import { eraseMessages } from '../conversations/eraseMessages';
 import { type Context, transact, type Viewer } from '../core/context';
 import { announceChange } from '../core/live';
 import { refuse } from '../core/refusal';
+import { deleteUnusedPayoutAccount } from '../payouts/payoutAccount';
 import { deletePhotosOf } from '../photos/photos';
 import { deletePlanningData } from '../planning/deletePlanningData';
 import { endSessionsOf } from './sessions';
@@ -26,6 +27,7 @@ const FORGET: ((tx: Context, userId: string) => Promise<unknown>)[] = [
   eraseMessages,
   deletePhotosOf,
   forgetDetails,
+  deleteUnusedPayoutAccount,
   endSessionsOf,
 ];
 

@@ -33,6 +33,7 @@ function findLatestPayment(ctx: Context, userId: string, { offerId, idempotencyK
 type PaymentRow = NonNullable<Awaited<ReturnType<typeof findLatestPayment>>>;
 
 function serializeAttempt({
+  id,
   status,
   failure,
   holdReleasedAt,
@@ -40,8 +41,8 @@ function serializeAttempt({
   orderId,
 }: PaymentRow): PaymentAttempt {
   if (status === 'open')
-    return { status: holdReleasedAt ? 'overdue' : 'checking', failure, purchaseId: null };
-  return { status, failure, purchaseId: status === 'paid' ? (bookingId ?? orderId) : null };
+    return { id, status: holdReleasedAt ? 'overdue' : 'checking', failure, purchaseId: null };
+  return { id, status, failure, purchaseId: status === 'paid' ? (bookingId ?? orderId) : null };
 }
 
 /** Syncs an open payment first, so that a payer who is polling does not wait for the next sweep. */

@@ -1,5 +1,5 @@
 import type { PostalAddress } from '@eight-bells/contract/input/address';
-import type { Generated, JSONColumnType, Selectable } from 'kysely';
+import type { Generated, JSONColumnType } from 'kysely';
 import type { GatewayColumns } from '../payments/tables';
 
 export interface PayoutsTables {
@@ -23,5 +23,3 @@ export interface PayoutsTables {
     paidAt: Date | null;
   };
 }
-
-export type PayoutRow = Selectable<PayoutsTables['payouts']>;

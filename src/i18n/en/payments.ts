@@ -1,6 +1,63 @@
 import type { paymentErrors } from '@eight-bells/contract/payments/errors';
 
-export const payments = {} as const;
+export const payments = {
+  pay: 'Confirm and pay %{amount}',
+  needsConnection: 'Paying needs a connection.',
+  checkout: {
+    title: 'Checkout',
+    captain: 'Captain %{name}',
+    departure: '%{harbor}, %{city}',
+    total: 'Total',
+    cancellation: 'If plans change',
+    openConversation: 'Back to the conversation',
+    alreadyBooked: {
+      title: 'You already have a booking',
+      body: 'It is on %{boat} on %{date}. Paying here adds a second trip and does not cancel that one.',
+      action: 'See that booking',
+    },
+  },
+  card: {
+    title: 'Your card',
+    notStored: 'It is charged once, when you confirm. We do not keep its number.',
+    number: 'Card number',
+    expiry: 'Expiration',
+    expiryFormat: 'MM/YY',
+    cvc: 'Security code',
+    cvcFormat: '3 or 4 digits',
+    name: 'Name on card',
+    zip: 'Billing ZIP code',
+  },
+  address: {
+    line1: 'Street address',
+    line2: 'Apartment or suite',
+    city: 'City',
+    state: 'State',
+    zip: 'ZIP code',
+  },
+  status: {
+    notCharged: 'Nothing was charged',
+    checking: {
+      title: 'Checking with your bank',
+      body: 'Your bank has not answered yet. Please do not pay again. You can wait here or close the app, and we will let you know.',
+    },
+    overdue: {
+      title: 'Still checking with your bank',
+      body: 'This is taking longer than we can hold it for you, and Eight Bells support has been told. Please do not pay again. If your card was charged, we will either confirm this or refund you in full.',
+    },
+    returned: {
+      title: 'Your payment is being refunded',
+      body: 'Your bank confirmed it too late for us to use it. The full amount goes back to your card.',
+    },
+    unavailable: {
+      title: 'Payments are unavailable',
+      body: 'We cannot take card payments just now. Nothing was charged. Please try again later.',
+    },
+    unconfirmed: {
+      title: 'We could not confirm your payment',
+      body: 'It is safe to try again. You will not be charged twice.',
+    },
+  },
+} as const;
 
 export const paymentErrorWords = {
   card_number_invalid: 'Please check the card number. A digit may be missing or mistyped.',

@@ -1,3 +1,8 @@
+import { CheckoutScreen } from '../../screens/payments/CheckoutScreen';
 import type { Area } from '../area';
 
-export const payments: Area = {};
+export const payments: Area = {
+  screens: {
+    Checkout: { component: CheckoutScreen, access: 'private', path: 'checkout/:offerId', mode: 'family' },
+  },
+};

@@ -97,5 +97,7 @@ export function parseRecord(record: GatewayRecord, statusMap: StatusMap): Gatewa
 }
 
 /** After a failed POST the `retrieved` record decides, because an earlier request with the id may have succeeded. */
-export const resolvePostError = (postError: GatewayResult, retrieved: GatewayResult): GatewayResult =>
-  retrieved.status === 'notFound' && postError.status === 'rejected' ? postError : retrieved;
+export function resolvePostError(postError: GatewayResult, retrieved: GatewayResult): GatewayResult {
+  const wasRejectedByGateway = postError.status === 'rejected' && !CONNECT_ERROR_CODES.has(postError.detail);
+  return retrieved.status === 'notFound' && wasRejectedByGateway ? postError : retrieved;
+}

@@ -1,0 +1,27 @@
+import { planningRoutes } from '@eight-bells/contract/planning/routes';
+import { OfferCheckout } from '../../features/payments/OfferCheckout';
+import { useRead } from '../../hooks/useRead';
+import { t } from '../../i18n/t';
+import type { ScreenProps } from '../../lib/screenParams';
+import { NotLoaded } from '../../ui/NotLoaded';
+import { Page } from '../../ui/Page';
+
+export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
+  const query = useRead(planningRoutes.readOffer, { params: { id: route.params.offerId } });
+  const offer = query.data;
+  if (!offer) {
+    return (
+      <Page title={t('payments.checkout.title')}>
+        <NotLoaded query={query} />
+      </Page>
+    );
+  }
+  return (
+    <OfferCheckout
+      key={offer.id}
+      offer={offer}
+      onPaid={(bookingId) => navigation.replace('BookingDetail', { bookingId })}
+      onOpenConversation={() => navigation.popTo('Conversation', { conversationId: offer.conversationId })}
+    />
+  );
+}
