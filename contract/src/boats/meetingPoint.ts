@@ -37,11 +37,9 @@ export const savedMeetingPoint = z.object({
 }) satisfies z.ZodType<MeetingPoint>;
 
 export const MOST_THINGS_TO_BRING = 30;
-const thingToBringText = line(200);
-export const thingToBring = thingToBringText.min(1);
 
 /** Blank entries are dropped, so a form may submit an empty row. */
 export const whatToBring = z
-  .array(thingToBringText)
+  .array(line(200))
   .overwrite((items) => items.filter((item) => item !== ''))
   .max(MOST_THINGS_TO_BRING);

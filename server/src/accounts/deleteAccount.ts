@@ -1,3 +1,4 @@
+import { forgetCaptain } from '../captains/forget';
 import { lockCaptain } from '../captains/lockCaptain';
 import { eraseMessages } from '../conversations/eraseMessages';
 import { type Context, transact, type Viewer } from '../core/context';
@@ -25,6 +26,7 @@ const forgetDetails = (tx: Context, userId: string) =>
 const FORGET: ((tx: Context, userId: string) => Promise<unknown>)[] = [
   deletePlanningData,
   eraseMessages,
+  forgetCaptain,
   deletePhotosOf,
   forgetDetails,
   deleteUnusedPayoutAccount,

@@ -1,38 +1,35 @@
 import type { BoatListing } from '@eight-bells/contract/boats/listing';
-import { LIMITS } from '@eight-bells/contract/core/limits';
-import { milesBetween } from '@eight-bells/contract/search/distance';
 import { lockCaptain } from '../captains/lockCaptain';
 import { type Context, transact } from '../core/context';
 import { refuse } from '../core/refusal';
 import { requireOwnPhotos } from '../photos/photos';
+import { readCaptainContacts } from '../planning/captainContacts';
 import { partyPrices } from '../search/partyPrices';
 import { locateDeparture } from './departureZone';
 import { announceBoats, changeBoat, requireOwnBoat } from './ownBoats';
 import { promisedParties } from './promisedParties';
+import { hideListingContacts } from './publicText';
+import { validateMeetingPoint } from './validateMeetingPoint';
 
-async function checkedColumns(tx: Context, ownerId: string, listing: BoatListing) {
-  const { photos, meeting, prices } = listing;
-  const whereabouts = locateDeparture(listing);
-  // Catches a boat that has moved harbors and left its meeting point behind.
-  if (milesBetween(listing, meeting) > LIMITS.searchRadiusMiles) {
-    refuse('meeting_point_too_far', { field: 'meeting.lat', limit: LIMITS.searchRadiusMiles });
-  }
-  await requireOwnPhotos(tx, { ownerId, purpose: 'boat' }, 'photos', photos);
-  if (meeting.photoUrl)
-    await requireOwnPhotos(tx, { ownerId, purpose: 'dock' }, 'meeting.photoUrl', [meeting.photoUrl]);
+/** Validates `submittedListing` and converts it to column values. */
+async function buildBoatColumns(tx: Context, captainId: string, submittedListing: BoatListing) {
+  const listing = hideListingContacts(submittedListing, await readCaptainContacts(tx, captainId));
+  const departure = locateDeparture(listing);
+  await validateMeetingPoint(tx, captainId, listing, listing.meeting);
+  await requireOwnPhotos(tx, { ownerId: captainId, purpose: 'boat' }, 'photos', listing.photos);
   return {
     ...listing,
-    ...whereabouts,
+    ...departure,
     ...partyPrices(listing),
-    prices: JSON.stringify(prices),
-    meeting: JSON.stringify(meeting),
+    prices: JSON.stringify(listing.prices),
+    meeting: JSON.stringify(listing.meeting),
   };
 }
 
 async function addBoat(tx: Context, captainId: string, listing: BoatListing) {
   const { id } = await tx.db
     .insertInto('boats')
-    .values({ ...(await checkedColumns(tx, captainId, listing)), captainId, createdAt: tx.clock.now() })
+    .values({ ...(await buildBoatColumns(tx, captainId, listing)), captainId, createdAt: tx.clock.now() })
     .returning('id')
     .executeTakeFirstOrThrow();
   announceBoats(tx, captainId);
@@ -43,7 +40,7 @@ async function replaceBoat(tx: Context, captainId: string, listing: BoatListing,
   const boat = await requireOwnBoat(tx, captainId, boatId);
   const largest = Math.max(...(await promisedParties(tx, boat)).map(({ groupSize }) => groupSize));
   if (listing.capacity < largest) refuse('capacity_below_booking', { field: 'capacity', limit: largest });
-  await changeBoat(tx, boat, await checkedColumns(tx, captainId, listing));
+  await changeBoat(tx, boat, await buildBoatColumns(tx, captainId, listing));
   return boat.id;
 }
 

@@ -5,12 +5,17 @@ import { findCaptain } from './captainRow';
 
 export async function readCaptain(ctx: Context, captainId: string): Promise<CaptainProfile> {
   const captain = (await findCaptain(ctx, captainId)) ?? refuse('not_found');
-  const hasLapsed = captain.verification === 'verified' && policyDaysLeft(captain) < 0;
+  const payoutAccount = await ctx.db
+    .selectFrom('payoutAccounts')
+    .select('payoutAccountId')
+    .where('captainId', '=', captainId)
+    .executeTakeFirst();
+  const isExpired = captain.verification === 'verified' && policyDaysLeft(captain) < 0;
   return {
     ...captain,
-    verification: hasLapsed ? 'expired' : captain.verification,
+    verification: isExpired ? 'expired' : captain.verification,
     submittedAt: captain.submittedAt.toISOString(),
     suspended: captain.suspendedAt !== null,
-    payoutAccountId: null,
+    payoutAccountId: payoutAccount?.payoutAccountId ?? null,
   };
 }
