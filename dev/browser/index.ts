@@ -28,4 +28,9 @@ const device: Device = {
   MapSurface: Chart,
 };
 
+// A multiline TextInput grows with its content on a phone. A textarea needs this rule to do the same.
+const styleSheet = new CSSStyleSheet();
+styleSheet.replaceSync('textarea { field-sizing: content }');
+document.adoptedStyleSheets.push(styleSheet);
+
 registerRootComponent(() => createElement(App, { device, apiUrl }));

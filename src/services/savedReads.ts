@@ -36,16 +36,25 @@ const bytesOf = (text: string): number => new TextEncoder().encode(text).length;
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
 
-/** A long list keeps its first pages, the last of which still says where to go on from. */
-function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
-  let bytes = 0;
-  const firstOver = pages.findIndex((page) => (bytes += bytesOf(JSON.stringify(page))) > PAGES_BYTES);
-  const count = firstOver === -1 ? pages.length : Math.max(firstOver, 1);
-  return { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) };
+/** How many leading `items` fit in `PAGES_BYTES`, with a minimum of one. */
+function countFittingItems(items: readonly unknown[]): number {
+  let totalBytes = 0;
+  const overflowIndex = items.findIndex(
+    (item) => (totalBytes += bytesOf(JSON.stringify(item))) > PAGES_BYTES,
+  );
+  return overflowIndex === -1 ? items.length : Math.max(overflowIndex, 1);
 }
 
-function pack(source: unknown): Packed {
-  const text = JSON.stringify(isPaged(source) ? firstPages(source) : source);
+/** Keeps the leading items of an array or the leading pages of a paged query. Other data is unchanged. */
+function truncateList(data: unknown): unknown {
+  if (Array.isArray(data)) return data.slice(0, countFittingItems(data));
+  if (!isPaged(data)) return data;
+  const pageCount = countFittingItems(data.pages);
+  return { pages: data.pages.slice(0, pageCount), pageParams: data.pageParams.slice(0, pageCount) };
+}
+
+function serializeData(source: unknown): Packed {
+  const text = JSON.stringify(truncateList(source));
   return { source, text, bytes: bytesOf(text) };
 }
 
@@ -84,7 +93,7 @@ export function createSavedReads(storage: SavedData) {
     async write(reads: SavedRead[]): Promise<IndexEntry[]> {
       const candidates = reads.map(({ data, ...entry }) => {
         const last = lastPacked.get(keyOf(entry));
-        return { entry, packed: last && last.source === data ? last : pack(data) };
+        return { entry, packed: last && last.source === data ? last : serializeData(data) };
       });
       lastPacked = new Map(candidates.map(({ entry, packed }) => [keyOf(entry), packed]));
 

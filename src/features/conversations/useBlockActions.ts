@@ -1,0 +1,33 @@
+import type { Conversation } from '@eight-bells/contract/conversations/conversation';
+import { conversationRoutes } from '@eight-bells/contract/conversations/routes';
+import { useWrite } from '../../hooks/useWrite';
+import { t } from '../../i18n/t';
+import { describeFailure } from '../../services/failure';
+import { confirm } from '../../ui/confirm';
+import { showNotice } from '../../ui/notice';
+
+const WRITE_OPTIONS = {
+  refreshes: ['/conversations', '/requests'],
+  onError: (error: Error) => showNotice({ tone: 'danger', text: describeFailure(error) }),
+};
+
+export function useBlockActions({ id, counterpartName: name }: Conversation) {
+  const block = useWrite(conversationRoutes.blockCounterpart, WRITE_OPTIONS);
+  const unblock = useWrite(conversationRoutes.unblockCounterpart, WRITE_OPTIONS);
+
+  async function confirmBlock(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('conversations.block.title', { name }),
+      body: t('conversations.block.body'),
+      confirmLabel: t('conversations.block.confirm'),
+      danger: true,
+    });
+    if (isConfirmed) block.mutate({ params: { id } });
+  }
+
+  return {
+    confirmBlock,
+    removeBlock: () => unblock.mutate({ params: { id } }),
+    isUnblocking: unblock.isPending,
+  };
+}

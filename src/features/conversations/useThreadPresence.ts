@@ -1,0 +1,58 @@
+import type { Conversation } from '@eight-bells/contract/conversations/conversation';
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { runtime } from '../../services/runtime';
+import { ACK_TIMEOUT_MS } from './outboxWorker';
+import { getCachedThread, refetchThread } from './queries';
+import { getContiguousSeq } from './thread';
+
+function subscribeToConnection(listener: () => void): () => void {
+  const { socket } = runtime().live;
+  socket.on('connect', listener).on('disconnect', listener);
+  return () => void socket.off('connect', listener).off('disconnect', listener);
+}
+
+const subscribeToAppFocus = (listener: () => void) => focusManager.subscribe(listener);
+
+const useIsSocketConnected = (): boolean =>
+  useSyncExternalStore(subscribeToConnection, () => runtime().live.socket.connected);
+
+/** True while the app is in the foreground and no other screen covers this one. */
+export function useIsScreenVisible(): boolean {
+  const isAppFocused = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
+  return useIsFocused() && isAppFocused;
+}
+
+async function joinConversation(conversationId: string): Promise<void> {
+  const { socket, reconnect } = runtime().live;
+  const connectionId = socket.id;
+  try {
+    const response = await socket.timeout(ACK_TIMEOUT_MS).emitWithAck('join', conversationId);
+    const thread = getCachedThread(conversationId);
+    if (thread && 'lastSeq' in response && response.lastSeq > getContiguousSeq(thread))
+      void refetchThread(conversationId);
+  } catch {
+    // A connection that died while the app was in the background still reports `connected`.
+    if (socket.connected && socket.id === connectionId) reconnect();
+  }
+}
+
+/** Emits `join` whenever the screen becomes visible or the socket reconnects, to detect missed messages. */
+export function useJoinConversation(conversationId: string): void {
+  const isVisible = useIsScreenVisible();
+  const isConnected = useIsSocketConnected();
+  useEffect(() => {
+    if (isVisible && isConnected) void joinConversation(conversationId);
+  }, [conversationId, isVisible, isConnected]);
+}
+
+/** Reports `displayedSeq` as read. A receipt lost with its connection is emitted again on reconnecting. */
+export function useReadReceipt({ id: conversationId, readSeq }: Conversation, displayedSeq: number): void {
+  const isConnected = useIsSocketConnected();
+  const isUnreported = displayedSeq > readSeq;
+  useEffect(() => {
+    if (!isConnected || !isUnreported) return;
+    runtime().live.socket.emit('message:read', { conversationId, seq: displayedSeq }, () => undefined);
+  }, [conversationId, displayedSeq, isUnreported, isConnected]);
+}
