@@ -40,6 +40,7 @@ export async function startServer(services: Services, options: ServerOptions): P
 
   await options.extend?.(http);
   for (const area of AREAS) {
+    await area.initialize?.(ctx);
     await area.mount?.(http);
     for (const handler of area.routes) mountRoute(http, ctx, handler);
   }

@@ -61,6 +61,7 @@ export type StackParams = {
   BookingDetail: { bookingId: string };
 
   GuideDetail: { stateCode: string };
+  Checklist: { bookingId: string };
 
   ProductDetail: { productId: string };
   Orders: undefined;

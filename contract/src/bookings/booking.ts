@@ -80,6 +80,7 @@ export const booking = z.object({
   startTime: instant,
   startTimeZone: zoneLabel,
   durationMin: z.int(),
+  timeZone: z.string().describe("The departure point's IANA time zone"),
   arriveBy: instant.describe('Equals startTime once the meeting details are withheld'),
   arriveByZone: zoneLabel,
   returnTime: instant,

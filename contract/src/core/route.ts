@@ -36,7 +36,11 @@ export type RouteInput<R extends Route> = { [Part in RoutePart & keyof R]: z.inp
 /** What a handler receives, once checked and cleaned. */
 export type RouteParsed<R extends Route> = { [Part in RoutePart & keyof R]: z.output<R[Part]> };
 
-export type RouteReply<R extends Route> = R extends { response: z.ZodType } ? z.output<R['response']> : void;
+export type RouteReply<R extends Route> = R extends { response: z.ZodType }
+  ? z.output<R['response']>
+  : R extends { produces: `text/${string}` }
+    ? string
+    : void;
 
 export const defineRoutes = <const Table extends Record<string, Route>>(table: Table): Table => table;
 

@@ -1,10 +1,12 @@
 import { forgetCaptain } from '../captains/forget';
 import { lockCaptain } from '../captains/lockCaptain';
 import { eraseMessages } from '../conversations/eraseMessages';
+import { deleteChecklists } from '../checklist/deleteChecklists';
 import { type Context, transact, type Viewer } from '../core/context';
 import { announceChange } from '../core/live';
 import { refuse } from '../core/refusal';
 import { deleteUnusedPayoutAccount } from '../payouts/payoutAccount';
+import { deleteGuestLinks } from '../guests/guestLinks';
 import { deletePhotosOf } from '../photos/photos';
 import { deletePlanningData } from '../planning/deletePlanningData';
 import { endSessionsOf } from './sessions';
@@ -27,6 +29,8 @@ const FORGET: ((tx: Context, userId: string) => Promise<unknown>)[] = [
   deletePlanningData,
   eraseMessages,
   forgetCaptain,
+  deleteChecklists,
+  deleteGuestLinks,
   deletePhotosOf,
   forgetDetails,
   deleteUnusedPayoutAccount,

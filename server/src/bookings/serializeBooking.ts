@@ -90,6 +90,7 @@ export function serializeBooking(row: BookingRow, now: Date): Booking {
     durationMin: row.durationMin,
     ...zoned('startTime', startTime, timeZone),
     ...zoned('returnTime', getReturnTime(row), timeZone),
+    timeZone,
 
     boat: {
       name: row.boatName,

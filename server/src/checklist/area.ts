@@ -1,3 +1,20 @@
-import type { Area } from '../core/area';
+import { checklistRoutes } from '@eight-bells/contract/checklist/routes';
+import { type Area, serve } from '../core/area';
+import { type RateLimit, throttle } from '../core/throttle';
+import { readChecklist } from './readChecklist';
+import { updateChecklist } from './updateChecklist';
 
-export const checklistArea: Area = { routes: [] };
+// Bounds the growth of tombstones. Ticks need no limit: there is one row per item.
+const ITEM_CHANGES: RateLimit = { name: 'checklist-items', tries: 200, minutes: 24 * 60 };
+
+export const checklistArea: Area = {
+  routes: [
+    serve(checklistRoutes.readChecklist, (ctx, { viewer, params }) =>
+      readChecklist(ctx, viewer.userId, params.id),
+    ),
+    serve(checklistRoutes.updateChecklist, async (ctx, { viewer, params, body }) => {
+      if (body.items.length > 0) await throttle(ctx, ITEM_CHANGES, viewer.userId);
+      return updateChecklist(ctx, viewer.userId, params.id, body);
+    }),
+  ],
+};

@@ -45,6 +45,8 @@ export interface Area {
   events?: EventHandler[];
   jobs?: Job<never>[];
   sweeps?: Sweep[];
+  /** Runs at each start-up, after the migrations and before the server listens. Must be idempotent. */
+  initialize?: (ctx: Context) => Promise<void>;
   /** For what the route table cannot describe, such as a folder of static files. */
   mount?: (http: FastifyInstance) => PromiseLike<unknown>;
 }

@@ -1,1 +1,3 @@
-export interface GuestsTables {}
+export interface GuestsTables {
+  guestLinks: { bookingId: string; token: string };
+}

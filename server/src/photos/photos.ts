@@ -13,7 +13,7 @@ import { renderPhoto } from './renderPhoto';
 const URL_PREFIX = '/photos/';
 
 export const photoUrlOf = (id: string): string => URL_PREFIX + id;
-const idOf = (url: string) => url.slice(URL_PREFIX.length);
+export const getPhotoId = (url: string): string => url.slice(URL_PREFIX.length);
 const fileName = (id: string, size: PhotoSize) => `${id}.${size}.jpg`;
 
 export interface PhotoOwner {
@@ -50,7 +50,7 @@ export async function requireOwnPhotos(
   field: string,
   urls: readonly string[],
 ) {
-  const ids = [...new Set(urls.map(idOf))];
+  const ids = [...new Set(urls.map(getPhotoId))];
   if (ids.length === 0) return;
   const owned = await ctx.db
     .selectFrom('photos')
