@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@eight-bells/contract/core/wire';
 import { type Offer, offer, getOfferStatus } from '@eight-bells/contract/planning/offer';
 import type { InferResult } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Context } from '../core/context';
 import { zoned } from '../core/harborTime';
 import { mapPage, pageByTime } from '../core/paging';
@@ -13,19 +13,20 @@ const selectOffersWithPrevious = (ctx: Context) =>
   selectOffers(ctx)
     .select('requests.date as requestedDate')
     .select((eb) =>
-      jsonObjectFrom(
-        eb
-          .selectFrom('offers as last')
-          .select([
-            'last.amountCents',
-            'last.startTime',
-            'last.timeZone',
-            'last.durationMin',
-            'last.inclusions',
-          ])
-          .whereRef('last.requestId', '=', 'offers.requestId')
-          .where('last.number', '=', eb('offers.number', '-', 1)),
-      ).as('previous'),
+      eb
+        .selectFrom('offers as previous')
+        .select((row) =>
+          jsonBuildObject({
+            amountCents: row.ref('previous.amountCents'),
+            startTime: row.ref('previous.startTime'),
+            timeZone: row.ref('previous.timeZone'),
+            durationMin: row.ref('previous.durationMin'),
+            inclusions: row.ref('previous.inclusions'),
+          }).as('terms'),
+        )
+        .whereRef('previous.requestId', '=', 'offers.requestId')
+        .where('previous.number', '=', eb('offers.number', '-', 1))
+        .as('previous'),
     );
 
 function serializeOffer(
