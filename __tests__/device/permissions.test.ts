@@ -109,6 +109,22 @@ describe('photos', () => {
     expect(await photoPicker.pick('library', 1)).toEqual({ outcome: 'canceled' });
   });
 
+  test('a photo taken just before Android killed the app is recovered', async () => {
+    ImagePicker.getPendingResultAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: '640x480.jpg' }],
+    });
+    expect(await photoPicker.recoverPendingPhoto()).toEqual({ uri: 'new.jpeg', width: 640, height: 480 });
+  });
+
+  test.each([null, { canceled: true, assets: null }, { code: 'ERR_FAILED' }])(
+    'a pending result of %j recovers no photo',
+    async (result) => {
+      ImagePicker.getPendingResultAsync.mockResolvedValue(result);
+      expect(await photoPicker.recoverPendingPhoto()).toBeNull();
+    },
+  );
+
   test('the camera opens only when allowed, storage on older Android included', async () => {
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce(BLOCKED).mockResolvedValue(GRANTED);
     ImagePicker.launchCameraAsync

@@ -59,6 +59,7 @@ export type StackParams = {
   Checkout: { offerId: string };
 
   BookingDetail: { bookingId: string };
+  CaptainBookings: undefined;
 
   GuideDetail: { stateCode: string };
   Checklist: { bookingId: string };

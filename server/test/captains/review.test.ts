@@ -1,10 +1,9 @@
 import { accountRoutes } from '@eight-bells/contract/accounts/routes';
-import { captainRoutes } from '@eight-bells/contract/captains/routes';
 import { rejectCaptain, verifyCaptain } from '@eight-bells/server/captains/review';
 import { reinstateCaptain, suspendCaptain } from '@eight-bells/server/captains/suspension';
 import { describe, expect, test } from 'vitest';
 import { givenPerson, unusedPhone } from '../../../dev/given/accounts';
-import { givenBoat, givenCaptain, givenPapers } from '../../../dev/given/captains';
+import { givenBoat, givenCaptain } from '../../../dev/given/captains';
 import { seedOffer, seedRequest } from '../../../dev/given/planning';
 import { worldForFile } from '../worldForFile';
 import { createCaptainClient } from './captainClient';

@@ -9,6 +9,7 @@ import { MonthGrid } from '../../ui/MonthGrid';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
+import { AllBookingsLink } from './AllBookingsLink';
 import { DayAgenda } from './DayAgenda';
 import { buildDayMarks } from './dayMarks';
 import { useCalendarMonth } from './useCalendarMonth';
@@ -50,7 +51,7 @@ export function CaptainCalendar({ today }: { today: string }) {
         </Words>
       </Stack>
       <Stack grow={twoPanes}>
-        <SectionTitle title={t('calendar.dayByDay')} />
+        <SectionTitle title={t('calendar.dayByDay')} trailing={<AllBookingsLink />} />
         <Loaded query={query}>
           {(calendar) => <DayAgenda calendar={calendar} onOpenBooking={openBooking} onUnblock={unblockDay} />}
         </Loaded>

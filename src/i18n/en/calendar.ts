@@ -6,6 +6,7 @@ export const calendar = {
   status: { blocked: 'Blocked', held: 'Being paid for', booked: 'Booked' },
   today: 'Today',
   openOffers: { one: '1 open offer', other: '%{count} open offers' },
+  allBookings: 'All bookings',
   dayByDay: 'Day by day',
   saving: 'Saving',
   heldDetail: 'A family is paying for this day now.',

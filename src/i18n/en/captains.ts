@@ -79,6 +79,11 @@ export const captains = {
     send: 'Send for review',
     sent: 'Your papers are sent.',
   },
+  payout: {
+    title: 'Where should we pay you?',
+    intro: 'Your papers are sent. We pay your share 3 days after each trip is completed.',
+    skip: 'Do this later',
+  },
   papers: { current: 'Papers on file', submitted: 'New papers' },
   next: {
     boats: 'Your boats',

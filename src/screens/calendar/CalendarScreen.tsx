@@ -1,4 +1,5 @@
 import { calendarRoutes } from '@eight-bells/contract/calendar/routes';
+import { AllBookingsLink } from '../../features/calendar/AllBookingsLink';
 import { CaptainCalendar } from '../../features/calendar/CaptainCalendar';
 import { useCalendarMonth } from '../../features/calendar/useCalendarMonth';
 import { CaptainStatusPanel } from '../../features/captains/CaptainStatusPanel';
@@ -17,6 +18,7 @@ export function CalendarScreen() {
     >
       <CaptainStatusPanel />
       <Loaded query={currentMonthQuery}>{({ today }) => <CaptainCalendar today={today} />}</Loaded>
+      {!currentMonthQuery.data && <AllBookingsLink />}
     </Page>
   );
 }

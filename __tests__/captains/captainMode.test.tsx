@@ -1,0 +1,130 @@
+import { boatRoutes } from '@eight-bells/contract/boats/routes';
+import { calendarRoutes } from '@eight-bells/contract/calendar/routes';
+import { captainRoutes } from '@eight-bells/contract/captains/routes';
+import { photoRoutes } from '@eight-bells/contract/photos/routes';
+import { screen } from '@testing-library/react-native';
+import { describeCaptainStatus } from '../../src/features/captains/captainStatus';
+import { NO_ANSWER, page, refusal } from '../support/fakeServer';
+import { CAPTAIN, FAMILY } from '../support/people';
+import { renderApp } from '../support/renderApp';
+import { BOAT, MONTH, pressButton, PROFILE, typeText } from './fixtures';
+
+const SHEET_DISMISSAL_MS = 1000;
+
+const renderAsCaptain = (link) =>
+  renderApp({
+    signedInAs: CAPTAIN,
+    link,
+    replies: [
+      [captainRoutes.profile, PROFILE],
+      [boatRoutes.list, page([BOAT])],
+      [boatRoutes.read, BOAT],
+      [boatRoutes.update, BOAT],
+      [calendarRoutes.month, MONTH],
+    ],
+  });
+
+test.each([
+  ['verified', {}],
+  ['verified', { policyExpiry: '2031-11-07' }],
+  ['expiring', { policyExpiry: '2031-11-06' }],
+  ['expired', { verification: 'expired' }],
+  ['pending', { verification: 'pending', awaitsReview: true }],
+  ['pending', { verification: 'expired', awaitsReview: true }],
+  ['rejected', { verification: 'rejected', rejectionReason: 'Blurred.' }],
+  ['renewalPending', { awaitsReview: true }],
+  ['renewalRejected', { rejectionReason: 'Blurred.' }],
+  ['suspended', { suspended: true, awaitsReview: true }],
+])('the status is %s for a profile with %j', (expectedStatus, changes) => {
+  expect(describeCaptainStatus({ ...PROFILE, ...changes }).status).toBe(expectedStatus);
+});
+
+test.each([
+  ['/captain/status', 'You are verified'],
+  ['/captain/papers', 'Your license'],
+  ['/boats', 'Deactivated'],
+  ['/captain/boats/new', 'Step 1 of 7'],
+  [`/captain/boats/${BOAT.id}`, 'What families see'],
+  [`/captain/boats/${BOAT.id}/comfort`, 'How guests board'],
+  [`/captain/boats/${BOAT.id}/pricing`, 'Two hours'],
+  [`/captain/boats/${BOAT.id}/departure`, 'Home city'],
+  [`/captain/boats/${BOAT.id}/meeting`, '20 minutes before the start'],
+  [`/captain/boats/${BOAT.id}/packing`, 'Add an item'],
+])('%s renders', async (link, expectedText) => {
+  await renderAsCaptain(link);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+describe('onboarding', () => {
+  async function openCameraOnLicenseStep(photoPicker) {
+    const app = await renderApp({ signedInAs: FAMILY, link: '/captain/onboarding', device: { photoPicker } });
+    await typeText('Phone number', '619 555 0142');
+    await pressButton('Continue');
+    await pressButton(/Add a photo/);
+    await pressButton('Take a photo');
+    await app.wait(SHEET_DISMISSAL_MS);
+    return app;
+  }
+
+  test('a denied camera permission offers Settings', async () => {
+    const { device } = await openCameraOnLicenseStep({ pick: async () => ({ outcome: 'denied' }) });
+    await pressButton('Open Settings');
+    expect(device.openSettings).toHaveBeenCalled();
+  });
+
+  test('a photo taken while the app was killed is in the reopened form', async () => {
+    const app = await openCameraOnLicenseStep({
+      pick: NO_ANSWER,
+      recoverPendingPhoto: async () => ({ uri: 'file:///cache/taken.jpg', width: 4, height: 3 }),
+    });
+    await app.restart();
+    expect(await screen.findByRole('button', { name: 'Photo of your license: Replace' })).toBeOnTheScreen();
+  });
+});
+
+describe('editing a boat', () => {
+  const BASICS_LINK = `/captain/boats/${BOAT.id}/basics`;
+
+  test('saving a section does not reactivate the boat', async () => {
+    const { server } = await renderAsCaptain(BASICS_LINK);
+    await typeText('Boat name', 'Kestrel');
+    await pressButton('Save changes');
+    expect(server.callsTo(boatRoutes.update)[0].body).toMatchObject({ name: 'Kestrel', active: false });
+  });
+
+  test('an unsaved edit survives a restart', async () => {
+    const app = await renderAsCaptain(BASICS_LINK);
+    await typeText('Boat name', 'Kestrel');
+    await app.restart({ link: BASICS_LINK });
+    expect(await screen.findByDisplayValue('Kestrel')).toBeOnTheScreen();
+  });
+
+  test('a discarded edit does not return', async () => {
+    const app = await renderAsCaptain(BASICS_LINK);
+    await typeText('Boat name', 'Kestrel');
+    await pressButton('Back');
+    await pressButton('Discard');
+    await app.wait(SHEET_DISMISSAL_MS);
+    await app.openLink(BASICS_LINK);
+    expect(screen.getByDisplayValue('Evening Star')).toBeOnTheScreen();
+  });
+
+  test('a failed photo upload can be retried', async () => {
+    const app = await renderAsCaptain(`/captain/boats/${BOAT.id}/photos`);
+    app.server.reply(photoRoutes.upload, refusal('server_fault'));
+    await pressButton('Add photos');
+    await pressButton('Choose from your photos');
+    await app.wait(SHEET_DISMISSAL_MS);
+    app.server.reply(photoRoutes.upload, { url: '/photos/00000000-0000-4000-8000-0000000000a2' });
+    await pressButton('Try again');
+    expect(screen.getByText('2 of 12 added')).toBeOnTheScreen();
+  });
+});
+
+test('a refused block shows the reason and leaves the day open', async () => {
+  const { server } = await renderAsCaptain('/calendar');
+  server.reply(calendarRoutes.block, refusal('calendar_day_held'));
+  await pressButton('Wednesday, October 15, 2031');
+  expect(screen.getByText(/A family is paying for this day now/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Wednesday, October 15, 2031' })).toBeOnTheScreen();
+});
