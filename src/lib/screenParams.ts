@@ -59,6 +59,10 @@ export type StackParams = {
   Checkout: { offerId: string };
 
   BookingDetail: { bookingId: string };
+  BookingMeetingPoint: { bookingId: string };
+  BookingWhatToBring: { bookingId: string };
+  ProposeDate: { bookingId: string };
+  CompleteTrip: { bookingId: string };
   CaptainBookings: undefined;
 
   GuideDetail: { stateCode: string };

@@ -94,6 +94,7 @@ export const booking = z.object({
     state: z.string(),
   }),
   serviceType,
+  isOceanTrip: z.boolean().describe('False on inland waters, where no EPA report is due'),
   groupSize: z.int(),
   inMemoryOf: z.string(),
   wishes: z.string(),
@@ -120,6 +121,7 @@ export const booking = z.object({
   amountCents: cents,
   platformFeeCents: cents.describe('The fee on the amount that was not refunded'),
   refundCents: cents,
+  refundOwedCents: cents.describe('The part of `refundCents` that the gateway has not confirmed yet'),
   refundDeadlines,
 
   createdAt: instant,

@@ -5,10 +5,12 @@ import { phoneNumber } from '../input/contact';
 import { note, personName } from '../input/text';
 import { weatherStatus } from './booking';
 
+export const bookingPeriod = z.enum(['upcoming', 'past']);
+export type BookingPeriod = z.infer<typeof bookingPeriod>;
+
 export const bookingListQuery = pageQuery.extend({
   role: role.optional().describe('Defaults to both roles'),
-  period: z
-    .enum(['upcoming', 'past'])
+  period: bookingPeriod
     .optional()
     .describe('`upcoming` is every confirmed booking, soonest first. Other lists are latest first'),
 });

@@ -45,6 +45,9 @@ export function formatDuration(minutes: number): string {
 /** The calendar date that an instant is written in. */
 export const dayOf = (instant: string): string => instant.slice(0, 10);
 
+/** The `HH:MM` wall-clock time that `instant` is written in. */
+export const getLocalTime = (instant: string): string => instant.slice(11, 16);
+
 /** The calendar date at `nowMs`, in the offset that `instant` carries. */
 export const todayBeside = (instant: string, nowMs: number): string =>
   format(new TZDate(nowMs, asWritten(instant).timeZone), 'yyyy-MM-dd');

@@ -1,3 +1,4 @@
+import { eraseBookingDetails } from '../bookings/eraseBookingDetails';
 import { forgetCaptain } from '../captains/forget';
 import { lockCaptain } from '../captains/lockCaptain';
 import { eraseMessages } from '../conversations/eraseMessages';
@@ -27,6 +28,7 @@ const forgetDetails = (tx: Context, userId: string) =>
 /** Each area's part, in order. */
 const FORGET: ((tx: Context, userId: string) => Promise<unknown>)[] = [
   deletePlanningData,
+  eraseBookingDetails,
   eraseMessages,
   forgetCaptain,
   deleteChecklists,

@@ -8,7 +8,7 @@ import { refuse } from '../core/refusal';
 import { codeMail, PHONE_NEEDS_PROOF } from './alerts';
 import { type CodeUse, issueCode, redeemCode } from './codes';
 import { hashPassword } from './passwords';
-import { takeProvedEmail } from './proof';
+import { saveProvedEmail } from './proof';
 import { throttleCodes } from './sendCode';
 import { endSessionsOf } from './sessions';
 import { signInAs } from './signIn';
@@ -56,5 +56,5 @@ export const resetPassword = (
     if (!user.emailProved && user.phone) await distrustPhone(tx, user);
     await updateUser(tx, user.id, { passwordHash });
     await endSessionsOf(tx, user.id);
-    return signInAs(tx, await takeProvedEmail(tx, user, email));
+    return signInAs(tx, await saveProvedEmail(tx, user, email));
   });

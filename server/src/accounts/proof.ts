@@ -1,4 +1,5 @@
 import { alertUser } from '../alerts/alertUser';
+import { resendConfirmations } from '../bookings/notifications';
 import type { Context, Viewer } from '../core/context';
 import { enqueue } from '../core/jobs';
 import { mailFormerAddress, phoneProved } from './alerts';
@@ -19,12 +20,13 @@ export async function requestEmailCode(
   await mailCode(ctx, { purpose: 'proveEmail', to: email, userId });
 }
 
-export async function takeProvedEmail(tx: Context, before: UserRow, email: string): Promise<UserRow> {
-  const user = await updateUser(tx, before.id, { email, emailProved: true });
-  const provedBefore = before.emailProved ? before.email : null;
-  if (provedBefore === email) return user;
+export async function saveProvedEmail(tx: Context, previousUser: UserRow, email: string): Promise<UserRow> {
+  const user = await updateUser(tx, previousUser.id, { email, emailProved: true });
+  const previousProvedEmail = previousUser.emailProved ? previousUser.email : null;
+  if (previousProvedEmail === email) return user;
 
-  if (provedBefore) await enqueue(tx, mailFormerAddress, { to: provedBefore });
+  if (previousProvedEmail) await enqueue(tx, mailFormerAddress, { to: previousProvedEmail });
+  await resendConfirmations(tx, user.id);
   return user;
 }
 
@@ -34,7 +36,7 @@ export const proveEmail = (
   { email, code }: { email: string; code: string },
 ): Promise<UserRow> =>
   redeemCode(ctx, { purpose: 'proveEmail', to: email, userId: viewer.userId }, code, async (tx) =>
-    takeProvedEmail(tx, await lockAccount(tx, viewer), email),
+    saveProvedEmail(tx, await lockAccount(tx, viewer), email),
   );
 
 export const requestPhoneCode = (ctx: Context, { userId }: Viewer, phone: string): Promise<void> =>

@@ -1,5 +1,8 @@
 import type { Context } from '../core/context';
-import { announceChange } from '../core/live';
+import { zoned } from '../core/harborTime';
+import { announceBookingChange } from './bookingRow';
+import { publishBookingEvent } from './notifications';
+import { getNextReminderTime } from './schedule';
 
 /** The offer's terms and the boat's details, which a booking copies so that later boat edits leave it alone. */
 function getOfferSnapshot(tx: Context, offerId: string) {
@@ -33,9 +36,12 @@ export async function createBooking(
       offerId,
       paymentId,
       createdAt: tx.clock.now(),
+      remindAt: getNextReminderTime(snapshot.startTime, tx.clock.now()),
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  announceChange(tx, [snapshot.familyId, snapshot.captainId], ['/bookings']);
+  announceBookingChange(tx, snapshot);
+  const start = zoned('startTime', snapshot.startTime, snapshot.timeZone);
+  await publishBookingEvent(tx, id, { actor: 'family', event: { kind: 'bookingConfirmed', ...start } });
   return id;
 }

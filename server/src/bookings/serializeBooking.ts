@@ -4,6 +4,7 @@ import { disclosesDetails } from '@eight-bells/contract/bookings/rules';
 import { splitFare } from '@eight-bells/contract/payments/fee';
 import { dateIn, zoned } from '../core/harborTime';
 import { getRefundDeadlines } from '../payments/refundDeadlines';
+import { coastOf } from '../search/coasts';
 import type { BookingRow } from './bookingRow';
 import { getArrivalTime, getRebookingDeadline, getReturnTime } from './schedule';
 
@@ -100,6 +101,7 @@ export function serializeBooking(row: BookingRow, now: Date): Booking {
       state: row.state,
     },
     serviceType: row.serviceType,
+    isOceanTrip: coastOf({ state: row.state, lat: row.meeting.lat, lng: row.meeting.lng }) !== 'inland',
     groupSize: row.groupSize,
     inMemoryOf: row.inMemoryOf,
     wishes: row.wishes,
@@ -114,6 +116,7 @@ export function serializeBooking(row: BookingRow, now: Date): Booking {
 
     amountCents,
     refundCents,
+    refundOwedCents: row.refundOwedCents,
     platformFeeCents: splitFare(amountCents - refundCents).feeCents,
     refundDeadlines: getRefundDeadlines(amountCents, startTime, timeZone),
 

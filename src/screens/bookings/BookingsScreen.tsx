@@ -1,0 +1,5 @@
+import { BookingList } from '../../features/bookings/BookingList';
+
+export function BookingsScreen() {
+  return <BookingList role="family" />;
+}
