@@ -60,14 +60,14 @@ export const SOUTHEAST: SampleCaptain[] = [
       {
         name: 'Anastasia',
         description:
-          'We wait for the Bridge of Lions to open, pass the old fort and raise sail at the inlet. Anastasia is a heavy, gentle boat. Children are welcome, and I give them a small job if they would like one.',
+          'We follow the Amelia River north, pass the old fort and raise sail at the inlet. Anastasia is a heavy, gentle boat. Children are welcome, and I give them a small job if they would like one.',
         look: { hull: 'sloop', color: 'cream', light: 'dawn', coast: 'palms', seed: 33 },
         capacity: 6,
-        departureName: 'St. Augustine Municipal Marina',
-        city: 'Saint Augustine',
+        departureName: 'Fernandina Harbor Marina',
+        city: 'Fernandina Beach',
         state: 'FL',
-        lat: 29.8917,
-        lng: -81.3098,
+        lat: 30.6712,
+        lng: -81.4662,
         serviceTypes: ASHES_ONLY,
         prices: [
           scattering('Ash scattering under sail, 3 hours', 540),
@@ -78,13 +78,14 @@ export const SOUTHEAST: SampleCaptain[] = [
         hasShade: true,
         seating: 'Six under the cockpit awning',
         meeting: {
-          address: '111 Avenida Menendez, Saint Augustine, FL 32084',
+          address: '3 South Front Street, Fernandina Beach, FL 32034',
           dock: 'South dock',
           slip: '44',
-          lat: 29.89183,
-          lng: -81.30997,
+          lat: 30.67107,
+          lng: -81.46603,
           gateCode: '7725',
-          directions: 'Walk down the main pier, just south of the bridge, and turn right at the fuel dock.',
+          directions:
+            'Walk down the main pier, at the foot of Centre Street, and turn left at the fuel dock.',
           parking: 'Drop guests at the marina, then use a pay lot off King Street.',
           stepFreeRoute: 'The pier is ramped. There are three steps up to the deck.',
           arriveEarlyMin: 15,

@@ -1,4 +1,3 @@
-import { stateName } from '@eight-bells/contract/core/states';
 import { type City, type CoastCities, placeLabel } from '@eight-bells/contract/search/place';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,17 +11,15 @@ import { TextLink } from '../../ui/TextLink';
 import { Words } from '../../ui/Words';
 import { Columns } from './Columns';
 
+const COLLAPSE_THRESHOLD = 12;
 const COLLAPSED_CITY_COUNT = 8;
 
 function CityTile({ city, onPress }: { city: City; onPress: () => void }) {
   const boatCount = t('search.boatCount', { count: city.boatCount });
   return (
     <Card label={`${placeLabel(city)}, ${boatCount}`} onPress={onPress} style={styles.tile}>
-      <Words kind="strong">{city.name}</Words>
+      <Words kind="strong">{placeLabel(city)}</Words>
       <Words kind="detail" tone="soft">
-        {stateName(city.state)}
-      </Words>
-      <Words kind="label" tone="accent">
         {boatCount}
       </Words>
     </Card>
@@ -32,7 +29,8 @@ function CityTile({ city, onPress }: { city: City; onPress: () => void }) {
 export function CoastSection({ coast, onSelect }: { coast: CoastCities; onSelect: (city: City) => void }) {
   const { isTablet, largeText } = useLayout();
   const [isExpanded, setExpanded] = useState(false);
-  const visibleCities = isExpanded ? coast.cities : coast.cities.slice(0, COLLAPSED_CITY_COUNT);
+  const isCollapsed = !isExpanded && coast.cities.length > COLLAPSE_THRESHOLD;
+  const visibleCities = isCollapsed ? coast.cities.slice(0, COLLAPSED_CITY_COUNT) : coast.cities;
   const columnCount = isTablet ? 4 : 2;
   return (
     <Stack>
@@ -52,4 +50,6 @@ export function CoastSection({ coast, onSelect }: { coast: CoastCities; onSelect
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, gap: space.hair, paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, gap: space.hair, paddingVertical: space.md, paddingRight: space.sm },
+});

@@ -107,6 +107,8 @@ export const search = {
     searchArea: 'Search this area',
     boatPin: 'Boat from %{price}. %{capacity}',
     groupPin: '%{count} boats from %{price}. %{capacity}',
+    groupPrice: '%{price}+',
+    groupCapacity: 'to %{limit}',
     selection: 'Boats that leave from here',
     selectionCount: { one: '1 boat leaves from here', other: '%{count} boats leave from here' },
     failed: 'The map’s boats did not load',

@@ -12,7 +12,7 @@ import { useNearMe } from '../../features/search/useNearMe';
 import { usePlaceInput } from '../../features/search/usePlaceInput';
 import { useLayout } from '../../hooks/useLayout';
 import { t } from '../../i18n/t';
-import { space } from '../../theme/tokens';
+import { size, space } from '../../theme/tokens';
 import { IconButton } from '../../ui/IconButton';
 import { Page } from '../../ui/Page';
 
@@ -77,7 +77,11 @@ export function FindScreen() {
           key={input.isSuggesting ? 'suggestions' : 'start'}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
+          contentContainerStyle={[
+            styles.content,
+            input.isSuggesting && styles.suggestions,
+            { paddingHorizontal: gutter },
+          ]}
         >
           {input.isSuggesting ? (
             <PlaceSuggestions input={input} />
@@ -91,6 +95,7 @@ export function FindScreen() {
 }
 
 const styles = StyleSheet.create({
-  searchBar: { paddingVertical: space.sm },
+  searchBar: { maxWidth: size.column, paddingVertical: space.sm },
+  suggestions: { maxWidth: size.column },
   content: { gap: space.xl, paddingTop: space.sm, paddingBottom: space.xxl },
 });

@@ -6,7 +6,7 @@ import { shippedPath } from '../../paths';
 import { EVERYDAY_NAMES } from './everydayNames';
 import { indexNames } from './nameIndex';
 import { firstPast, latitudeBand } from './sorted';
-import { keysOf } from './spelling';
+import { buildIndexKeys } from './spelling';
 
 export interface Town extends Place {
   /** 0 for the largest. */
@@ -25,7 +25,7 @@ function load() {
   const entries: [string, Town][] = [];
   for (const town of towns) {
     for (const name of [town.name, ...(EVERYDAY_NAMES[placeLabel(town)] ?? [])]) {
-      for (const key of keysOf(name)) entries.push([key, town]);
+      for (const key of buildIndexKeys(name)) entries.push([key, town]);
     }
   }
   return {

@@ -1,6 +1,6 @@
 import { STATE_NAMES } from '@eight-bells/contract/core/states';
 import { indexNames } from './nameIndex';
-import { keyOf, wordsOf } from './spelling';
+import { buildNameKey, tokenizeName } from './spelling';
 
 /** One way to split the input into a town name and a state. */
 export interface TownQuery {
@@ -33,7 +33,7 @@ const LEADING_QUALIFIERS =
 const TRAILING_QUALIFIERS = /( (area|bay|coast|harbou?r|marina|pier|port|state))+$/;
 const DIRECTIONS = new Map(Object.entries({ n: 'north', s: 'south', e: 'east', w: 'west' }));
 
-// Abbreviations that are not a prefix of the state's name.
+// Aliases that are not a prefix of the state's name.
 const STATE_ALIASES = {
   fla: 'FL',
   penna: 'PA',
@@ -42,9 +42,13 @@ const STATE_ALIASES = {
   socal: 'CA',
   norcal: 'CA',
   jersey: 'NJ',
+  washingtonstate: 'WA',
 };
 
-const stateNames = Object.entries(STATE_NAMES).map(([code, name]): [string, string] => [keyOf(name), code]);
+const stateNames = Object.entries(STATE_NAMES).map(([code, name]): [string, string] => [
+  buildNameKey(name),
+  code,
+]);
 const STATE_INDEX = indexNames(stateNames);
 const STATE_CODES = new Map([
   ...stateNames,
@@ -85,7 +89,7 @@ function buildTownQueries(words: string[]): TownQuery[] {
 }
 
 export function parsePlaceText(text: string): ParsedPlaceText {
-  const normalized = wordsOf(text).join(' ').replace(COUNTRY_SUFFIX, '');
+  const normalized = tokenizeName(text).join(' ').replace(COUNTRY_SUFFIX, '');
   const [, fullZip, zipPrefix] = ZIP_SUFFIX.exec(normalized) ?? [];
   const typedWords = normalized.match(/\S+/g)?.filter((word) => !/^\d+$/.test(word)) ?? [];
 
@@ -104,7 +108,7 @@ export function parsePlaceText(text: string): ParsedPlaceText {
 
 /** Returns "boston" for "near Boston Harbor", or undefined when `text` has no such qualifier. */
 export function stripQualifiers(text: string): string | undefined {
-  const normalized = wordsOf(text).join(' ');
+  const normalized = tokenizeName(text).join(' ');
   const stripped = normalized.replace(LEADING_QUALIFIERS, '').replace(TRAILING_QUALIFIERS, '');
   return stripped === normalized ? undefined : stripped;
 }

@@ -1,27 +1,28 @@
-/** The words of a name without their case, accents or punctuation. */
-export const wordsOf = (text: string): string[] =>
+/** Splits `text` into lowercase words without accents or punctuation, in US spelling. */
+export const tokenizeName = (text: string): string[] =>
   text
     .normalize('NFKD')
     .replace(/[\p{M}\p{Cf}'‘’ʻʼ`]/gu, '')
     .toLowerCase()
+    .replaceAll('harbour', 'harbor')
     .match(/[\p{L}\d]+/gu) ?? [];
 
-/** Spaces play no part in a match, so "Lajolla" is La Jolla. */
-export const keyOf = (text: string): string => wordsOf(text).join('');
+/** A key has no spaces, so "Lajolla" matches La Jolla. */
+export const buildNameKey = (text: string): string => tokenizeName(text).join('');
 
-const SHORT_FORMS = new Map([
+const ABBREVIATIONS = new Map([
   ['saint', 'st'],
   ['sainte', 'ste'],
   ['fort', 'ft'],
   ['mount', 'mt'],
   ['point', 'pt'],
 ]);
-const LONG_FORMS = new Map([...SHORT_FORMS].map(([long, short]) => [short, long]));
+const EXPANSIONS = new Map([...ABBREVIATIONS].map(([word, abbreviation]) => [abbreviation, word]));
 
-/** A name is filed both ways, so that half of "Saint" already finds St. Petersburg. */
-export function keysOf(name: string): Set<string> {
-  const words = wordsOf(name);
+/** Returns the abbreviated and the expanded key, so that a prefix of "Saint" matches St. Petersburg. */
+export function buildIndexKeys(name: string): Set<string> {
+  const words = tokenizeName(name);
   return new Set(
-    [SHORT_FORMS, LONG_FORMS].map((forms) => words.map((word) => forms.get(word) ?? word).join('')),
+    [ABBREVIATIONS, EXPANSIONS].map((forms) => words.map((word) => forms.get(word) ?? word).join('')),
   );
 }

@@ -6,6 +6,7 @@ import { t } from '../../../i18n/t';
 import { space } from '../../../theme/tokens';
 import { ActionButton } from '../../../ui/ActionButton';
 import { Chip } from '../../../ui/Chip';
+import { Row } from '../../../ui/Row';
 import { updateFilters, useFilters } from '../searchStore';
 import { FILTER_ICONS, formatFilters } from './filterLabels';
 import { DateSheet, GuestsSheet, PriceSheet, ServiceSheet } from './FilterSheets';
@@ -34,7 +35,8 @@ function FilterSheet({ name, onClose }: { name: keyof typeof SHEETS; onClose: ()
   );
 }
 
-export function FilterChips() {
+/** The chips wrap so that all are visible. With `singleRow` they scroll horizontally instead, to save height. */
+export function FilterChips({ singleRow }: { singleRow: boolean }) {
   const { gutter } = useLayout();
   const filters = useFilters();
   const [openSheet, setOpenSheet] = useState<keyof typeof SHEETS>();
@@ -46,27 +48,33 @@ export function FilterChips() {
     else setOpenSheet(name);
   }
 
+  const chips = (
+    <Row
+      role="toolbar"
+      aria-label={t('search.filter.label')}
+      wrap={!singleRow}
+      style={[styles.chips, { paddingHorizontal: gutter }]}
+    >
+      {CHIP_ORDER.map((name) => (
+        <Chip
+          key={name}
+          icon={FILTER_ICONS[name]}
+          label={activeLabels[name] ?? t(`search.filter.name.${name}`)}
+          selected={activeLabels[name] !== undefined}
+          onPress={() => handlePress(name)}
+        />
+      ))}
+    </Row>
+  );
   return (
     <>
-      <ScrollView
-        horizontal
-        role="toolbar"
-        aria-label={t('search.filter.label')}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={[styles.chips, { paddingHorizontal: gutter }]}
-      >
-        {CHIP_ORDER.map((name) => (
-          <Chip
-            key={name}
-            icon={FILTER_ICONS[name]}
-            label={activeLabels[name] ?? t(`search.filter.name.${name}`)}
-            selected={activeLabels[name] !== undefined}
-            onPress={() => handlePress(name)}
-          />
-        ))}
-      </ScrollView>
+      {singleRow ? (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.scroller}>
+          {chips}
+        </ScrollView>
+      ) : (
+        chips
+      )}
       {openSheet && <FilterSheet name={openSheet} onClose={() => setOpenSheet(undefined)} />}
     </>
   );
@@ -74,5 +82,5 @@ export function FilterChips() {
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm, paddingBottom: space.md },
+  chips: { paddingBottom: space.md },
 });

@@ -21,11 +21,13 @@ export function formatPinLabel({ boatCount, startingPriceCents, capacity }: Dock
 /** Android rasterizes a marker's layout box, so nothing here overflows it or is positioned absolutely. */
 export function PricePin({ pin, selected }: { pin: DockPin; selected: boolean }) {
   const styles = useStyles();
+  const isGroup = pin.boatCount > 1;
+  const price = formatDollars(pin.startingPriceCents);
   const tone = selected ? 'onAccent' : 'plain';
   return (
     <View style={styles.pin}>
       <View style={[styles.bubble, selected && styles.selected]}>
-        {pin.boatCount > 1 && (
+        {isGroup && (
           <Words
             kind="caption"
             tone={selected ? 'onAccent' : 'accent'}
@@ -35,7 +37,7 @@ export function PricePin({ pin, selected }: { pin: DockPin; selected: boolean })
           </Words>
         )}
         <Words kind="label" tone={tone} maxFontSizeMultiplier={textGrowth.fixed}>
-          {formatDollars(pin.startingPriceCents)}
+          {isGroup ? t('search.map.groupPrice', { price }) : price}
         </Words>
         <Row gap="hair">
           <Glyph name="people-outline" tone={selected ? 'onAccent' : 'soft'} size={size.iconSmall} />
@@ -44,7 +46,7 @@ export function PricePin({ pin, selected }: { pin: DockPin; selected: boolean })
             tone={selected ? 'onAccent' : 'soft'}
             maxFontSizeMultiplier={textGrowth.fixed}
           >
-            {pin.capacity}
+            {isGroup ? t('search.map.groupCapacity', { limit: pin.capacity }) : pin.capacity}
           </Words>
         </Row>
       </View>

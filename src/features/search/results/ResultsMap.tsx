@@ -15,7 +15,7 @@ import { StatusPanel } from '../../../ui/StatusPanel';
 import { regionAround, regionFitting } from '../../map/regions';
 import { type Bounds, isOverlapping, roundToKilometer } from '../positions';
 import { type SearchOrigin, setOrigin, useSearchQuery } from '../searchStore';
-import { buildClusterIndex, type Cluster, getClusters } from './clusters';
+import { type Cluster, clusterDocks, getWorldWidth, isNearRegion } from './clusters';
 import { formatPinLabel, PricePin } from './PricePin';
 import { SelectedBoats } from './SelectedBoats';
 
@@ -45,6 +45,21 @@ const fitResults = (origin: SearchOrigin, docks: DockPin[] = []): MapRegion =>
     ? regionFitting([origin.position, ...docks])
     : regionAround(origin.position, INITIAL_SPAN_MILES);
 
+function buildPin(cluster: Cluster, selection: Bounds | undefined): MapPin & { bounds: Bounds } {
+  const { lat, lng, bounds } = cluster;
+  const isSelected = isOverlapping(bounds, selection);
+  const content = <PricePin pin={cluster} selected={isSelected} />;
+  return {
+    id: `${lat},${lng}`,
+    lat,
+    lng,
+    bounds,
+    label: formatPinLabel(cluster),
+    content,
+    raised: isSelected,
+  };
+}
+
 export function ResultsMap({ origin, selection, onSelect, emptyState, footer }: ResultsMapProps) {
   const { MapSurface } = useDevice();
   const { isDark } = usePalette();
@@ -71,7 +86,7 @@ export function ResultsMap({ origin, selection, onSelect, emptyState, footer }: 
     if (selection) revealSelection(selection);
   }, [selection]);
 
-  function handlePinPress({ bounds }: Cluster): void {
+  function handlePinPress(bounds: Bounds): void {
     const target = fitBounds(bounds);
     const hasSeveralDocks = bounds.south !== bounds.north || bounds.west !== bounds.east;
     const zoomFactor = Math.min(region.latSpan / target.latSpan, region.lngSpan / target.lngSpan);
@@ -80,19 +95,15 @@ export function ResultsMap({ origin, selection, onSelect, emptyState, footer }: 
     if (shouldZoom) mapRef.current?.moveTo(target);
   }
 
-  const clusterIndex = useMemo(() => buildClusterIndex(docks ?? []), [docks]);
-  const pins = getClusters(clusterIndex, region, mapWidth).map((cluster): MapPin => {
-    const isSelected = isOverlapping(cluster.bounds, selection);
-    return {
-      id: `${cluster.lat},${cluster.lng}`,
-      lat: cluster.lat,
-      lng: cluster.lng,
-      label: formatPinLabel(cluster),
-      content: <PricePin pin={cluster} selected={isSelected} />,
-      raised: isSelected,
-      onPress: () => handlePinPress(cluster),
-    };
-  });
+  // Memoized, because the native map rasterizes a pin again whenever its `content` changes identity.
+  const worldWidth = getWorldWidth(region, mapWidth);
+  const allPins = useMemo(
+    () => clusterDocks(docks ?? [], worldWidth).map((cluster) => buildPin(cluster, selection)),
+    [docks, worldWidth, selection],
+  );
+  const pins = allPins
+    .filter((pin) => isNearRegion(pin, region))
+    .map(({ bounds, ...pin }) => ({ ...pin, onPress: () => handlePinPress(bounds) }));
 
   return (
     <View style={styles.map} onLayout={({ nativeEvent }) => setMapWidth(nativeEvent.layout.width)}>
@@ -132,7 +143,7 @@ export function ResultsMap({ origin, selection, onSelect, emptyState, footer }: 
         {selection && (
           <SelectedBoats query={query} selection={selection} onClose={() => onSelect(undefined)} />
         )}
-        {footer}
+        <View style={styles.footer}>{footer}</View>
       </View>
     </View>
   );
@@ -148,5 +159,7 @@ const styles = StyleSheet.create({
     padding: space.md,
   },
   searchArea: { minHeight: size.touch, marginBottom: 'auto', borderRadius: corner.round },
+  // Keeps the cards clear of the map provider's attribution.
+  footer: { minHeight: space.md },
   message: { width: '100%', maxWidth: size.sheet },
 });

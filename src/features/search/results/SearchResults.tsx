@@ -16,7 +16,7 @@ import { ResultsMap } from './ResultsMap';
 /** The list and the map: side by side with one selection on wide screens, and behind a toggle on narrow ones. */
 export function SearchResults({ origin }: { origin: SearchOrigin }) {
   const styles = useStyles();
-  const { twoPanes } = useLayout();
+  const { twoPanes, largeText } = useLayout();
   const isMapVisible = useSearchStore((state) => state.isMapVisible);
   // The selection and the scroll position both belong to one query.
   const queryKey = JSON.stringify(useSearchQuery(origin));
@@ -46,7 +46,7 @@ export function SearchResults({ origin }: { origin: SearchOrigin }) {
 
   return (
     <>
-      <FilterChips />
+      <FilterChips singleRow={largeText || isMapVisible} />
       <View style={styles.results}>
         {isMapVisible && !twoPanes ? (
           <ResultsMap {...sharedProps} emptyState={emptyState} footer={viewToggle} />

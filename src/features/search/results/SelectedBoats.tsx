@@ -56,7 +56,7 @@ const useStyles = themedStyles(({ line, page }) => ({
   panel: {
     width: '100%',
     maxWidth: size.sheet,
-    maxHeight: '48%',
+    maxHeight: '52%',
     overflow: 'hidden',
     borderRadius: corner.sheet,
     borderWidth: stroke.thin,

@@ -3,23 +3,25 @@ import Supercluster from 'supercluster';
 import type { MapRegion } from '../../../services/mapSurface';
 import { type Bounds, getDockBounds, mergeBounds } from '../positions';
 
-const TILE_SIZE = 256;
 /** Pins closer than this many points would overlap. */
-const CLUSTER_RADIUS = 84;
-const MAX_CLUSTER_ZOOM = 18;
+const CLUSTER_RADIUS = 80;
 
 /** One dock, or several that are too close to draw apart. */
 export interface Cluster extends DockPin {
   bounds: Bounds;
 }
 
-type ClusterIndex = Supercluster<Cluster, Cluster>;
+/** The width in points of the whole world at this zoom. Rounded, so that panning does not change it. */
+export const getWorldWidth = (region: MapRegion, mapWidth: number): number =>
+  Number(((360 / region.lngSpan) * mapWidth).toPrecision(2));
 
-export function buildClusterIndex(docks: DockPin[]): ClusterIndex {
+/** A cluster keeps the position of one of its docks, because their centroid on a curved coast lies inland. */
+export function clusterDocks(docks: DockPin[], worldWidth: number): Cluster[] {
+  // A single level whose tile is the world: Supercluster's integer zoom levels merge pins up to twice too far apart.
   const index = new Supercluster<Cluster, Cluster>({
-    extent: TILE_SIZE,
+    maxZoom: 0,
+    extent: worldWidth,
     radius: CLUSTER_RADIUS,
-    maxZoom: MAX_CLUSTER_ZOOM,
     map: (dock) => ({ ...dock }),
     reduce: (cluster, dock) => {
       cluster.boatCount += dock.boatCount;
@@ -28,23 +30,16 @@ export function buildClusterIndex(docks: DockPin[]): ClusterIndex {
       cluster.bounds = mergeBounds(cluster.bounds, dock.bounds);
     },
   });
-  return index.load(
+  index.load(
     docks.map((dock) => ({
       type: 'Feature',
       geometry: { type: 'Point', coordinates: [dock.lng, dock.lat] },
       properties: { ...dock, bounds: getDockBounds(dock) },
     })),
   );
+  return index.getClusters([-180, -90, 180, 90], 0).map(({ properties }) => properties);
 }
 
-/**
- * Returns the clusters in and around `region` for a map `mapWidth` points wide. A cluster keeps the position of
- * one of its docks, because the centroid of docks along a curved coast lies inland.
- */
-export function getClusters(index: ClusterIndex, region: MapRegion, mapWidth: number): Cluster[] {
-  const { lat, lng, latSpan, lngSpan } = region;
-  const zoom = Math.log2((360 / lngSpan) * (mapWidth / TILE_SIZE));
-  return index
-    .getClusters([lng - lngSpan, lat - latSpan, lng + lngSpan, lat + latSpan], zoom)
-    .map(({ properties }) => properties);
-}
+/** True within `region` and a margin of half its size on each side. */
+export const isNearRegion = ({ lat, lng }: Pick<DockPin, 'lat' | 'lng'>, region: MapRegion): boolean =>
+  Math.abs(lat - region.lat) <= region.latSpan && Math.abs(lng - region.lng) <= region.lngSpan;
