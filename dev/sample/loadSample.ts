@@ -1,6 +1,7 @@
 import type { Context } from '@eight-bells/server/core/context';
 import { loadFamilies } from './accounts';
 import { loadCaptains } from './captains';
+import { loadPlanning } from './planning';
 
 /** In order: each part builds on the people and boats of those before it. */
 const PARTS: ((ctx: Context) => Promise<void>)[] = [
@@ -11,6 +12,7 @@ const PARTS: ((ctx: Context) => Promise<void>)[] = [
   loadCaptains,
 
   // Requests, offers and conversations
+  loadPlanning,
 
   // Bookings
 
