@@ -21,12 +21,14 @@ const SHOTS = [
   { size: 'tabletWide', colorScheme: 'light', sheet: true },
 ].filter(({ sheet }) => sheet || !process.env.QUICK);
 
-async function settle(page) {
+async function waitUntilIdle(page) {
   await page.waitForTimeout(250);
   await page.waitForFunction(
     () =>
-      !document.querySelector('[aria-busy=true]:not(button, [role=progressbar])') &&
-      [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+      // A map on a covered screen has no size, so it stays busy.
+      ![...document.querySelectorAll('[aria-busy=true]:not(button, [role=progressbar])')].some((element) =>
+        element.checkVisibility(),
+      ) && [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   );
 }
 
@@ -56,9 +58,9 @@ export async function capture(page, name, { targets = true } = {}) {
   for (const { size, colorScheme, largeText, sheet, axe } of SHOTS) {
     await page.setViewportSize(SCREEN_SIZES[size]);
     await page.emulateMedia({ colorScheme });
-    await settle(page);
+    await waitUntilIdle(page);
     const undo = largeText && (await doubleText(page));
-    if (undo) await settle(page);
+    if (undo) await waitUntilIdle(page);
     const picture = await page.screenshot({
       path: join(FOLDER, name, `${size}-${colorScheme}${largeText ? '-largeText' : ''}.png`),
     });
@@ -70,6 +72,6 @@ export async function capture(page, name, { targets = true } = {}) {
 
   await page.setViewportSize(viewport);
   await writeSheet(name, sheetPictures);
-  await settle(page);
+  await waitUntilIdle(page);
   expect.soft([...findings], `findings on ${name}`).toEqual([]);
 }
