@@ -10,22 +10,25 @@ import { Greeting, type GreetingProps } from './Greeting';
 interface SignInPageProps extends GreetingProps {
   title: string;
   action: ReactNode;
+  /** Another way to sign in. Rendered last. */
+  secondaryAction?: ReactNode;
   children: ReactNode;
 }
 
-/** One step of signing in. A phone keeps the action above the keyboard; a tablet gathers it all in a card. */
-export function SignInPage({ title, action, children, ...greeting }: SignInPageProps) {
+/** The layout of a sign-in step. `action` is in the footer on a phone, and in a centered card on a tablet. */
+export function SignInPage({ title, action, secondaryAction, children, ...greeting }: SignInPageProps) {
   const { isTablet } = useLayout();
-  const step = (
+  const content = (
     <Stack gap="lg">
       <Greeting {...greeting} />
       {children}
       {isTablet && action}
+      {secondaryAction}
     </Stack>
   );
   return (
     <Page title={title} footer={!isTablet && action}>
-      {isTablet ? <Card style={styles.card}>{step}</Card> : step}
+      {isTablet ? <Card style={styles.card}>{content}</Card> : content}
     </Page>
   );
 }

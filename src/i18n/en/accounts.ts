@@ -24,7 +24,7 @@ export const accounts = {
   signIn: {
     title: 'Sign in',
     heading: 'Welcome to Eight Bells',
-    body: 'Your conversations and plans, kept in one place.',
+    body: 'Your plans, kept in one place.',
     forgot: 'Forgot your password?',
     byPhone: 'Use a phone number instead',
     signUp: 'New here? Create an account',

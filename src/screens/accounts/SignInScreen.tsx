@@ -18,7 +18,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     { email: '', password: '' },
     { mode: 'onSubmit' },
   );
-  const send = submit((body) => signIn.mutateAsync({ body }));
+  const submitCredentials = submit((body) => signIn.mutateAsync({ body }));
   return (
     <SignInPage
       title={t('accounts.signIn.title')}
@@ -31,7 +31,17 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           onPress={() => navigation.navigate('SignUp')}
         />
       }
-      action={<SubmitButton control={control} label={t('accounts.signIn.title')} onPress={send} />}
+      action={
+        <SubmitButton control={control} label={t('accounts.signIn.title')} onPress={submitCredentials} />
+      }
+      secondaryAction={
+        <ActionButton
+          kind="secondary"
+          icon="smartphone"
+          label={t('accounts.signIn.byPhone')}
+          onPress={() => navigation.navigate('PhoneSignIn')}
+        />
+      }
     >
       <TextField
         control={control}
@@ -46,19 +56,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           name="password"
           label={t('accounts.field.password')}
           preset="password"
-          onSubmitEditing={send}
+          onSubmitEditing={submitCredentials}
         />
         <TextLink
           label={t('accounts.signIn.forgot')}
           onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
         />
       </Stack>
-      <ActionButton
-        kind="secondary"
-        icon="smartphone"
-        label={t('accounts.signIn.byPhone')}
-        onPress={() => navigation.navigate('PhoneSignIn')}
-      />
     </SignInPage>
   );
 }
