@@ -2,6 +2,7 @@ import type { Context } from '@eight-bells/server/core/context';
 import { loadFamilies } from './accounts';
 import { loadCaptains } from './captains';
 import { loadPlanning } from './planning';
+import { loadStore } from './store';
 
 /** In order: each part builds on the people and boats of those before it. */
 const PARTS: ((ctx: Context) => Promise<void>)[] = [
@@ -19,6 +20,7 @@ const PARTS: ((ctx: Context) => Promise<void>)[] = [
   // Payouts
 
   // The store and disputes
+  loadStore,
 
   // The operator
 ];

@@ -69,7 +69,11 @@ export type StackParams = {
   Checklist: { bookingId: string };
 
   ProductDetail: { productId: string };
+  Cart: undefined;
+  StoreCheckout: undefined;
+  OrderConfirmation: { orderId: string };
   Orders: undefined;
+  OrderDetail: { orderId: string };
 
   CaptainOnboarding: undefined;
   CaptainPapers: undefined;

@@ -20,6 +20,8 @@ export const size = {
   column: 680,
   sheet: 560,
   blurb: 400,
+  /** The minimum width of a grid's tile on a tablet. */
+  gridTile: 240,
   page: 1200,
   sidePane: 380,
 } as const;

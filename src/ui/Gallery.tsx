@@ -7,61 +7,70 @@ import { PhotoViewer } from './PhotoViewer';
 import { Picture, type Shot } from './Picture';
 import { Tappable } from './Tappable';
 
-/** Photos to swipe or step through. A tap opens one full screen. */
-export function Gallery({ photos }: { photos: readonly Shot[] }) {
-  const strip = useRef<ScrollView>(null);
+interface GalleryProps {
+  photos: readonly Shot[];
+  aspectRatio?: number;
+}
+
+/** A paged photo carousel. A tap opens the full-screen viewer. */
+export function Gallery({ photos, aspectRatio = photoShape }: GalleryProps) {
+  const scrollRef = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [index, setIndex] = useState(0);
-  const [enlarged, setEnlarged] = useState<number>();
+  const [viewerIndex, setViewerIndex] = useState<number>();
 
-  const slideTo = (next: number) => strip.current?.scrollTo({ x: next * width, animated: false });
-  const keepPlace = useEffectEvent(() => slideTo(index));
+  const scrollToIndex = (nextIndex: number) =>
+    scrollRef.current?.scrollTo({ x: nextIndex * width, animated: false });
+  const restoreScrollOffset = useEffectEvent(() => scrollToIndex(index));
   useEffect(() => {
-    keepPlace();
+    restoreScrollOffset();
   }, [width]);
 
-  const follow = (offset: number) => {
+  const handleScroll = (offset: number) => {
     if (width > 0) setIndex(Math.min(Math.max(Math.round(offset / width), 0), photos.length - 1));
   };
-  const turn = (next: number) => {
-    setIndex(next);
-    slideTo(next);
+  const selectPhoto = (nextIndex: number) => {
+    setIndex(nextIndex);
+    scrollToIndex(nextIndex);
   };
 
-  if (photos.length === 0) return <Picture style={styles.frame} />;
+  if (photos.length === 0) return <Picture shape={aspectRatio} style={styles.frame} />;
   return (
-    <View style={styles.frame} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      style={[styles.frame, { aspectRatio }]}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       <ScrollView
-        ref={strip}
+        ref={scrollRef}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
-        onScroll={(event) => follow(event.nativeEvent.contentOffset.x)}
+        onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.x)}
       >
         {photos.map(({ source, label }, position) => (
           <Tappable
             key={position}
             aria-label={t('ui.photo.enlarge', { label })}
-            onPress={() => setEnlarged(position)}
+            onPress={() => setViewerIndex(position)}
             style={{ width }}
           >
-            {/* Only neighbors load, to spare a weak signal. */}
-            <Picture source={Math.abs(position - index) <= 1 ? source : undefined} />
+            {/* Loads only the current and adjacent photos, to save bandwidth. */}
+            <Picture shape={aspectRatio} source={Math.abs(position - index) <= 1 ? source : undefined} />
           </Tappable>
         ))}
       </ScrollView>
       <View style={styles.pager}>
-        <PhotoPager index={index} total={photos.length} onTurn={turn} />
+        <PhotoPager index={index} total={photos.length} onTurn={selectPhoto} />
       </View>
-      {enlarged !== undefined && (
-        <PhotoViewer photos={photos} startAt={enlarged} onClose={() => setEnlarged(undefined)} />
+      {viewerIndex !== undefined && (
+        <PhotoViewer photos={photos} startAt={viewerIndex} onClose={() => setViewerIndex(undefined)} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: photoShape, overflow: 'hidden', borderRadius: corner.card },
+  frame: { overflow: 'hidden', borderRadius: corner.card },
   pager: { position: 'absolute', right: space.sm, bottom: space.sm },
 });

@@ -6,10 +6,12 @@ import { deleteChecklists } from '../checklist/deleteChecklists';
 import { type Context, transact, type Viewer } from '../core/context';
 import { announceChange } from '../core/live';
 import { refuse } from '../core/refusal';
+import { eraseDisputeDescriptions } from '../disputes/eraseDisputeDescriptions';
 import { deleteUnusedPayoutAccount } from '../payouts/payoutAccount';
 import { deleteGuestLinks } from '../guests/guestLinks';
 import { deletePhotosOf } from '../photos/photos';
 import { deletePlanningData } from '../planning/deletePlanningData';
+import { eraseShippingAddresses } from '../store/eraseShippingAddresses';
 import { endSessionsOf } from './sessions';
 import { lockAccount, updateUser } from './users';
 
@@ -35,6 +37,9 @@ const FORGET: ((tx: Context, userId: string) => Promise<unknown>)[] = [
   deleteGuestLinks,
   deletePhotosOf,
   forgetDetails,
+  // These two require `deletedAt`, which `forgetDetails` sets.
+  eraseShippingAddresses,
+  eraseDisputeDescriptions,
   deleteUnusedPayoutAccount,
   endSessionsOf,
 ];

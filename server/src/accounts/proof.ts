@@ -2,6 +2,7 @@ import { alertUser } from '../alerts/alertUser';
 import { resendConfirmations } from '../bookings/notifications';
 import type { Context, Viewer } from '../core/context';
 import { enqueue } from '../core/jobs';
+import { resendReceipts } from '../store/resendReceipts';
 import { mailFormerAddress, phoneProved } from './alerts';
 import { redeemCode } from './codes';
 import { requireCurrentPassword } from './passwordChange';
@@ -26,6 +27,7 @@ export async function saveProvedEmail(tx: Context, previousUser: UserRow, email:
   if (previousProvedEmail === email) return user;
 
   if (previousProvedEmail) await enqueue(tx, mailFormerAddress, { to: previousProvedEmail });
+  else await resendReceipts(tx, user.id);
   await resendConfirmations(tx, user.id);
   return user;
 }

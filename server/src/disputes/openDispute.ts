@@ -2,6 +2,7 @@ import type { DisputeSubject } from '@eight-bells/contract/disputes/dispute';
 import { lockCaptain } from '../captains/lockCaptain';
 import { type Context, transact } from '../core/context';
 import { refuse } from '../core/refusal';
+import { alertOperators } from '../payments/alertOperators';
 import { announceDisputeChange, listConcernedUserIds, requireParty } from './parties';
 
 /** Records a party's report, notifies the operators and returns the dispute's id. */
@@ -23,6 +24,7 @@ export const openDispute = (
       .executeTakeFirst();
     if (!dispute) refuse('dispute_already_open');
 
+    await alertOperators(tx, 'A problem was reported', `Someone reported a problem with their ${subject}.`);
     announceDisputeChange(tx, await listConcernedUserIds(tx, dispute));
     return dispute.id;
   });

@@ -5,7 +5,7 @@ import { givenPerson, unusedEmail, unusedPhone } from '../../../dev/given/accoun
 import { CODES_PER_HOUR } from '../../src/accounts/rateLimits';
 import { requestSignInCode } from '../../src/accounts/signIn';
 import { worldForFile } from '../worldForFile';
-import { buildWrongCode, fetchRawResponse, PASSWORD, requestCode } from './support';
+import { buildWrongCode, dumpTables, fetchRawResponse, PASSWORD, requestCode } from './support';
 
 const world = await worldForFile();
 
@@ -139,8 +139,7 @@ test('no password, code or token appears in the logs, the tables or the job queu
     (await seedSignInCode()).code,
   ];
 
-  const { rows } = await world.ctx.pool.query(`select schema_to_xml('public', false, false, '') as dump`);
-  const storedText = rows[0].dump + world.logLines.join('');
+  const storedText = (await dumpTables(world)) + world.logLines.join('');
   expect(storedText).toContain(`"email":"${email}"`);
   expect(storedText).not.toContain(PASSWORD);
   expect(storedText).not.toContain(session.token);

@@ -70,7 +70,7 @@ export const profile = {
     papers: 'Your boat listings, license and insurance documents',
     kept: 'What is kept',
     records: 'Records of past bookings, orders and payments, without your name',
-    owed: 'Any refund or payout you are owed. It will still be sent.',
+    owed: 'Any refund, payout or order you are owed, and the details needed to send it',
     submit: 'Delete my account',
     question: 'Delete your account?',
     warning: 'This cannot be undone.',

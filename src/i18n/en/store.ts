@@ -1,5 +1,90 @@
 import type { storeErrors } from '@eight-bells/contract/store/errors';
 
-export const store = {} as const;
+export const store = {
+  pricesInclude: 'Prices include shipping and tax.',
+  soldOut: 'Sold out',
+  total: 'Total',
+  browse: 'Go to the store',
+  catalog: {
+    filter: 'Category',
+    all: 'All',
+    urn: 'Urns',
+    flowers: 'Flowers',
+    keepsake: 'Keepsakes',
+    emptyTitle: 'Nothing here yet',
+    emptyBody: 'Urns, flowers and keepsakes will appear here. Please look again later.',
+    emptyCategoryBody: 'Please try another category.',
+  },
+  product: {
+    urn: 'Urn',
+    flowers: 'Flowers',
+    keepsake: 'Keepsake',
+    priceIncludes: 'Shipping and tax included',
+    add: 'Add to cart',
+    inCart: '%{qty} in your cart',
+    cartFull: 'Your cart is full.',
+    viewCart: 'View cart',
+    guideTitle: 'Check your state’s guide first',
+    guideBody: 'States have their own rules on containers that go in the water.',
+    guideAction: 'Open Guides',
+  },
+  cart: {
+    title: 'Cart',
+    emptyTitle: 'Your cart is empty',
+    emptyBody: 'The store has urns, flowers and keepsakes.',
+    each: '%{price} each',
+    remove: 'Remove',
+    keepLooking: 'Keep looking',
+    checkOut: 'Check out',
+    paymentSentTitle: 'You have already sent a payment',
+    paymentSentBody: 'Please see how it stands before you order anything else.',
+    seePayment: 'See my payment',
+  },
+  changes: {
+    title: 'Something in your cart has changed',
+    soldOut: '%{name} has sold out.',
+    stockLow: 'We have only %{qty} left of %{name}.',
+    price: '%{name} is now %{price}. It was %{previousPrice}.',
+    accept: 'Update my cart',
+  },
+  checkout: {
+    address: 'Shipping address',
+    recipient: 'Full name',
+  },
+  confirmation: {
+    title: 'Order confirmed',
+    heading: 'Thank you. Your order is paid.',
+    body: 'We will let you know when it ships.',
+    receipt: 'Your receipt is on its way to %{email}.',
+  },
+  orders: {
+    title: 'Orders',
+    open: 'See my orders',
+    emptyTitle: 'No orders yet',
+    emptyBody: 'What you order from the store will be here.',
+  },
+  order: {
+    fallbackTitle: 'Order',
+    title: 'Order %{number}',
+    items: 'Your order',
+    quantity: 'Quantity %{qty}',
+    status: { paid: 'Paid', shipped: 'Shipped', delivered: 'Delivered', refunded: 'Refunded' },
+    preparing: 'We are getting it ready, and will let you know when it ships.',
+    shippedOn: 'It left us on %{date}.',
+    deliveredBy: 'It was marked as delivered on %{date}.',
+    refundOwed: 'A refund of %{amount} is on its way to your card.',
+    refundMade: '%{amount} was refunded to your card.',
+    orderedOn: 'Ordered on',
+    tracking: 'Tracking number',
+    carrierTracking: '%{carrier} tracking number',
+    copyTracking: 'Copy tracking number',
+    trackingCopied: 'The tracking number is copied.',
+  },
+} as const;
 
-export const storeErrorWords = {} satisfies Record<keyof typeof storeErrors, string>;
+export const storeErrorWords = {
+  product_sold_out: '%{limit} has sold out.',
+  product_stock_low: 'We do not have that many left of %{limit}.',
+  product_price_changed: 'The price of %{limit} has changed.',
+  order_status_conflict: 'This cannot be done to an order that is %{limit}.',
+} satisfies Record<keyof typeof storeErrors, string>;
