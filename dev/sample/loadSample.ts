@@ -1,5 +1,6 @@
 import type { Context } from '@eight-bells/server/core/context';
 import { loadFamilies } from './accounts';
+import { loadBookings } from './bookings';
 import { loadCaptains } from './captains';
 import { loadPlanning } from './planning';
 import { loadStore } from './store';
@@ -16,6 +17,7 @@ const PARTS: ((ctx: Context) => Promise<void>)[] = [
   loadPlanning,
 
   // Bookings
+  loadBookings,
 
   // Payouts
 

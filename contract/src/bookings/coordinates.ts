@@ -13,7 +13,7 @@ const COORDINATE_PATTERN = /^([-+NSEW]?) ?((?:\d{1,3} ){0,2}\d{1,3}(?:\.\d+)?) ?
 function parseCoordinate(text: string, axis: Axis, defaultSign: number): number | undefined {
   const normalized = text
     .replace(/[−–]/g, '-')
-    .replace(/[\s°o'’′"”]+/g, ' ')
+    .replace(/[\s°\u00ba'’′"”]+/g, ' ')
     .trim()
     .toUpperCase();
   const [, prefix = '', numbers, suffix = ''] = COORDINATE_PATTERN.exec(normalized) ?? [];
