@@ -36,6 +36,7 @@ test('a captain adds a boat across a restart, and search finds it', async ({ wor
   await getField(page, 'Street address').fill('3400 Pan American Drive');
   await page.goto(`${appUrl}/boats`);
   await getButton(page, 'Finish adding your boat').click();
+  await getButton(page, 'Place the pin at the center').click();
   await pickPhotos(page, /Photo of the dock/, [await plainJpeg()]);
   await expect(page.getByRole('img', { name: 'Photo of the dock' })).toBeVisible();
 
@@ -64,6 +65,9 @@ test('a boat moves to another coast together with its meeting point', async ({ w
   await selectHomeCity(page, 'Miami, FL');
   await continueTo(page, 'Meeting point');
   await expect(page.getByText('You changed the departure point')).toBeVisible();
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByRole('alert')).toHaveText('Please place the pin on the map.');
+  await getButton(page, 'Place the pin at the center').click();
   await getButton(page, 'Save changes').click();
   await expect(getButton(page, /Departure point/)).toContainText('Eastern Time');
 });

@@ -1,16 +1,19 @@
 import type { BoatInput } from '@eight-bells/contract/boats/boat';
+import type { Position } from '@eight-bells/contract/core/wire';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { t } from '../../i18n/t';
+import { confirmDiscard } from '../../ui/confirmDiscard';
 import { StatusPanel } from '../../ui/StatusPanel';
 import { type FormStep, FormStepPage } from '../steps/FormStepPage';
 import { BasicsFields } from './BasicsFields';
 import { updateBoatDraft, useBoatDraft } from './boatDrafts';
 import {
-  alignMeetingPin,
   type BoatFormValues,
   type BoatSection,
   buildListing,
+  clearDistantMeetingPin,
+  getPin,
   SECTION_SCHEMAS,
 } from './boatForm';
 import { BoatPhotosField } from './BoatPhotosField';
@@ -23,7 +26,7 @@ import { WhatToBringFields } from './WhatToBringFields';
 
 type SectionValues = BoatFormValues[BoatSection];
 
-const SECTION_FIELDS: Record<BoatSection, ComponentType> = {
+const SECTION_FIELDS: Record<BoatSection, ComponentType<{ departurePin?: Position }>> = {
   basics: BasicsFields,
   photos: BoatPhotosField,
   comfort: ComfortFields,
@@ -37,7 +40,6 @@ const buildStep = (section: BoatSection): FormStep<SectionValues> => ({
   title: t(`boats.${section}.title`),
   intro: t(`boats.${section}.intro`),
   schema: SECTION_SCHEMAS[section],
-  Fields: SECTION_FIELDS[section],
 });
 
 interface BoatEditorProps {
@@ -56,8 +58,9 @@ export function BoatEditor({ title, draftKey, sections, initialValues, saveLabel
   const isUploadingPhoto = useIsUploadingPhoto();
   const { changes, stepIndex } = useBoatDraft(draftKey);
   const section = sections[stepIndex] ?? 'basics';
+  const SectionFields = SECTION_FIELDS[section];
   const isLastStep = stepIndex === sections.length - 1;
-  const values = alignMeetingPin({ ...initialValues, ...changes });
+  const values = clearDistantMeetingPin({ ...initialValues, ...changes });
   const hasChangedHarbor = initialValues.departure.lat !== null && changes.departure !== undefined;
 
   function recordChange(sectionValues: SectionValues): void {
@@ -74,6 +77,12 @@ export function BoatEditor({ title, draftKey, sections, initialValues, saveLabel
     else updateBoatDraft(draftKey, { stepIndex: stepIndex + 1 });
   }
 
+  async function showPreviousSection(): Promise<void> {
+    // An upload that finishes after its section has unmounted never reaches the draft.
+    if (isUploadingPhoto && !(await confirmDiscard())) return;
+    updateBoatDraft(draftKey, { stepIndex: stepIndex - 1 });
+  }
+
   return (
     <FormStepPage
       key={section}
@@ -86,12 +95,13 @@ export function BoatEditor({ title, draftKey, sections, initialValues, saveLabel
       isSubmitDisabled={isUploadingPhoto}
       onChange={recordChange}
       onSubmit={submitSection}
-      onPreviousStep={() => updateBoatDraft(draftKey, { stepIndex: stepIndex - 1 })}
+      onPreviousStep={showPreviousSection}
       onExit={() => navigation.goBack()}
     >
       {section === 'meeting' && hasChangedHarbor && (
         <StatusPanel tone="caution" body={t('boats.meeting.harborChanged')} />
       )}
+      <SectionFields departurePin={getPin(values.departure)} />
     </FormStepPage>
   );
 }

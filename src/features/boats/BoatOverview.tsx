@@ -92,7 +92,10 @@ export function BoatOverview({ boatId, onDeleted }: { boatId: string; onDeleted:
   const query = useRead(boatRoutes.read, { params: { id: boatId } }, { saved: 'recent' });
   const isBesideList = usePageChrome().place === 'detail';
   return (
-    <Page title={query.data?.name ?? t('boats.overview.title')} onRefresh={query.refetch}>
+    <Page
+      title={isBesideList && query.data ? query.data.name : t('boats.overview.title')}
+      onRefresh={query.refetch}
+    >
       <Loaded query={query}>
         {(boat) => (
           <>

@@ -13,7 +13,7 @@ import { StatusPanel } from '../../ui/StatusPanel';
 import { TextField } from '../../ui/TextField';
 import { useField } from '../../ui/useField';
 import { PlaceField } from '../search/PlaceField';
-import { type BoatFormValues, getDeparturePin, SECTION_SCHEMAS } from './boatForm';
+import { type BoatFormValues, getPin, SECTION_SCHEMAS } from './boatForm';
 import { PinField } from './PinField';
 
 type DepartureValues = BoatFormValues['departure'];
@@ -42,7 +42,7 @@ export function DepartureFields() {
   const { errors } = useFormState({ control, name: 'lat' });
   const [city, state, lat, lng] = useWatch({ control, name: ['city', 'state', 'lat', 'lng'] });
   const { attach: cityRef, error: cityError } = useField(control, 'city');
-  const pin = getDeparturePin({ lat, lng });
+  const pin = getPin({ lat, lng });
 
   function selectHomeCity(place: Place): void {
     setValue('state', place.state);
@@ -66,7 +66,13 @@ export function DepartureFields() {
         onChangeText={() => setValue('city', '')}
       />
       <TextField control={control} name="departureName" label={t('boats.departure.name')} preset="title" />
-      <PinField control={control} latitudeName="lat" longitudeName="lng" label={t('boats.departure.pin')} />
+      <PinField
+        control={control}
+        latitudeName="lat"
+        longitudeName="lng"
+        label={t('boats.departure.pin')}
+        hint={t('boats.departure.pinHint')}
+      />
       {pin && city !== '' && !errors.lat && <DepartureTimeZone query={{ city, state, ...pin }} />}
     </>
   );

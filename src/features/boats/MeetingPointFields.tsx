@@ -1,5 +1,6 @@
 import type { MeetingPoint } from '@eight-bells/contract/boats/meetingPoint';
 import { formatDuration } from '@eight-bells/contract/core/time';
+import type { Position } from '@eight-bells/contract/core/wire';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { t } from '../../i18n/t';
 import { PickField } from '../../ui/PickField';
@@ -8,6 +9,7 @@ import { TextField } from '../../ui/TextField';
 import { DockPhotoField } from './DockPhotoField';
 import { PinField } from './PinField';
 
+const MAP_MILES_ACROSS = 2;
 const ARRIVE_EARLY_PRESET_MINUTES = [0, 10, 15, 20, 30, 45, 60];
 
 function buildArriveEarlyOptions(currentMinutes: number) {
@@ -23,7 +25,7 @@ function buildArriveEarlyOptions(currentMinutes: number) {
 }
 
 /** Edits `meeting` (the contract's `meetingPoint`) of the enclosing `FormProvider`. */
-export function MeetingPointFields() {
+export function MeetingPointFields({ departurePin }: { departurePin?: Position }) {
   const { control } = useFormContext<{ meeting: MeetingPoint }>();
   const arriveEarlyMin = useWatch({ control, name: 'meeting.arriveEarlyMin' });
   return (
@@ -53,6 +55,8 @@ export function MeetingPointFields() {
         control={control}
         latitudeName="meeting.lat"
         longitudeName="meeting.lng"
+        near={departurePin}
+        milesAcross={MAP_MILES_ACROSS}
         label={t('boats.meeting.pin')}
         hint={t('boats.meeting.pinHint')}
       />

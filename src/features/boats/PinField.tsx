@@ -9,6 +9,8 @@ interface PinFieldProps<Values extends FieldValues> extends FieldWording {
   /** Errors about the position are reported on this field. */
   latitudeName: FieldPath<Values>;
   longitudeName: FieldPath<Values>;
+  near?: Position;
+  milesAcross?: number;
 }
 
 /** Binds a map pin to a form's latitude and longitude fields. */
@@ -16,6 +18,8 @@ export function PinField<Values extends FieldValues>({
   control,
   latitudeName,
   longitudeName,
+  near,
+  milesAcross,
   ...wording
 }: PinFieldProps<Values>) {
   const { value: lat, onChange: setLatitude, attach, error } = useField(control, latitudeName);
@@ -30,7 +34,13 @@ export function PinField<Values extends FieldValues>({
 
   return (
     <FieldFrame {...wording} ref={attach} error={error}>
-      <PinPicker label={wording.label} value={position} onChange={setPosition} />
+      <PinPicker
+        label={wording.label}
+        value={position}
+        onChange={setPosition}
+        near={near}
+        milesAcross={milesAcross}
+      />
     </FieldFrame>
   );
 }

@@ -26,8 +26,8 @@ function buildDefaultValues(
   serviceTypes: ServiceType[],
 ): z.input<typeof priceItemForm> {
   if (item) return { ...item, amountCents: formatDollars(item.amountCents).replace('$', '') };
-  // A single-service boat ties the item to that service, so a service added later does not inherit its price.
-  const serviceType = serviceTypes.length === 1 ? serviceTypes[0] : null;
+  // Defaults to one service, so that a burial never inherits a scattering package's price by omission.
+  const serviceType = serviceTypes[0] ?? null;
   return { label: '', amountCents: '', unit: 'flat', kind: 'package', serviceType };
 }
 
@@ -60,14 +60,14 @@ export function PriceItemSheet({ item, serviceTypes, onSave, onRemove, onClose }
         hint={t('boats.pricing.labelHint')}
       />
       <TextField control={control} name="amountCents" label={t('boats.pricing.amount')} preset="money" />
-      <ChoiceField control={control} name="kind" label={t('boats.pricing.kind')} options={kindOptions} />
-      <ChoiceField control={control} name="unit" label={t('boats.pricing.unit')} options={unitOptions} />
       <ChoiceField
         control={control}
         name="serviceType"
         label={t('boats.pricing.service')}
         options={serviceOptions}
       />
+      <ChoiceField control={control} name="kind" label={t('boats.pricing.kind')} options={kindOptions} />
+      <ChoiceField control={control} name="unit" label={t('boats.pricing.unit')} options={unitOptions} />
       {item && <ActionButton kind="danger" label={t('boats.pricing.remove')} onPress={onRemove} />}
     </Sheet>
   );

@@ -1,9 +1,9 @@
 import { boatFields, type BoatInput } from '@eight-bells/contract/boats/boat';
 import { checkPrices, type OwnBoat } from '@eight-bells/contract/boats/listing';
-import { ARRIVE_EARLY_MIN } from '@eight-bells/contract/boats/meetingPoint';
+import { ARRIVE_EARLY_MIN, meetingPoint } from '@eight-bells/contract/boats/meetingPoint';
 import { LIMITS } from '@eight-bells/contract/core/limits';
 import { problem } from '@eight-bells/contract/core/problem';
-import { type Position, position } from '@eight-bells/contract/core/wire';
+import type { Position } from '@eight-bells/contract/core/wire';
 import { typedCount } from '@eight-bells/contract/input/amount';
 import { milesBetween } from '@eight-bells/contract/search/distance';
 import { z } from 'zod';
@@ -24,7 +24,7 @@ export const SECTION_SCHEMAS = {
   departure: boatFields
     .pick({ city: true, state: true, departureName: true })
     .extend({ lat: requiredCoordinate, lng: requiredCoordinate }),
-  meeting: boatFields.pick({ meeting: true }),
+  meeting: z.object({ meeting: meetingPoint.extend({ lat: requiredCoordinate, lng: requiredCoordinate }) }),
   packing: boatFields.pick({ whatToBring: true }),
 };
 
@@ -44,9 +44,8 @@ export const EMPTY_BOAT_VALUES: BoatFormValues = {
       address: '',
       dock: '',
       slip: '',
-      // `alignMeetingPin` replaces these coordinates before the meeting section is shown.
-      lat: 0,
-      lng: 0,
+      lat: null,
+      lng: null,
       directions: '',
       parking: '',
       gateCode: '',
@@ -83,13 +82,15 @@ export const buildListing = (values: BoatFormValues): BoatInput => ({
 });
 
 /** Undefined until the pin is placed. */
-export const getDeparturePin = (departure: Partial<BoatFormValues['departure']>): Position | undefined =>
-  position.safeParse(departure).data;
+export const getPin = ({ lat, lng }: Record<keyof Position, number | null>): Position | undefined =>
+  lat === null || lng === null ? undefined : { lat, lng };
 
-/** Moves the meeting pin to the departure point when it lies outside the radius that the server accepts. */
-export function alignMeetingPin(values: BoatFormValues): BoatFormValues {
-  const departurePin = getDeparturePin(values.departure);
+/** Removes a meeting pin that is too far from the departure point, so that the captain places it again. */
+export function clearDistantMeetingPin(values: BoatFormValues): BoatFormValues {
   const { meeting } = values.meeting;
-  if (!departurePin || milesBetween(departurePin, meeting) <= LIMITS.searchRadiusMiles) return values;
-  return { ...values, meeting: { meeting: { ...meeting, ...departurePin } } };
+  const departurePin = getPin(values.departure);
+  const meetingPin = getPin(meeting);
+  const isTooFar =
+    departurePin && meetingPin && milesBetween(departurePin, meetingPin) > LIMITS.searchRadiusMiles;
+  return isTooFar ? { ...values, meeting: { meeting: { ...meeting, lat: null, lng: null } } } : values;
 }

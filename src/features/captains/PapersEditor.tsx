@@ -8,21 +8,18 @@ import { papersForm, type PapersFormValues } from './papersForm';
 import { PapersSummary } from './PapersSummary';
 import { submitPapers } from './submitPapers';
 
-const STEPS = {
-  contact: { schema: papersForm.pick({ phone: true }), Fields: ContactFields },
-  license: { schema: papersForm.pick({ licenceNumber: true, licencePhotoUrl: true }), Fields: LicenseFields },
-  insurance: {
-    schema: papersForm.pick({ insurer: true, policyNumber: true, policyExpiry: true, certificateUrl: true }),
-    Fields: InsuranceFields,
-  },
-  review: { schema: z.object({}) },
+const STEP_SCHEMAS = {
+  contact: papersForm.pick({ phone: true }),
+  license: papersForm.pick({ licenceNumber: true, licencePhotoUrl: true }),
+  insurance: papersForm.pick({ insurer: true, policyNumber: true, policyExpiry: true, certificateUrl: true }),
+  review: z.object({}),
 };
 
-export type PapersStepName = keyof typeof STEPS;
+export type PapersStepName = keyof typeof STEP_SCHEMAS;
 
 /** A step's form holds only its own fields, so a server error on any other field shows above its button. */
 const pickStepValues = (values: PapersFormValues, stepName: PapersStepName): Partial<PapersFormValues> =>
-  Object.fromEntries(Object.entries(values).filter(([name]) => name in STEPS[stepName].schema.shape));
+  Object.fromEntries(Object.entries(values).filter(([name]) => name in STEP_SCHEMAS[stepName].shape));
 
 interface PapersEditorProps {
   title: string;
@@ -67,7 +64,7 @@ export function PapersEditor({
       key={stepName}
       pageTitle={title}
       step={{
-        ...STEPS[stepName],
+        schema: STEP_SCHEMAS[stepName],
         title: t(`captains.${stepName}.title`),
         intro: t(`captains.${stepName}.intro`),
       }}
@@ -80,6 +77,9 @@ export function PapersEditor({
       onPreviousStep={() => usePapersDraft.setState({ stepIndex: stepIndex - 1 })}
       onExit={() => navigation.goBack()}
     >
+      {stepName === 'contact' && <ContactFields />}
+      {stepName === 'license' && <LicenseFields />}
+      {stepName === 'insurance' && <InsuranceFields />}
       {isReviewStep && <PapersSummary papers={values} />}
     </FormStepPage>
   );

@@ -6,6 +6,7 @@ import { useUser } from '../../store/session';
 import { Card } from '../../ui/Card';
 import { DayField } from '../../ui/DayField';
 import { NumberedSteps } from '../../ui/NumberedSteps';
+import { SectionTitle } from '../../ui/SectionTitle';
 import { TextField } from '../../ui/TextField';
 import { DocumentPhotoField } from './DocumentPhotoField';
 import type { PapersFormValues } from './papersForm';
@@ -31,6 +32,7 @@ export function ContactFields() {
         readOnly={isPhoneProved}
       />
       <Card>
+        <SectionTitle title={t('captains.contact.overviewTitle')} />
         <NumberedSteps steps={overviewSteps} />
       </Card>
     </>

@@ -11,7 +11,6 @@ import { PinGlyph } from './PinGlyph';
 import { LOWER_48, regionAround } from './regions';
 
 const HEIGHT = 300;
-const MILES_ACROSS = 12;
 const PIN = <PinGlyph />;
 
 // About a meter, which is finer than a fingertip can point.
@@ -23,11 +22,12 @@ interface PinPickerProps {
   onChange: (position: Position) => void;
   /** Where to look until there is a pin. */
   near?: Position | null;
+  milesAcross?: number;
 }
 
-export function PinPicker({ label, value, onChange, near }: PinPickerProps) {
+export function PinPicker({ label, value, onChange, near, milesAcross = 12 }: PinPickerProps) {
   const focus = value ?? near;
-  const region = focus ? regionAround(focus, MILES_ACROSS) : LOWER_48;
+  const region = focus ? regionAround(focus, milesAcross) : LOWER_48;
   const map = useRef<MapControls>(null);
   const center = useRef<Position>(region);
   const inView = useRef(focus);
@@ -36,8 +36,8 @@ export function PinPicker({ label, value, onChange, near }: PinPickerProps) {
   useEffect(() => {
     if (!focus || (focus.lat === inView.current?.lat && focus.lng === inView.current.lng)) return;
     inView.current = center.current = focus;
-    map.current?.moveTo(regionAround(focus, MILES_ACROSS));
-  }, [focus]);
+    map.current?.moveTo(regionAround(focus, milesAcross));
+  }, [focus, milesAcross]);
 
   function drop({ lat, lng }: Position) {
     inView.current = { lat: rounded(lat), lng: rounded(lng) };

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ComponentType, type ReactNode, useCallback, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useCallback, useEffect, useEffectEvent } from 'react';
 import { type DefaultValues, type FieldValues, FormProvider } from 'react-hook-form';
 import { BackHandler, Platform } from 'react-native';
 import type { z } from 'zod';
@@ -15,8 +15,6 @@ export interface FormStep<Values> {
   title: string;
   intro: string;
   schema: z.ZodType<unknown, Values>;
-  /** Reads the step's form from `useFormContext`. */
-  Fields?: ComponentType;
 }
 
 interface FormStepPageProps<Values> {
@@ -33,8 +31,8 @@ interface FormStepPageProps<Values> {
   onSubmit: (values: Values) => unknown;
   onPreviousStep: () => void;
   onExit: () => void;
-  /** Rendered above the fields. */
-  children?: ReactNode;
+  /** The fields, which read the step's form from `useFormContext`. */
+  children: ReactNode;
 }
 
 /** Makes Android's back button call `handler`, if there is one, instead of popping the screen. */
@@ -96,8 +94,7 @@ export function FormStepPage<Values extends FieldValues>({
       }
     >
       <StepHeading title={step.title} intro={step.intro} stepIndex={stepIndex} stepCount={stepCount} />
-      {children}
-      <FormProvider {...form}>{step.Fields && <step.Fields />}</FormProvider>
+      <FormProvider {...form}>{children}</FormProvider>
     </Page>
   );
 }

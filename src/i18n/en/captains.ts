@@ -7,7 +7,7 @@ export const captains = {
   status: {
     pending: {
       title: 'We are reviewing your papers',
-      body: 'Your boats stay hidden until Eight Bells support has verified your license and insurance. We will tell you when that is done.',
+      body: 'Your boats stay hidden until you are verified. We will let you know.',
     },
     verified: {
       title: 'You are verified',
@@ -47,6 +47,7 @@ export const captains = {
     title: 'Take families out to sea',
     intro:
       'Every captain is checked before families can find them. You can stop at any step and finish later.',
+    overviewTitle: 'How it works',
     steps: {
       papers: { title: 'Send your papers', body: 'A photo of your license and your insurance certificate.' },
       boats: { title: 'Add your boats', body: 'You can do this while we review your papers.' },

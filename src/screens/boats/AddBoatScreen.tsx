@@ -4,13 +4,16 @@ import { clearBoatDraft, NEW_BOAT_DRAFT_KEY } from '../../features/boats/boatDra
 import { BoatEditor } from '../../features/boats/BoatEditor';
 import { ALL_SECTIONS, EMPTY_BOAT_VALUES } from '../../features/boats/boatForm';
 import { showBoatSaved } from '../../features/boats/showBoatSaved';
+import { useIsUploadingPhoto } from '../../features/boats/usePhotoUpload';
 import { useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../lib/screenParams';
+import { useLeaveGuard } from '../../ui/useLeaveGuard';
 
-/** Leaving needs no confirmation: the draft is kept, and the Boats tab offers to resume or discard it. */
 export function AddBoatScreen({ navigation }: ScreenProps<'AddBoat'>) {
   const creation = useWrite(boatRoutes.create, { refreshes: [boatRoutes.list.path] });
+  // The draft is kept on leaving, so only a photo that is still uploading could be lost.
+  useLeaveGuard(useIsUploadingPhoto());
 
   async function createBoat(listing: BoatInput): Promise<void> {
     const boat = await creation.mutateAsync({ body: listing });

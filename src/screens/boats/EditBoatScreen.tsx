@@ -4,6 +4,7 @@ import { clearBoatDraft, hasChanges, useBoatDraft } from '../../features/boats/b
 import { BoatEditor } from '../../features/boats/BoatEditor';
 import { ALL_SECTIONS, type BoatSection, buildFormValues } from '../../features/boats/boatForm';
 import { showBoatSaved } from '../../features/boats/showBoatSaved';
+import { useIsUploadingPhoto } from '../../features/boats/usePhotoUpload';
 import { useRead } from '../../hooks/useRead';
 import { useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n/t';
@@ -24,7 +25,9 @@ export function EditBoatScreen({ navigation, route }: ScreenProps<'EditBoat'>) {
   const draftKey = `${boatId}/${section}`;
   const query = useRead(boatRoutes.read, { params }, { saved: 'recent' });
   const update = useWrite(boatRoutes.update, { refreshes: [boatRoutes.list.path] });
-  const allowLeaving = useLeaveGuard(hasChanges(useBoatDraft(draftKey)), () => clearBoatDraft(draftKey));
+  const draft = useBoatDraft(draftKey);
+  const isUploadingPhoto = useIsUploadingPhoto();
+  const allowLeaving = useLeaveGuard(hasChanges(draft) || isUploadingPhoto, () => clearBoatDraft(draftKey));
   const boat = query.data;
 
   if (!boat) {
