@@ -2,6 +2,7 @@ import type { Context } from '@eight-bells/server/core/context';
 import { loadFamilies } from './accounts';
 import { loadBookings } from './bookings';
 import { loadCaptains } from './captains';
+import { loadPayouts } from './payouts';
 import { loadPlanning } from './planning';
 import { loadStore } from './store';
 
@@ -20,6 +21,7 @@ const PARTS: ((ctx: Context) => Promise<void>)[] = [
   loadBookings,
 
   // Payouts
+  loadPayouts,
 
   // The store and disputes
   loadStore,

@@ -1,5 +1,5 @@
 import type { Services } from '@eight-bells/server/core/context';
-import { realServices } from '@eight-bells/server/realServices';
+import { createRealServices } from '@eight-bells/server/realServices';
 import { type RunningServer, type ServerOptions, startServer } from '@eight-bells/server/server';
 import { readSettings } from '@eight-bells/server/settings';
 import { addDevRoutes } from './devRoutes';
@@ -15,7 +15,7 @@ interface DevServerOptions extends Pick<ServerOptions, 'host' | 'port' | 'sweepS
 /** The production server and its real adapters, talking to the stand-ins. */
 export async function startDevServer({ standIns, ...options }: DevServerOptions): Promise<RunningServer> {
   const settings = readSettings({ ...standIns.settings, ...options.settings });
-  const services = { ...(await realServices(settings)), ...options.services };
+  const services = { ...(await createRealServices(settings, options.services?.log)), ...options.services };
   return startServer(services, {
     ...options,
     trustedProxies: settings.TRUSTED_PROXIES,

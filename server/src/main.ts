@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { realServices } from './realServices';
+import { createRealServices } from './realServices';
 import { startServer } from './server';
 import { readSettings, SettingsError } from './settings';
 
 try {
   const settings = readSettings(process.env);
-  const services = await realServices(settings);
+  const services = await createRealServices(settings);
   const server = await startServer(services, {
     host: settings.HOST,
     port: settings.PORT,

@@ -8,21 +8,23 @@ import { openPool } from './core/database';
 import { createLog } from './core/log';
 import { type Settings, SettingsError } from './settings';
 
-const blame = (name: keyof Settings) => (error: NodeJS.ErrnoException) => {
+const rethrowAsSettingsError = (name: keyof Settings) => (error: NodeJS.ErrnoException) => {
   throw new SettingsError(`${name} does not work: ${error.message || error.code}.`);
 };
 
-/** Tries the database and the photo folder, so that a wrong setting shows at start-up. */
-export async function realServices(settings: Settings): Promise<Services> {
+/** Verifies DATABASE_URL and FILES_DIR, so that a wrong setting fails at start-up. */
+export async function createRealServices(
+  settings: Settings,
+  log = createLog(settings.LOG_LEVEL),
+): Promise<Services> {
   const { SMS_URL, SMS_USERNAME = '', SMS_PASSWORD = '', SMS_FROM = '' } = settings;
   const { GATEWAY_URL, GATEWAY_API_KEY = '', GATEWAY_PROFILE_ID } = settings;
-  const log = createLog(settings.LOG_LEVEL);
 
   await mkdir(settings.FILES_DIR, { recursive: true })
     .then(() => access(settings.FILES_DIR, constants.W_OK))
-    .catch(blame('FILES_DIR'));
+    .catch(rethrowAsSettingsError('FILES_DIR'));
   const pool = openPool(settings.DATABASE_URL, log);
-  await pool.query('select 1').catch(blame('DATABASE_URL'));
+  await pool.query('select 1').catch(rethrowAsSettingsError('DATABASE_URL'));
 
   return {
     pool,

@@ -3,6 +3,7 @@ import { OfferCheckout } from '../../features/payments/OfferCheckout';
 import { useRead } from '../../hooks/useRead';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../lib/screenParams';
+import { refreshPaths } from '../../services/reads';
 import { NotLoaded } from '../../ui/NotLoaded';
 import { Page } from '../../ui/Page';
 
@@ -20,7 +21,10 @@ export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
     <OfferCheckout
       key={offer.id}
       offer={offer}
-      onPaid={(bookingId) => navigation.replace('BookingDetail', { bookingId })}
+      onPaid={(bookingId) => {
+        void refreshPaths(['/bookings', '/requests', '/offers']);
+        navigation.replace('BookingDetail', { bookingId });
+      }}
       onOpenConversation={() => navigation.popTo('Conversation', { conversationId: offer.conversationId })}
     />
   );
