@@ -1,11 +1,10 @@
+import { seedOffer } from '../../dev/given/planning';
 import { expect, test } from '../support/fixtures';
 import { sampleLogin } from '../support/sampleLogin';
-import { seedOffer } from '../../dev/given/planning';
+import { getButton } from '../support/search';
 import { capture } from './capture';
 
 test.use({ sample: true });
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 
 function findRequest({ ctx }, familyName, boatName) {
   return ctx.db
@@ -35,7 +34,6 @@ test('asking another captain', async ({ world, openApp }) => {
   await getButton(page, 'Close').click();
 
   await page.getByLabel('Group size').fill('13');
-  await page.getByLabel('Mobility needs').scrollIntoViewIfNeeded();
   await capture(page, 'planning-request-error');
 });
 

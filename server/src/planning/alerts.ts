@@ -7,7 +7,7 @@ import type { RequestRow } from './rows';
 const SERVICE_NAMES = { scattering: 'an ash scattering', burial: 'a full-body burial' };
 const NOTHING_CHARGED = 'Nothing is charged until you accept it.';
 
-const buildConversationPath = ({ conversationId }: { conversationId: string }) =>
+export const buildConversationPath = ({ conversationId }: { conversationId: string }) =>
   `/conversations/${conversationId}`;
 
 const describeRequest = ({ family, serviceType, boat, date, groupSize }: RequestRow) =>

@@ -1,9 +1,12 @@
 import type { PlanningEvent } from '@eight-bells/contract/planning/events';
 import { hideContactDetails } from '@eight-bells/contract/planning/hideContactDetails';
+import { alertUser } from '../alerts/alertUser';
 import { appendMessage } from '../conversations/appendMessage';
 import type { Context } from '../core/context';
 import { announceChange } from '../core/live';
+import { buildConversationPath } from './alerts';
 import { readCaptainContacts } from './captainContacts';
+import { findEventAlert } from './eventAlerts';
 
 interface Participants {
   conversationId: string;
@@ -20,7 +23,19 @@ export interface EventSource {
 export const announcePlanningChange = (tx: Context, { familyId, captainId }: Participants): void =>
   announceChange(tx, [familyId, captainId], ['/requests', '/offers', '/captain/calendar']);
 
-/** Appends `event` to the conversation, followed by `note` as a text message if it is not empty. */
+async function sendEventAlert(tx: Context, participants: Participants, event: PlanningEvent): Promise<void> {
+  const alert = findEventAlert(event);
+  if (!alert) return;
+  const sentence = `${alert.subject}.`;
+  await alertUser(tx, participants[`${alert.recipient}Id`], {
+    subject: alert.subject,
+    paragraphs: [sentence, alert.body],
+    sms: sentence,
+    path: buildConversationPath(participants),
+  });
+}
+
+/** Appends `event` to the conversation and sends its alert, then appends `note` if it is not empty. */
 export async function recordEvent(
   tx: Context,
   participants: Participants,
@@ -30,6 +45,7 @@ export async function recordEvent(
   const envelope = { conversationId: participants.conversationId, senderId: senderId ?? null };
   announcePlanningChange(tx, participants);
   await appendMessage(tx, { ...envelope, event });
+  await sendEventAlert(tx, participants, event);
   if (!note) return;
   const isFromCaptain = senderId === participants.captainId;
   const text = isFromCaptain ? hideContactDetails(note, await readCaptainContacts(tx, senderId)) : note;

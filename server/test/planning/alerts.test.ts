@@ -5,6 +5,7 @@ import { givenPerson, unusedPhone } from '../../../dev/given/accounts';
 import { givenBoat, HARBORS } from '../../../dev/given/captains';
 import { seedMessage } from '../../../dev/given/conversations';
 import { seedOffer, seedRequest } from '../../../dev/given/planning';
+import { blockDay } from '../../src/calendar/blockDay';
 import { followUpRequests } from '../../src/planning/followUpRequests';
 import { worldForFile } from '../worldForFile';
 import { createPlanningClient } from './planningClient';
@@ -60,6 +61,40 @@ describe('immediate alerts', () => {
     const family = await givenPerson(ctx, { phone: unusedPhone() });
     await seedOffer(ctx, { family });
     expect(await listDeliveries(family.phone)).toEqual([]);
+  });
+});
+
+describe('event alerts', () => {
+  const callWithoutNote = (caller, route, id) => world.call(caller, route, { params: { id }, body: {} });
+
+  test.each([
+    [
+      'family',
+      'A captain cannot take',
+      (offer) => callWithoutNote(offer.captain, planningRoutes.declineRequest, offer.requestId),
+    ],
+    [
+      'family',
+      'A captain has withdrawn',
+      (offer) => callWithoutNote(offer.captain, planningRoutes.withdrawOffer, offer.id),
+    ],
+    ['family', 'An offered day', (offer) => blockDay(ctx, offer.captain.id, offer.date)],
+    [
+      'captain',
+      'A family has declined',
+      (offer) => callWithoutNote(offer.family, planningRoutes.declineOffer, offer.id),
+    ],
+    ['captain', 'A family has changed', (offer) => changeRequest(offer, { groupSize: 8 })],
+  ])('the %s gets one "%s" email', async (role, subject, action) => {
+    const offer = await seedOffer(ctx);
+    await action(offer);
+    expect(await listDeliveries(offer[role].email, subject)).toHaveLength(1);
+  });
+
+  test('a change of wishes sends no alert', async () => {
+    const request = await seedRequest(ctx);
+    await changeRequest(request, { wishes: 'Music' });
+    expect(await listDeliveries(request.captain.email, 'A family has changed')).toEqual([]);
   });
 });
 

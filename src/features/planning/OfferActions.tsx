@@ -1,3 +1,4 @@
+import { formatDollars } from '@eight-bells/contract/core/money';
 import { formatMoment } from '@eight-bells/contract/core/time';
 import type { Offer, OfferStatus } from '@eight-bells/contract/planning/offer';
 import { isOpenRequest, type TripRequest } from '@eight-bells/contract/planning/request';
@@ -96,7 +97,9 @@ function FamilyActions({ offer, status, request }: OfferActionsProps) {
         />
       </Row>
       <Words kind="detail" tone="soft" centered>
-        {t(offer.boat.listed ? 'planning.offer.acceptHint' : 'planning.request.boatUnlisted')}
+        {offer.boat.listed
+          ? t('planning.offer.acceptHint', { amount: formatDollars(offer.amountCents) })
+          : t('planning.request.boatUnlisted')}
       </Words>
     </Stack>
   );

@@ -141,7 +141,7 @@ export function OfferCard({ requestId, offerId }: { requestId: string; offerId: 
 }
 
 const useStyles = themedStyles(({ brass, tones }) => ({
-  card: { width: '100%', maxWidth: size.sheet, alignSelf: 'center' },
+  card: { width: '100%', maxWidth: size.sheet, alignSelf: 'center', marginVertical: space.xs },
   openCard: { borderColor: brass },
   changes: { padding: space.md, borderRadius: corner.control, backgroundColor: tones.info.fill },
 }));

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { t } from '../../i18n/t';
+import { t, wordProblem } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
 import { space, stroke } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
@@ -21,6 +21,7 @@ import { splitInclusions } from './offerChanges';
 
 /** Two columns fit a 360-point phone, and part of a third stays visible. */
 const MIN_COLUMN_WIDTH = 148;
+const MAX_PHOTO_WIDTH = 180;
 
 interface ComparedField {
   label: string;
@@ -118,9 +119,16 @@ function FieldCell({ offer, field: { label, getLines } }: { offer: Offer; field:
 }
 
 function ActionCell({ offer }: { offer: Offer }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <Stack gap="xs">
+    <Stack gap="sm" grow>
+      <Stack gap="none" style={styles.actionSummary}>
+        <Words kind="strong">{offer.boat.name}</Words>
+        <Words>
+          {offer.boat.listed ? formatDollars(offer.amountCents) : wordProblem('boat_unavailable')}
+        </Words>
+      </Stack>
       <ActionButton
         label={t('planning.offer.accept')}
         aria-label={t('planning.compare.accept', { boat: offer.boat.name })}
@@ -133,9 +141,6 @@ function ActionCell({ offer }: { offer: Offer }) {
         aria-label={t('planning.compare.messageCaptain', offer.captain)}
         onPress={() => navigation.navigate('Conversation', { conversationId: offer.conversationId })}
       />
-      <Words kind="detail" tone="soft" centered>
-        {offer.boat.listed ? offer.boat.name : t('planning.request.boatUnlisted')}
-      </Words>
     </Stack>
   );
 }
@@ -206,5 +211,6 @@ const useStyles = themedStyles(({ line }) => ({
   rowBorder: { borderTopWidth: stroke.thin, borderColor: line },
   cell: { flex: 1, padding: space.md },
   cellBorder: { borderLeftWidth: stroke.thin, borderColor: line },
-  photo: { width: '100%' },
+  actionSummary: { flexGrow: 1 },
+  photo: { width: '100%', maxWidth: MAX_PHOTO_WIDTH },
 }));

@@ -13,7 +13,6 @@ import { themedStyles } from '../../theme/themedStyles';
 import { size, space, stroke, textGrowth } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
 import { Glyph } from '../../ui/Glyph';
-import { ListRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Row';
 import { Tappable } from '../../ui/Tappable';
 import { TappableRow } from '../../ui/TappableRow';
@@ -77,8 +76,10 @@ function OtherBoatsRow({ request: { id, reason, unansweredSince } }: { request: 
   if (!isReplyOverdue && !needsAnotherBoat) return null;
   return (
     <View style={styles.suggestion}>
-      <ListRow
-        icon="sailing"
+      <TappableRow
+        leading={<Glyph name="sailing" tone="accent" />}
+        trailing={<Glyph name="chevron-right" tone="soft" />}
+        style={styles.suggestionRow}
         label={t(needsAnotherBoat ? 'planning.request.askAnother' : 'planning.request.noReply')}
         onPress={() => navigation.navigate('OtherBoats', { requestId: id })}
       />
@@ -142,8 +143,16 @@ export function PinnedRequest({ requestId }: { requestId: string }) {
 
 const useStyles = themedStyles(({ card, line, tones }) => ({
   strip: { borderBottomWidth: stroke.thin, borderColor: line, backgroundColor: card },
-  row: { minHeight: size.bar + space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  row: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    minHeight: size.bar + space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
   summary: { flex: 1, justifyContent: 'center' },
   action: { maxWidth: '45%' },
-  suggestion: { paddingHorizontal: space.lg, backgroundColor: tones.info.fill },
+  suggestion: { alignItems: 'center', backgroundColor: tones.info.fill },
+  suggestionRow: { width: '100%', maxWidth: size.column, paddingHorizontal: space.lg },
 }));

@@ -1,23 +1,16 @@
 import { formatDollars } from '@eight-bells/contract/core/money';
 import { formatMoment } from '@eight-bells/contract/core/time';
 import type { RefundDeadlines } from '@eight-bells/contract/payments/refundDeadlines';
-import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n/t';
-import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
 
 function RefundRow({ condition, refund }: { condition: string; refund: string }) {
   return (
-    <Row accessible gap="md" align="flex-start" spread>
-      <Words kind="detail" tone="soft">
-        {condition}
-      </Words>
-      <Words kind="label" style={styles.refund}>
-        {refund}
-      </Words>
-    </Row>
+    <Words kind="detail" tone="soft">
+      <Words kind="label">{refund}</Words> {condition}
+    </Words>
   );
 }
 
@@ -43,5 +36,3 @@ export function RefundDeadlineList({ deadlines }: { deadlines: RefundDeadlines }
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ refund: { flexShrink: 0, maxWidth: '45%', textAlign: 'right' } });

@@ -1,10 +1,12 @@
 import type { TripRequest } from '@eight-bells/contract/planning/request';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n/t';
 import { size } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { Stack } from '../../ui/Stack';
+import { TextLink } from '../../ui/TextLink';
 import { Words } from '../../ui/Words';
 import { ProveEmailPrompt } from '../accounts/ProveEmailPrompt';
 import { RequestFacts } from './RequestFacts';
@@ -12,6 +14,7 @@ import { useRequest } from './useRequest';
 import { useViewerRole } from './useViewerRole';
 
 function LoadedRequestCard({ request }: { request: TripRequest }) {
+  const navigation = useNavigation();
   const viewerRole = useViewerRole(request);
   return (
     <Stack style={styles.card}>
@@ -23,6 +26,10 @@ function LoadedRequestCard({ request }: { request: TripRequest }) {
             <Words kind="detail" tone="soft">
               {t('planning.request.nextStep', { name: request.captain.name })} {t('planning.nothingCharged')}
             </Words>
+            <TextLink
+              label={t('planning.request.askAnother')}
+              onPress={() => navigation.navigate('OtherBoats', { requestId: request.id })}
+            />
           </>
         )}
       </Card>

@@ -15,6 +15,7 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { Stack } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
+import { Words } from '../../ui/Words';
 import { BoatDayField } from './BoatDayField';
 import { formatService } from './formatRequest';
 import { IconLine } from './IconLine';
@@ -40,6 +41,7 @@ export function RequestEditor(props: RequestEditorProps) {
   });
   const allowLeaving = useLeaveGuard(formState.isDirty);
   const date = useWatch({ control, name: 'date' });
+  const hasGroupSizeError = formState.errors.groupSize !== undefined;
 
   const dateHint =
     unavailableDate && !date
@@ -53,10 +55,15 @@ export function RequestEditor(props: RequestEditorProps) {
   const footer = (
     <>
       <FormError error={formState.errors.root} />
+      {hasGroupSizeError && (
+        <Words kind="detail" tone="soft" centered>
+          {t('planning.form.checkGroupSize')}
+        </Words>
+      )}
       <ActionButton
         label={submitLabel}
         busy={formState.isSubmitting}
-        disabled={formState.errors.groupSize !== undefined}
+        disabled={hasGroupSizeError}
         onPress={submit((fields) => onSubmit(fields, allowLeaving))}
       />
     </>

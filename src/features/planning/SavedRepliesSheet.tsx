@@ -36,6 +36,7 @@ function ReplyList({ replies, onSelect }: { replies: SavedReply[]; onSelect: (te
 
   return (
     <>
+      <Words tone="soft">{t('planning.replies.hint')}</Words>
       <FormError error={removeReply.error} />
       <RowGroup>
         {replies.map((reply) => (

@@ -1,3 +1,4 @@
+import { formatDay } from '@eight-bells/contract/core/time';
 import type { Role } from '@eight-bells/contract/core/wire';
 import type { PlanningEvent } from '@eight-bells/contract/planning/events';
 import { t } from '../../i18n/t';
@@ -13,10 +14,13 @@ export function formatPlanningEvent(event: PlanningEvent, { viewerRole, otherNam
   const family = { name: viewerRole === 'family' ? t('planning.event.you') : otherName };
   const captain = { name: viewerRole === 'captain' ? t('planning.event.you') : otherName };
 
-  if (event.kind === 'requestSent' || event.kind === 'requestChanged') {
+  if (event.kind === 'requestSent') {
+    return t('planning.event.requestSent', { ...family, date: formatDay(event.date, 'short') });
+  }
+  if (event.kind === 'requestChanged') {
     const summary = formatTrip(event);
     if (!summary) return t('planning.event.detailsChanged', family);
-    return t(`planning.event.${event.kind}`, { ...family, summary });
+    return t('planning.event.requestChanged', { ...family, summary });
   }
 
   switch (event.reason) {

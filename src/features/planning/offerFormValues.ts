@@ -27,6 +27,13 @@ export const formatAmountInput = (amountCents: number): string =>
 export const estimateRequest = ({ boat, serviceType, groupSize }: TripRequest) =>
   estimatePrice(boat.prices, serviceType, groupSize);
 
+/** Reads a duration from a package label such as "Sunset trip, 2.5 hours". Returns undefined if it has none. */
+function parseDurationMin(label = ''): number | undefined {
+  const hours = Number(/(?:^|[\s(,])(\d+(?:\.\d+)?)[\s-]*(?:hour|hr)/i.exec(label)?.[1] ?? 0);
+  const minutes = Number(/(\d+)[\s-]*min(?:ute)?s?\b/i.exec(label)?.[1] ?? 0);
+  return Math.round(hours * 60 + minutes) || undefined;
+}
+
 /** Reuses each part of the latest offer that still matches the request, and otherwise the boat's price list. */
 export function buildOfferDefaults(request: TripRequest): OfferFormValues {
   const [latest] = request.offers;
@@ -34,13 +41,16 @@ export function buildOfferDefaults(request: TripRequest): OfferFormValues {
   const sameGroup = sameService?.groupSize === request.groupSize ? sameService : undefined;
   const estimate = estimateRequest(request);
   const amountCents = sameGroup?.amountCents ?? estimate?.totalCents;
+  const packageDurationMin = parseDurationMin(estimate?.lines[0]?.item.label);
   return {
     amountCents: amountCents === undefined ? '' : formatAmountInput(amountCents),
     inclusions: sameGroup?.inclusions ?? estimate?.lines.map(({ item }) => item.label).join('\n') ?? '',
     date: latest?.requestedDate === request.date ? latest.date : request.date,
     // `startTime` carries the departure point's offset, so its HH:MM is the local time there.
     localTime: latest?.startTime.slice(11, 16) ?? DEFAULT_LOCAL_TIME,
-    durationMin: String(sameService?.durationMin ?? DEFAULT_DURATION_MIN[request.serviceType]),
+    durationMin: String(
+      sameService?.durationMin ?? packageDurationMin ?? DEFAULT_DURATION_MIN[request.serviceType],
+    ),
     expiresInDays: DEFAULT_EXPIRY_DAYS,
   };
 }

@@ -22,13 +22,14 @@ export const planning = {
     captain: 'Captain %{name}',
     alreadyRequested: 'You already have an open request for this boat.',
     openConversation: 'Open the conversation',
-    copied: 'We filled this in from your request to %{boat}. Change anything you like.',
+    copied: 'We filled this in from your request to %{boat}.',
     tripSection: 'The trip',
     detailsSection: 'For the captain',
     dateLegend: 'Days that are crossed out are not available on this boat.',
     dateUnavailable: '%{date} is not available on this boat. Please choose another day.',
     flexibleDates: 'My dates are flexible',
     groupSizeHint: 'Everyone aboard counts, children too.',
+    checkGroupSize: 'Please check the group size above.',
     wishesHint: 'Anything you would like on the day, such as music, a reading or flowers.',
     inMemoryOf: 'Name of the person who died',
     mobilityNeedsHint: 'Such as a wheelchair, a walker or trouble with steps.',
@@ -117,7 +118,7 @@ export const planning = {
     showDetails: 'Show details',
     hideDetails: 'Hide details',
     accept: 'Accept',
-    acceptHint: 'You review and pay on the next screen.',
+    acceptHint: 'You pay %{amount} on the next screen.',
     checkPayment: 'Check payment',
     revise: 'Revise offer',
     decline: {
@@ -144,12 +145,12 @@ export const planning = {
     },
   },
   refund: {
-    deadline: 'Cancel by %{time}',
-    amount: '%{amount} back',
-    afterDeadlines: 'After that',
+    deadline: 'if canceled by %{time}',
+    amount: '%{amount} refund',
+    afterDeadlines: 'after that',
     none: 'No refund',
     deadlinesPassed: 'The trip is less than 48 hours away, so there is no refund if the family cancels.',
-    captainCancels: 'If the captain cancels',
+    captainCancels: 'if the captain cancels',
     full: 'Full refund',
   },
   offerForm: {
@@ -178,6 +179,7 @@ export const planning = {
   replies: {
     savedTitle: 'Saved replies',
     empty: 'Keep answers that you give often. Tap one later to put it in your message.',
+    hint: 'Tap a reply to put it in your message.',
     newReply: 'New saved reply',
     save: 'Save reply',
     remove: 'Remove reply: %{text}',
@@ -198,7 +200,7 @@ export const planning = {
   otherBoats: {
     intro:
       'These boats near %{city} can take your group. Choose one and we fill in the same request for you.',
-    freeOn: 'Free %{date}',
+    freeOn: 'Available %{date}',
     alreadyAsked: 'Already asked',
     emptyTitle: 'No other boats match nearby',
     emptyBody: 'You can turn off a filter above, or look in another city.',
@@ -240,7 +242,7 @@ export const planning = {
   },
   event: {
     you: 'You',
-    requestSent: '%{name} sent a request: %{summary}.',
+    requestSent: '%{name} sent a request for %{date}.',
     requestChanged: '%{name} changed the request: %{summary}.',
     detailsChanged: '%{name} updated the details of the request.',
     declined: '%{name} declined the request.',

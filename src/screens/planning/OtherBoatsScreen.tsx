@@ -39,11 +39,16 @@ function BoatResults({ request, filters }: BoatResultsProps) {
   const conversationIdByBoat = new Map(
     openRequests.map(({ boatId, conversationId }) => [boatId, conversationId]),
   );
-  const boats = query.items.filter(
-    ({ captainId }) => captainId !== request.captainId && captainId !== request.familyId,
+  // The family may be a captain too, and cannot request their own boat.
+  const excludedCaptainIds = [
+    request.familyId,
+    request.captainId,
+    ...openRequests.map(({ captainId }) => captainId),
+  ];
+  const newBoats = query.items.filter(({ captainId }) => !excludedCaptainIds.includes(captainId));
+  const requestedBoats = query.items.filter(
+    ({ id }) => id !== request.boatId && conversationIdByBoat.has(id),
   );
-  const requestedBoats = boats.filter(({ id }) => conversationIdByBoat.has(id));
-  const newBoats = boats.filter(({ id }) => !conversationIdByBoat.has(id));
 
   function openBoat(boatId: string) {
     const conversationId = conversationIdByBoat.get(boatId);
