@@ -2,6 +2,7 @@ import type { Context } from '@eight-bells/server/core/context';
 import { loadFamilies } from './accounts';
 import { loadBookings } from './bookings';
 import { loadCaptains } from './captains';
+import { loadConversations } from './conversations';
 import { loadPayouts } from './payouts';
 import { loadPlanning } from './planning';
 import { loadStore } from './store';
@@ -19,6 +20,9 @@ const PARTS: ((ctx: Context) => Promise<void>)[] = [
 
   // Bookings
   loadBookings,
+
+  // Message photos and read positions
+  loadConversations,
 
   // Payouts
   loadPayouts,

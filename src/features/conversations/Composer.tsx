@@ -45,7 +45,7 @@ function Attachment({
   );
 }
 
-export function Composer({ conversation, onSend }: { conversation: Conversation; onSend: () => void }) {
+export function Composer({ conversation }: { conversation: Conversation }) {
   const { id, requestId } = conversation;
   const { text, photoNames } = useDraft(id);
   const emitTyping = useTypingEmitter(id);
@@ -75,7 +75,6 @@ export function Composer({ conversation, onSend }: { conversation: Conversation;
       return;
     }
     updateDraft(id, EMPTY_DRAFT);
-    onSend();
   }
 
   function openChooser(): void {

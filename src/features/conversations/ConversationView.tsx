@@ -1,7 +1,6 @@
 import type { Conversation } from '@eight-bells/contract/conversations/conversation';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -20,7 +19,6 @@ import { ConversationMenu } from './ConversationMenu';
 import { MessageList } from './MessageList';
 import { buildConversationQuery, buildThreadQuery, refetchThread } from './queries';
 import type { Thread } from './thread';
-import type { ThreadRow } from './threadRows';
 import { useBlockActions } from './useBlockActions';
 import { useJoinConversation } from './useThreadPresence';
 
@@ -64,7 +62,6 @@ function LoadedConversation({
   conversation: Conversation;
   threadQuery: UseQueryResult<Thread>;
 }) {
-  const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const isOnline = useIsOnline();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   // With a sheet in front, the keyboard belongs to the sheet, which may be a child of the pinned request.
@@ -75,13 +72,14 @@ function LoadedConversation({
   // If the thread is neither cached nor reachable, the list row's last message and the outbox still render.
   const thread = threadQuery.data ?? (threadQuery.isFetched ? [conversation.lastMessage] : undefined);
   useErasedMessagePurge(conversation, threadQuery.data);
+  const subtitle = t(`conversations.subtitle.${conversation.role}`, { boat: conversation.boat.name });
 
   return (
     <Page
       scroll={false}
       width="full"
       title={conversation.counterpartName}
-      subtitle={t(`conversations.subtitle.${conversation.role}`, { boat: conversation.boat.name })}
+      subtitle={isComposing ? undefined : subtitle}
       actions={<ConversationMenu conversation={conversation} />}
       footer={
         <View style={styles.footer}>
@@ -89,7 +87,7 @@ function LoadedConversation({
             <RestrictionPanel conversation={conversation} />
           ) : (
             <View style={styles.composer}>
-              <Composer conversation={conversation} onSend={() => listRef.current?.scrollToEnd()} />
+              <Composer conversation={conversation} />
             </View>
           )}
         </View>
@@ -107,11 +105,7 @@ function LoadedConversation({
           />
         </View>
       )}
-      {thread && isRequestSettled ? (
-        <MessageList conversation={conversation} thread={thread} listRef={listRef} />
-      ) : (
-        <Spinner />
-      )}
+      {thread && isRequestSettled ? <MessageList conversation={conversation} thread={thread} /> : <Spinner />}
     </Page>
   );
 }

@@ -1,8 +1,8 @@
 import type { Conversation } from '@eight-bells/contract/conversations/conversation';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo, type ViewToken } from '@shopify/flash-list';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { type RefObject, useCallback, useMemo, useState } from 'react';
-import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { t } from '../../i18n/t';
 import { describeFailure } from '../../services/failure';
@@ -19,10 +19,9 @@ import { hasOlderMessages, type Thread } from './thread';
 import { buildThreadRows, type ThreadRow } from './threadRows';
 import { ThreadRowView } from './ThreadRowView';
 import { TypingIndicator } from './TypingIndicator';
+import { END_THRESHOLD, useFollowEnd } from './useFollowEnd';
 import { useUnreadMarker } from './useUnreadMarker';
 
-/** Within this fraction of the list's height from the end, the list follows new messages. */
-const END_THRESHOLD = 0.2;
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: END_THRESHOLD,
@@ -45,24 +44,27 @@ function OlderMessagesButton({ mutation }: { mutation: UseMutationResult<void, E
   );
 }
 
-interface MessageListProps {
-  conversation: Conversation;
-  thread: Thread;
-  listRef: RefObject<FlashListRef<ThreadRow> | null>;
-}
+const getRowSeq = (row: ThreadRow | undefined) => (row && 'message' in row ? row.message.seq : 0);
 
-export function MessageList({ conversation, thread, listRef }: MessageListProps) {
+export function MessageList({ conversation, thread }: { conversation: Conversation; thread: Thread }) {
+  const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const userId = useUser()?.id;
   const entries = useOutbox(
     useShallow((state) => state.entries.filter(({ conversationId }) => conversationId === conversation.id)),
   );
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const [viewedSeq, setViewedSeq] = useState(0);
   const [openPhoto, setOpenPhoto] = useState<Shot>();
   const olderMessages = useMutation({ mutationFn: () => loadOlderMessages(conversation.id) });
-  const { firstUnreadSeq, unseenCount } = useUnreadMarker(conversation, thread, isAtEnd);
+  const { firstUnreadSeq, unseenCount } = useUnreadMarker(conversation, thread, viewedSeq);
   const rows = useMemo(
     () => buildThreadRows({ thread, entries, userId, firstUnreadSeq }),
     [thread, entries, userId, firstUnreadSeq],
+  );
+  const [initialUnreadIndex] = useState(() => rows.findIndex(({ type }) => type === 'unread'));
+  const { isAtEnd, handleScroll, handleContentSizeChange } = useFollowEnd(
+    listRef,
+    rows,
+    initialUnreadIndex < 0,
   );
   const hasOlder = hasOlderMessages(thread);
 
@@ -75,19 +77,15 @@ export function MessageList({ conversation, thread, listRef }: MessageListProps)
     [conversation],
   );
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    setIsAtEnd(distanceToEnd <= layoutMeasurement.height * END_THRESHOLD);
-  }
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<ThreadRow>[] }) => {
+      setViewedSeq((seq) => Math.max(seq, ...viewableItems.map(({ item }) => getRowSeq(item))));
+    },
+    [],
+  );
 
   function handleStartReached(): void {
     if (hasOlder && !olderMessages.isPending) olderMessages.mutate();
-  }
-
-  function scrollToFirstUnread(): void {
-    const index = rows.findIndex(({ type }) => type === 'unread');
-    if (index >= 0) void listRef.current?.scrollToIndex({ index });
   }
 
   return (
@@ -99,8 +97,10 @@ export function MessageList({ conversation, thread, listRef }: MessageListProps)
         keyExtractor={getRowKey}
         getItemType={getRowType}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onLoad={scrollToFirstUnread}
+        initialScrollIndex={initialUnreadIndex >= 0 ? initialUnreadIndex : undefined}
+        onViewableItemsChanged={handleViewableItemsChanged}
         onScroll={handleScroll}
+        onContentSizeChange={handleContentSizeChange}
         onStartReached={handleStartReached}
         onStartReachedThreshold={1}
         keyboardDismissMode="on-drag"

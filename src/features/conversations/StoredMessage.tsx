@@ -3,6 +3,7 @@ import type { Message } from '@eight-bells/contract/conversations/message';
 import { formatTime } from '@eight-bells/contract/core/time';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n/t';
+import { size } from '../../theme/tokens';
 import type { Shot } from '../../ui/Picture';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
@@ -44,4 +45,6 @@ export function StoredMessage({ conversation, message, isOwn, onOpenPhoto }: Sto
   );
 }
 
-const styles = StyleSheet.create({ note: { textAlign: 'right' } });
+const styles = StyleSheet.create({
+  note: { maxWidth: size.blurb, alignSelf: 'flex-end', textAlign: 'right' },
+});

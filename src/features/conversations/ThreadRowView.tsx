@@ -15,21 +15,26 @@ import { PendingMessage } from './PendingMessage';
 import { StoredMessage } from './StoredMessage';
 import type { ThreadRow } from './threadRows';
 
-function LabeledDivider({ label, tone = 'soft' }: { label: string; tone?: 'soft' | 'accent' }) {
+function UnreadDivider() {
   const styles = useStyles();
   return (
     <Row gap="md" style={styles.divider}>
-      <View style={[styles.rule, styles[tone]]} />
-      <Words role="heading" aria-level={2} kind="label" tone={tone} centered>
-        {label}
+      <View style={styles.rule} />
+      <Words role="heading" aria-level={2} kind="label" tone="accent" centered>
+        {t('conversations.newMessages')}
       </Words>
-      <View style={[styles.rule, styles[tone]]} />
+      <View style={styles.rule} />
     </Row>
   );
 }
 
 function DayDivider({ sentAt }: { sentAt: string }) {
-  return <LabeledDivider label={formatRelativeDay(sentAt, useNow().getTime(), 'full')} />;
+  const styles = useStyles();
+  return (
+    <Words role="heading" aria-level={2} kind="label" tone="soft" centered style={styles.day}>
+      {formatRelativeDay(sentAt, useNow().getTime(), 'full')}
+    </Words>
+  );
 }
 
 interface ThreadRowViewProps {
@@ -43,9 +48,13 @@ export function ThreadRowView({ conversation, row, onOpenPhoto }: ThreadRowViewP
     case 'day':
       return <DayDivider sentAt={row.sentAt} />;
     case 'unread':
-      return <LabeledDivider label={t('conversations.newMessages')} tone="accent" />;
+      return <UnreadDivider />;
     case 'gap':
-      return <LabeledDivider label={t('conversations.gap')} />;
+      return (
+        <Words kind="detail" tone="soft" centered>
+          {t('conversations.gap')}
+        </Words>
+      );
     case 'request':
       return <RequestCard requestId={conversation.requestId} />;
     case 'pending':
@@ -70,9 +79,8 @@ export function ThreadRowView({ conversation, row, onOpenPhoto }: ThreadRowViewP
   }
 }
 
-const useStyles = themedStyles(({ accent, line }) => ({
-  divider: { paddingVertical: space.sm },
-  rule: { flex: 1, height: stroke.thin },
-  soft: { backgroundColor: line },
-  accent: { backgroundColor: accent },
+const useStyles = themedStyles(({ accent }) => ({
+  day: { paddingTop: space.md },
+  divider: { paddingVertical: space.xs },
+  rule: { flex: 1, height: stroke.thin, backgroundColor: accent },
 }));

@@ -8,13 +8,12 @@ import { useSocketEvent } from './useSocketEvent';
 import { useIsScreenVisible, useReadReceipt } from './useThreadPresence';
 
 /**
- * Sends read receipts while the end of the thread is on screen. Returns the position of the "New messages"
- * divider, which stays after the messages are read, and the count of messages not yet displayed.
+ * Sends read receipts up to `viewedSeq`, the highest `seq` that has entered the list's viewport. Returns the
+ * position of the "New messages" divider, which outlasts the receipt, and the count not yet displayed.
  */
-export function useUnreadMarker(conversation: Conversation, thread: Thread, isAtEnd: boolean) {
+export function useUnreadMarker(conversation: Conversation, thread: Thread, viewedSeq: number) {
   const userId = useUser()?.id;
   const isVisible = useIsScreenVisible();
-  const isReading = isVisible && isAtEnd;
   const [initialReadSeq] = useState(conversation.readSeq);
   const [displayedSeq, setDisplayedSeq] = useState(conversation.readSeq);
   // Messages that arrive while the user is watching get no divider.
@@ -23,13 +22,13 @@ export function useUnreadMarker(conversation: Conversation, thread: Thread, isAt
   useSocketEvent('message:new', (message) => {
     if (message.conversationId !== conversation.id || message.senderId === userId || !isVisible) return;
     AccessibilityInfo.announceForAccessibility(formatPreview(message, conversation));
-    if (isAtEnd) setLiveSeqs((seqs) => new Set(seqs).add(message.seq));
+    setLiveSeqs((seqs) => new Set(seqs).add(message.seq));
   });
 
   const incoming = thread.filter(({ seq, senderId }) => seq > initialReadSeq && senderId !== userId);
-  const contiguousSeq = getContiguousSeq(thread);
-  const readableSeq = incoming.find(({ seq }) => seq <= contiguousSeq)?.seq ?? 0;
-  if (isReading && readableSeq > displayedSeq) setDisplayedSeq(readableSeq);
+  const maxSeq = Math.min(viewedSeq, getContiguousSeq(thread));
+  const readableSeq = incoming.find(({ seq }) => seq <= maxSeq)?.seq ?? 0;
+  if (isVisible && readableSeq > displayedSeq) setDisplayedSeq(readableSeq);
   useReadReceipt(conversation, displayedSeq);
 
   return {
