@@ -1,4 +1,6 @@
-import { seedOffer } from '../../dev/given/planning';
+import { DAY_MS, shiftDay } from '@eight-bells/contract/core/time';
+import { seedBooking } from '../../dev/given/payments';
+import { seedOffer, seedRequest } from '../../dev/given/planning';
 import { expect, test } from '../support/fixtures';
 import { sampleLogin } from '../support/sampleLogin';
 import { getButton } from '../support/search';
@@ -101,4 +103,25 @@ test("the captain's conversation", async ({ world, openApp }) => {
 
   await getButton(page, 'Saved replies').click();
   await capture(page, 'planning-saved-replies');
+});
+
+test('an offer for another day, and the same offer after expiry', async ({ world, openApp }) => {
+  const request = await seedRequest(world.ctx);
+  await seedOffer(world.ctx, { request, date: shiftDay(request.date, 1), expiresInDays: 1 });
+  const page = await openApp({ as: request.family, path: `/conversations/${request.conversationId}` });
+  await expect(page.getByText('This is a different day')).toBeVisible();
+  await capture(page, 'planning-offer-other-day');
+
+  world.clock.advance(DAY_MS);
+  await world.runSweeps();
+  await expect(getButton(page, 'Accept')).toBeDisabled();
+  await capture(page, 'planning-offer-expired-family');
+});
+
+test('the prompt to close other requests', async ({ world, openApp }) => {
+  const family = await sampleLogin(world, 'family');
+  const booking = await seedBooking(world.ctx, { family });
+  const page = await openApp({ as: family, path: `/bookings/${booking.id}` });
+  await getButton(page, 'Close the other requests').scrollIntoViewIfNeeded();
+  await capture(page, 'planning-close-others');
 });

@@ -6,7 +6,7 @@ import { line, paragraph } from '../input/text';
 import { plannedBoat } from './boat';
 import { offer, offerEnding } from './offer';
 
-export const MOBILITY_NEEDS_LENGTH = 300;
+const MOBILITY_NEEDS_LENGTH = 300;
 
 /** Hours without a word from the captain until the captain is reminded, and the family shown other boats. */
 export const REPLY_TIMEOUT_HOURS = { remindCaptain: 24, showOtherBoats: 48 };

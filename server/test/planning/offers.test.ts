@@ -198,14 +198,16 @@ describe.each([
   },
   { changes: { active: false }, offerCode: 'boat_unavailable', paymentCode: 'boat_unavailable' },
 ])('after the boat changes to $changes', ({ changes, offerCode, paymentCode }) => {
+  const prices = [{ label: 'Any service', amountCents: 90_000, unit: 'flat' }];
+
   test('an offer is rejected', async () => {
-    const request = await seedRequest(ctx);
+    const request = await seedRequest(ctx, { boat: await givenBoat(ctx, { prices }) });
     await updateBoat(request.boat, changes);
     await expect(sendOffer(request)).rejects.toMatchObject({ code: offerCode });
   });
 
   test('a payment is rejected', async () => {
-    const offer = await seedOffer(ctx);
+    const offer = await seedOffer(ctx, { boat: await givenBoat(ctx, { prices }) });
     await updateBoat(offer.boat, changes);
     await expect(seedBooking(ctx, { offer })).rejects.toMatchObject({ code: paymentCode });
   });
