@@ -1,3 +1,4 @@
+import type { ChecklistPart } from '@eight-bells/contract/checklist/checklist';
 import type { ServiceType } from '@eight-bells/contract/core/wire';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -66,7 +67,7 @@ export type StackParams = {
   CaptainBookings: undefined;
 
   GuideDetail: { stateCode: string };
-  Checklist: { bookingId: string };
+  Checklist: { bookingId: string; part?: ChecklistPart };
 
   ProductDetail: { productId: string };
   Cart: undefined;

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { size } from '../theme/tokens';
 import { Glyph } from './Glyph';
 import { TappableRow } from './TappableRow';
@@ -17,13 +18,17 @@ export function CheckRow({ value, onChange, ...row }: CheckRowProps) {
       aria-checked={value}
       onPress={() => onChange(!value)}
       leading={
-        <Glyph
-          name={value ? 'check-box' : 'check-box-outline-blank'}
-          tone={value ? 'accent' : 'soft'}
-          size={size.disc}
-        />
+        <View style={styles.checkbox}>
+          <Glyph
+            name={value ? 'check-box' : 'check-box-outline-blank'}
+            tone={value ? 'accent' : 'soft'}
+            size={size.disc}
+          />
+        </View>
       }
       {...row}
     />
   );
 }
+
+const styles = StyleSheet.create({ checkbox: { alignSelf: 'flex-start' } });

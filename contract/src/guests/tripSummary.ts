@@ -1,5 +1,5 @@
 import type { Booking, WeatherStatus } from '../bookings/booking';
-import { disclosesDetails } from '../bookings/rules';
+import { disclosesDetails, isPostponed } from '../bookings/rules';
 import { DAY_MS, formatDay, formatTime } from '../core/time';
 import type { ServiceType } from '../core/wire';
 import { formatPhone } from '../input/contact';
@@ -11,7 +11,7 @@ export type TripStatus = WeatherStatus | 'confirmed' | 'completed' | 'cancelled'
 /** The booking's status as guests see it. A postponed trip has no end time, so it does not expire. */
 export function getTripStatus(booking: Booking, now: Date): TripStatus {
   if (!disclosesDetails(booking.status)) return 'cancelled';
-  if (booking.status === 'confirmed' && booking.weather?.status === 'postponed') return 'postponed';
+  if (isPostponed(booking)) return 'postponed';
   if (now.getTime() >= Date.parse(booking.returnTime) + GUEST_ACCESS_MS) return 'expired';
   if (booking.status === 'completed') return 'completed';
   return booking.weather?.status ?? 'confirmed';

@@ -5,7 +5,7 @@ import { readChecklist } from './readChecklist';
 import { updateChecklist } from './updateChecklist';
 
 // Bounds the growth of tombstones. Ticks need no limit: there is one row per item.
-const ITEM_CHANGES: RateLimit = { name: 'checklist-items', tries: 200, minutes: 24 * 60 };
+const ITEM_CHANGES: RateLimit = { name: 'checklist-items', tries: 100, minutes: 10 };
 
 export const checklistArea: Area = {
   routes: [

@@ -4,7 +4,6 @@ import { createItem, getItemKey, tokenizeItemText } from '@eight-bells/contract/
 import { formatDay, shiftDay } from '@eight-bells/contract/core/time';
 import type { Context } from '../core/context';
 import { getGuideChecklistItems } from '../guides/readGuides';
-import { coastOf } from '../search/coasts';
 import { EPA_REPORT_KEY, STANDARD_ITEMS } from './standardItems';
 
 const EPA_REPORT_DAYS = 30;
@@ -32,6 +31,11 @@ function isSameSubject(captainText: string, item: ChecklistItem): boolean {
   return tokens.length > 0 && tokens.every((token) => vocabulary.includes(token));
 }
 
+function hasAdditionalWords(captainText: string, item: ChecklistItem): boolean {
+  const itemTokens = tokenizeItemText(item.text);
+  return tokenizeItemText(captainText).some((token) => !itemTokens.includes(token));
+}
+
 /** Keeps the first of the items whose texts have the same key. */
 export function removeDuplicates(items: readonly ChecklistItem[]): ChecklistItem[] {
   const itemsByText = new Map<string, ChecklistItem>();
@@ -49,8 +53,8 @@ function formatEpaDetail({ date, weather, tripRecord }: Booking): string {
 }
 
 function buildStandardItems(booking: Booking): ChecklistItem[] {
-  const { boat, meeting, serviceType } = booking;
-  const waters = meeting && coastOf({ ...meeting, state: boat.state }) === 'inland' ? 'inland' : 'ocean';
+  const { isOceanTrip, serviceType } = booking;
+  const waters = isOceanTrip ? 'ocean' : 'inland';
   return STANDARD_ITEMS.filter(
     (item) => (item.serviceType ?? serviceType) === serviceType && (item.waters ?? waters) === waters,
   ).map((item) => {
@@ -59,7 +63,7 @@ function buildStandardItems(booking: Booking): ChecklistItem[] {
   });
 }
 
-/** An entry that restates an item becomes a note on that item, so none of the captain's wording is lost. */
+/** An entry that restates an item is merged into it, and kept as a note if it has any additional word. */
 function mergeCaptainEntries(items: readonly ChecklistItem[], whatToBring: string[]): ChecklistItem[] {
   const dayItems = items.filter(({ part }) => part === 'day');
   const captainItems = whatToBring.map((text) => createItem({ part: 'day', source: 'captain', text }));
@@ -70,7 +74,9 @@ function mergeCaptainEntries(items: readonly ChecklistItem[], whatToBring: strin
   return [
     ...items.map((item) => ({
       ...item,
-      captainNotes: entries.filter(({ target }) => target === item).map(({ entry }) => entry.text),
+      captainNotes: entries
+        .filter(({ entry, target }) => target === item && hasAdditionalWords(entry.text, item))
+        .map(({ entry }) => entry.text),
     })),
     ...entries.filter(({ target }) => !target).map(({ entry }) => entry),
   ];

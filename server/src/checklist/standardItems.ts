@@ -111,7 +111,7 @@ export const STANDARD_ITEMS: readonly StandardItem[] = [
     key: 'standard:warm-layer',
     part: 'day',
     isForGuests: true,
-    text: 'A windbreaker or warm layer',
+    text: 'A warm layer or windbreaker',
     detail: 'It can be at least 10°F cooler on the water.',
     synonyms: 'jacket coat sweater fleece light extra clothes clothing dress in',
   },

@@ -1,6 +1,6 @@
 import type { Booking } from '@eight-bells/contract/bookings/booking';
 import type { ChecklistItem, ChecklistPart } from '@eight-bells/contract/checklist/checklist';
-import { shiftDay, todayBeside } from '@eight-bells/contract/core/time';
+import { DAY_MS } from '@eight-bells/contract/core/time';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,23 +17,23 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { Stack } from '../../ui/Stack';
 import { TappableRow } from '../../ui/TappableRow';
 import { Words } from '../../ui/Words';
+import { getBookingPhase } from '../bookings/bookingPhase';
 import { ChecklistRow } from './ChecklistRow';
 import { countProgress, useChecklist } from './useChecklist';
 
 const PREVIEW_ITEM_COUNT = 3;
 
 /** The `day` part becomes current one day early, when the family packs. */
-function getCurrentPart({ status, date, startTime, weather }: Booking, now: Date): ChecklistPart {
-  if (status === 'completed') return 'after';
-  const today = todayBeside(startTime, now.getTime());
-  if (weather?.status === 'postponed' || today < shiftDay(date, -1)) return 'before';
-  return today <= date ? 'day' : 'after';
+function getCurrentPart(booking: Booking, nowMs: number): ChecklistPart {
+  const phase = getBookingPhase(booking, nowMs);
+  if (phase === 'afterTrip' || phase === 'completed') return 'after';
+  return phase === 'tripDay' || getBookingPhase(booking, nowMs + DAY_MS) === 'tripDay' ? 'day' : 'before';
 }
 
 /** The progress and next items of the checklist's current part, with a link to the whole checklist. */
 export function BookingChecklist({ booking }: { booking: Booking }) {
   const { query, items } = useChecklist(booking.id);
-  const part = getCurrentPart(booking, useNow());
+  const part = getCurrentPart(booking, useNow().getTime());
   return (
     <Stack>
       <SectionTitle title={t('checklist.title')} />
@@ -66,7 +66,7 @@ function PartPreview({ bookingId, part, items }: PartPreviewProps) {
 
   function openChecklist() {
     setToggledKeys([]);
-    navigation.navigate('Checklist', { bookingId });
+    navigation.navigate('Checklist', { bookingId, part });
   }
 
   return (

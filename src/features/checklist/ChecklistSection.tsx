@@ -1,4 +1,5 @@
 import type { ChecklistItem, ChecklistPart } from '@eight-bells/contract/checklist/checklist';
+import type { ViewProps } from 'react-native';
 import { t } from '../../i18n/t';
 import { size } from '../../theme/tokens';
 import { Glyph } from '../../ui/Glyph';
@@ -14,12 +15,13 @@ interface ChecklistSectionProps {
   part: ChecklistPart;
   items: ChecklistItem[];
   onAdd: () => void;
+  onLayout: ViewProps['onLayout'];
 }
 
-export function ChecklistSection({ bookingId, part, items, onAdd }: ChecklistSectionProps) {
+export function ChecklistSection({ bookingId, part, items, onAdd, onLayout }: ChecklistSectionProps) {
   const title = t(`checklist.parts.${part}`);
   return (
-    <Stack role="group" aria-label={title}>
+    <Stack role="group" aria-label={title} onLayout={onLayout}>
       <SectionTitle title={title} detail={t('checklist.progress', countProgress(items))} />
       <RowGroup>
         {items.map((item) => (

@@ -1,7 +1,6 @@
 import type { Booking } from '@eight-bells/contract/bookings/booking';
 import { guestRoutes } from '@eight-bells/contract/guests/routes';
 import { useQueryClient } from '@tanstack/react-query';
-import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { useDevice } from '../../hooks/useDevice';
 import { useWrite } from '../../hooks/useWrite';
@@ -15,6 +14,7 @@ import { showNotice } from '../../ui/notice';
 import { RowGroup } from '../../ui/RowGroup';
 import { Sheet } from '../../ui/Sheet';
 import { Words } from '../../ui/Words';
+import { copyText } from '../bookings/copyText';
 import { formatInvitationMessage } from './guestMessages';
 import { showFailure } from './showFailure';
 
@@ -48,11 +48,6 @@ export function GuestLinkSheet({ booking, url, onClose }: GuestLinkSheetProps) {
     },
   });
 
-  async function copyLink(linkUrl: string) {
-    await setStringAsync(linkUrl);
-    showNotice({ tone: 'success', text: t('guests.share.copied') });
-  }
-
   async function confirmRevocation() {
     const isConfirmed = await confirm({
       title: t('guests.share.revokeTitle'),
@@ -85,7 +80,7 @@ export function GuestLinkSheet({ booking, url, onClose }: GuestLinkSheetProps) {
             icon="content-copy"
             label={t('guests.share.copy')}
             trailing={null}
-            onPress={() => copyLink(url)}
+            onPress={() => copyText(url, t('guests.share.copied'))}
           />
           <ListRow
             icon="open-in-new"

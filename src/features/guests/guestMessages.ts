@@ -1,5 +1,5 @@
 import type { Booking } from '@eight-bells/contract/bookings/booking';
-import { formatChangedFields } from '@eight-bells/contract/bookings/format';
+import { isPostponed } from '@eight-bells/contract/bookings/rules';
 import { formatDay } from '@eight-bells/contract/core/time';
 import { formatTripDetails, SERVICE_TITLES, type TripStatus } from '@eight-bells/contract/guests/tripSummary';
 import { t } from '../../i18n/t';
@@ -22,17 +22,12 @@ export function formatUpdateMessage(booking: Booking, status: UpdateStatus, url:
   const date = formatDay(booking.startTime);
   if (status === 'cancelled') return t('guests.message.cancelled', { trip, date });
   if (status === 'postponed') return joinParagraphs([t('guests.message.postponed', { trip, date })], url);
-
-  const changeNote =
-    booking.change && t('guests.message.changed', { fields: formatChangedFields(booking.change.fields) });
-  return joinParagraphs(
-    [t(`guests.message.${status}`, { trip }), changeNote, formatTripDetails(booking)],
-    url,
-  );
+  const introduction = `${t(`guests.message.${status}`, { trip })} ${t('guests.message.checkDetails')}`;
+  return joinParagraphs([introduction, formatTripDetails(booking)], url);
 }
 
 export function formatInvitationMessage(booking: Booking, url: string): string {
-  if (booking.weather?.status === 'postponed') return formatUpdateMessage(booking, 'postponed', url);
+  if (isPostponed(booking)) return formatUpdateMessage(booking, 'postponed', url);
   const introduction = t('guests.message.invitation', { trip: formatTripName(booking) });
   return joinParagraphs([introduction, formatTripDetails(booking)], url);
 }

@@ -15,8 +15,7 @@ export const checklist = {
   save: 'Add to the checklist',
   duplicate: 'This is already on your checklist, under “%{part}”.',
   remove: { title: 'Remove this item?', confirm: 'Remove' },
-  pending:
-    'Your changes are saved on this device. They will reach your other devices when you are back online.',
+  pending: 'Your changes are saved on this device.',
   signOutWarning: 'Some changes to your checklist have not been sent yet, and will be lost.',
   notAdded: 'We could not add: %{items}. %{reason}',
 } as const;

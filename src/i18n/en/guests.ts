@@ -31,14 +31,15 @@ export const guests = {
     trip: 'the %{service}',
     tripFor: 'the %{service} for %{name}',
     invitation: 'Here are the plans for %{trip}.',
-    confirmed: 'The plans for %{trip} have changed. Please use these details.',
-    goingAhead: 'The captain says that %{trip} is going ahead. Please use these details.',
-    watching: 'The captain is watching the weather for %{trip}. For now, please use these details.',
+    confirmed: 'The plans for %{trip} have changed.',
+    goingAhead: 'The captain says that %{trip} is going ahead.',
+    watching: 'The captain is watching the weather for %{trip}. For now, it is still on.',
     postponed:
       'The captain has postponed %{trip}. Please do not come on %{date}. I will tell you when we have a new date.',
     cancelled:
       'I am sorry to say that %{trip}, planned for %{date}, has been canceled. Please do not go to the dock.',
-    changed: 'The captain has changed %{fields}.',
+    checkDetails:
+      'Please check the date, time and meeting point below. They replace any that you had before.',
     link: 'Directions, what to bring and the latest news: %{url}',
   },
 } as const;

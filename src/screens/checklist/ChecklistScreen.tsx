@@ -1,20 +1,31 @@
 import { type ChecklistPart, checklistPart } from '@eight-bells/contract/checklist/checklist';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { AddItemSheet } from '../../features/checklist/AddItemSheet';
 import { ChecklistSection } from '../../features/checklist/ChecklistSection';
 import { countProgress, useChecklist } from '../../features/checklist/useChecklist';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../lib/screenParams';
+import { space } from '../../theme/tokens';
 import { NotLoaded } from '../../ui/NotLoaded';
 import { Page } from '../../ui/Page';
 import { Words } from '../../ui/Words';
 
 export function ChecklistScreen({ route }: ScreenProps<'Checklist'>) {
-  const { bookingId } = route.params;
+  const { bookingId, part: initialPart } = route.params;
   const { query, items, hasPendingChanges } = useChecklist(bookingId);
   const isOnline = useIsOnline();
   const [newItemPart, setNewItemPart] = useState<ChecklistPart>();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const hasScrolledRef = useRef(false);
+
+  function scrollToInitialPart({ nativeEvent }: LayoutChangeEvent) {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - space.lg, animated: false });
+  }
 
   if (!items) {
     return (
@@ -28,6 +39,7 @@ export function ChecklistScreen({ route }: ScreenProps<'Checklist'>) {
       title={t('checklist.title')}
       subtitle={t('checklist.progress', countProgress(items))}
       onRefresh={query.refetch}
+      scrollRef={scrollRef}
       footer={
         hasPendingChanges &&
         !isOnline && (
@@ -44,6 +56,7 @@ export function ChecklistScreen({ route }: ScreenProps<'Checklist'>) {
           part={part}
           items={items.filter((item) => item.part === part)}
           onAdd={() => setNewItemPart(part)}
+          onLayout={part === initialPart ? scrollToInitialPart : undefined}
         />
       ))}
       {newItemPart && (

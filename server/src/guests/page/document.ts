@@ -10,7 +10,7 @@ const BELL_ICON = html`<svg viewBox="-190 -245 380 380" aria-hidden="true" fill=
   <rect x="-164" y="46" width="328" height="30" rx="15" />
 </svg>`;
 
-export type PrintDensity = 'regular' | 'compact' | 'dense';
+export type PrintDensity = 'regular' | 'compact' | 'dense' | 'densest';
 
 interface DocumentOptions {
   title: string;

@@ -13,24 +13,27 @@ import { type PrintDensity, renderDocument } from './document';
 import {
   renderCalendarLinks,
   renderContacts,
+  renderDirections,
   renderGuestItems,
   renderMeetingPoint,
   renderSchedule,
 } from './sections';
 
 const PRINTED_LINE_LENGTH = 80;
-const MAX_REGULAR_LINES = 14;
-const MAX_COMPACT_LINES = 38;
+const PRINT_DENSITIES: { density: PrintDensity; maxLineCount: number }[] = [
+  { density: 'regular', maxLineCount: 12 },
+  { density: 'compact', maxLineCount: 28 },
+  { density: 'dense', maxLineCount: 70 },
+];
 
 /** Chooses a print font size at which the free-text fields fit on one sheet. */
-function getPrintDensity({ inMemoryOf, meeting, weather, whatToBring }: Booking): PrintDensity {
-  const { address, directions, parking, stepFreeRoute } = meeting ?? {};
-  const lines = [inMemoryOf, address, directions, parking, stepFreeRoute, weather?.note, ...whatToBring]
+function getPrintDensity({ inMemoryOf, meeting, meetingPoint, weather, whatToBring }: Booking): PrintDensity {
+  const { directions, parking, stepFreeRoute } = meeting ?? {};
+  const lines = [inMemoryOf, meetingPoint, directions, parking, stepFreeRoute, weather?.note, ...whatToBring]
     .join('\n')
     .split(/\n+/);
   const lineCount = lines.reduce((count, line) => count + Math.ceil(line.length / PRINTED_LINE_LENGTH), 0);
-  if (lineCount <= MAX_REGULAR_LINES) return 'regular';
-  return lineCount <= MAX_COMPACT_LINES ? 'compact' : 'dense';
+  return PRINT_DENSITIES.find(({ maxLineCount }) => lineCount <= maxLineCount)?.density ?? 'densest';
 }
 
 export async function renderGuestPage(ctx: Context, { token, booking }: GuestLink): Promise<string> {
@@ -50,9 +53,8 @@ export async function renderGuestPage(ctx: Context, { token, booking }: GuestLin
     subtitle: inMemoryOf ? `${tripTitle}, from ${harbor}` : harbor,
     printDensity: getPrintDensity(booking),
     content: html`
-      ${renderSchedule(booking, status)}
-      ${meeting && renderMeetingPoint(meeting, fillPath(guestRoutes.readDockPhoto, { token }))}
-      ${renderContacts(booking)}
+      ${renderSchedule(booking, status)} ${meeting && renderMeetingPoint(meeting)} ${renderContacts(booking)}
+      ${meeting && renderDirections(meeting, fillPath(guestRoutes.readDockPhoto, { token }))}
       ${isUpcoming && [renderGuestItems(await buildGuestItems(ctx, booking)), renderCalendarLinks(calendarUrl)]}
       <small>
         Shared by ${booking.family.name}. Current as of ${renderedAt}.

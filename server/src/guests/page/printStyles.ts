@@ -6,7 +6,7 @@ export const PRINT_STYLES = html`<style media="print">
   }
   :root {
     color-scheme: light;
-    font-size: 11pt;
+    font-size: 10.5pt;
     line-height: 1.3;
     --page: #fff;
   }
@@ -17,9 +17,12 @@ export const PRINT_STYLES = html`<style media="print">
     font-size: 7pt;
     line-height: 1.2;
   }
+  :root.densest {
+    font-size: 5.75pt;
+    line-height: 1.15;
+  }
   .screen-only,
-  .dense img,
-  :root:not(.regular) br {
+  :is(.dense, .densest) :is(img, br) {
     display: none;
   }
   header {
@@ -37,14 +40,14 @@ export const PRINT_STYLES = html`<style media="print">
   }
   img {
     width: auto;
-    height: 1.3in;
+    height: 1.2in;
   }
   .column {
     max-width: none;
     padding: 0;
   }
   main.column {
-    grid-template-columns: 3fr 2fr;
+    grid-template-columns: 4fr 3fr;
     margin-top: 1rem;
     padding: 0;
   }
@@ -57,19 +60,25 @@ export const PRINT_STYLES = html`<style media="print">
     grid-column: 1 / -1;
   }
   #schedule {
-    grid-area: 1 / 1;
+    grid-area: 1 / 1 / span 2;
   }
+  #meeting,
   #captain {
-    grid-area: 1 / 2;
+    grid-column: 2;
   }
-  #meeting {
-    grid-template-columns: 1fr auto;
+  #directions {
+    grid-template: auto 1fr / 1fr auto;
   }
-  #meeting > * {
+  #directions > * {
     grid-column: 1;
   }
-  #meeting img {
-    grid-area: 1 / 2 / span 3;
+  #directions img {
+    grid-area: 1 / 2 / span 2;
+  }
+  .facts div {
+    display: grid;
+    grid-template-columns: 9rem 1fr;
+    align-items: baseline;
   }
   .card,
   .status {
@@ -79,7 +88,7 @@ export const PRINT_STYLES = html`<style media="print">
     border: 1px solid var(--status-text);
   }
   .readout {
-    font-size: 1.6rem;
+    font-size: 1.5rem;
   }
   ul {
     columns: 2;

@@ -5,7 +5,11 @@ export const SCREEN_STYLES = html`<style>
   :root {
     color-scheme: light dark;
     font:
-      106.25%/1.47 system-ui,
+      106.25%/1.47 -apple-system,
+      BlinkMacSystemFont,
+      'Segoe UI',
+      Roboto,
+      Arial,
       sans-serif;
     --page: #f5f7fb;
     --card: #fff;

@@ -89,21 +89,30 @@ export function renderSchedule(booking: Booking, status: OpenStatus): Markup {
   </section>`;
 }
 
-export function renderMeetingPoint(meeting: MeetingPoint, photoPath: string): Markup {
+export function renderMeetingPoint(meeting: MeetingPoint): Markup {
   const dockAndSlip = formatDockAndSlip(meeting);
   const destination = `${meeting.lat},${meeting.lng}`;
+  const appleMapsUrl = `https://maps.apple.com/?daddr=${destination}`;
+  const googleMapsUrl = `https://www.google.com/maps/dir/?api=1&destination=${destination}`;
   return html`<section class="card" id="meeting">
     <h2>Where to meet</h2>
-    <p>${dockAndSlip && html`<span class="readout">${dockAndSlip}</span>`} ${meeting.address}</p>
-    <div class="pair screen-only">
-      <a class="button" href="https://maps.apple.com/?daddr=${destination}">Apple Maps</a>
-      <a class="button" href="https://www.google.com/maps/dir/?api=1&amp;destination=${destination}"
-        >Google Maps</a
-      >
+    <div>
+      ${dockAndSlip && html`<p class="readout">${dockAndSlip}</p>`}
+      <p>${meeting.address}</p>
+      ${meeting.gateCode && html`<p>Gate code: <strong>${meeting.gateCode}</strong></p>`}
     </div>
+    <div class="pair screen-only">
+      <a class="button" href="${appleMapsUrl}">Apple Maps</a>
+      <a class="button" href="${googleMapsUrl}">Google Maps</a>
+    </div>
+  </section>`;
+}
+
+export function renderDirections(meeting: MeetingPoint, photoPath: string): Markup {
+  return html`<section class="card" id="directions">
+    <h2>Finding the boat</h2>
     <dl class="facts">
       ${[
-        renderFact('Gate code', meeting.gateCode),
         renderFact('Parking', meeting.parking),
         renderFact('Walking directions', meeting.directions),
         renderFact('Step-free route', meeting.stepFreeRoute),

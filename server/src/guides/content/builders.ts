@@ -25,13 +25,13 @@ export function createBurialItem(part: ChecklistPart, text: string, detail = '')
 }
 
 export const NO_STATE_RULE_FOUND =
-  'We found no state rule that asks for a permit to scatter ashes at sea, or for a filing afterward.';
+  'We found no state rule that requires a permit to scatter ashes at sea, or a filing afterward.';
 
 export const UNCONFIRMED_OFFICE =
   'Your funeral director or the crematory. We could not confirm which state office answers questions about ashes.';
 
 export const OCEAN_DISTANCE =
-  'In the ocean, the federal rule asks for at least 3 nautical miles from land, which is about 3.5 ordinary miles. The distance starts at the low-water mark, or at the charted line across the mouth of a bay or river.';
+  'In the ocean, the federal rule requires at least 3 nautical miles from land, which is about 3.5 ordinary miles. The distance starts at the low-water mark, or at the charted line across the mouth of a bay or river.';
 
 export const GREAT_LAKES_DISTANCE =
   'As we read it, the federal rule concerns the ocean, not the Great Lakes, so its 3 nautical miles and its 30-day report do not reach the lakes.';
@@ -90,7 +90,7 @@ export function buildCoastalGuide({
     ],
     burialSteps: [
       ...state.burialSteps,
-      `The federal rule asks for at least 600 feet of water, as well as the distance from land. ${depthNote}`,
+      `The federal rule requires at least 600 feet of water, as well as the distance from land. ${depthNote}`,
       FEDERAL_PREPARATION_STEP,
     ],
     checklistItems: [...state.checklistItems, ...BASIC_DAY_ITEMS],

@@ -25,9 +25,9 @@ export const GENERAL_GUIDE: GuideInput = {
     'The rule does not say who files the report. Some captains do it for the family, so ask yours.',
   ],
   burialSteps: [
-    'The federal rule asks for at least 600 feet of water, as well as the distance from land.',
-    'It asks for 1,800 feet in three areas: off St. Augustine and Cape Canaveral, off the Dry Tortugas, and from the Mississippi River Delta to Pensacola.',
-    'Several states ask for a permit, or a medical examiner’s or coroner’s approval, first. Ask your funeral director early.',
+    'The federal rule requires at least 600 feet of water, as well as the distance from land.',
+    'It requires 1,800 feet in three areas: off St. Augustine and Cape Canaveral, off the Dry Tortugas, and from the Mississippi River Delta to Pensacola.',
+    'Several states require a permit, or a medical examiner’s or coroner’s approval, first. Ask your funeral director early.',
     FEDERAL_PREPARATION_STEP,
   ],
   travelSteps: [

@@ -41,14 +41,14 @@ export const GREAT_LAKES_GUIDES = {
     summary: 'Indiana lets ashes be scattered on a waterway, as long as they are fine enough.',
     permitSteps: [
       'Ask the crematory to confirm that no particle is larger than 1/8 inch.',
-      'Indiana’s 10-day form for the county recorder concerns ashes placed on a consenting owner’s land. We found no state rule that asks for a permit or a filing for a waterway.',
+      'Indiana’s 10-day form for the county recorder concerns ashes placed on a consenting owner’s land. We found no state rule that requires a permit or a filing for a waterway.',
     ],
-    burialSteps: ['Indiana asks that a body go to a cemetery or a similar place.'],
+    burialSteps: ['Indiana requires that a body go to a cemetery or a similar place.'],
     checklistItems: [
       createScatteringItem(
         'before',
         'Ask the crematory to confirm that the ashes are fine enough',
-        'Indiana asks for particles of 1/8 inch or smaller.',
+        'Indiana requires particles of 1/8 inch or smaller.',
       ),
     ],
     offices: ['The Indiana Department of Health'],
@@ -85,19 +85,15 @@ export const GREAT_LAKES_GUIDES = {
         'LegalClarity, on Michigan',
         'https://legalclarity.org/is-it-illegal-to-spread-ashes-in-michigan',
       ),
-      citeSecondary(
-        'LegalClarity, on Lake Michigan',
-        'https://legalclarity.org/is-it-legal-to-spread-ashes-in-lake-michigan',
-      ),
     ],
   }),
 
   MN: buildGreatLakesGuide({
     title: 'Minnesota',
     summary:
-      'We found no state rule that asks for a further permit once the ashes have been released to you.',
+      'We found no state rule that requires a further permit once the ashes have been released to you.',
     permitSteps: [
-      'Minnesota’s law is quoted as asking for no further permit to move or place ashes once they are released. That quotation dates from 2013, so ask your funeral director whether it still holds.',
+      'Minnesota’s law is quoted as requiring no further permit to move or place ashes once they are released. That quotation dates from 2013, so ask your funeral director whether it still holds.',
     ],
     offices: [UNCONFIRMED_OFFICE],
     sources: [
@@ -110,10 +106,10 @@ export const GREAT_LAKES_GUIDES = {
 
   OH: buildGreatLakesGuide({
     title: 'Ohio',
-    summary: 'We found no state rule that asks for a permit to scatter ashes on a lake or river.',
+    summary: 'We found no state rule that requires a permit to scatter ashes on a lake or river.',
     permitSteps: [
       'The person who authorized the cremation is responsible for the ashes, so agree on the plan with them.',
-      'We found no state rule that asks for a permit on a lake or river, or for a filing afterward.',
+      'We found no state rule that requires a permit on a lake or river, or a filing afterward.',
     ],
     offices: [UNCONFIRMED_OFFICE],
     sources: [
@@ -129,7 +125,7 @@ export const GREAT_LAKES_GUIDES = {
     title: 'Pennsylvania',
     summary: 'We found no state rule on scattering ashes, in Lake Erie or elsewhere.',
     permitSteps: [
-      'We found no state rule that asks for a permit to scatter ashes in Lake Erie, or for a filing afterward.',
+      'We found no state rule that requires a permit to scatter ashes in Lake Erie, or a filing afterward.',
       'If your trip goes out to the ocean instead, the federal distance and the 30-day report apply. Read the general guide.',
     ],
     burialSteps: ['In Pennsylvania, the coroner investigates when a body is to be buried at sea.'],
@@ -149,7 +145,7 @@ export const GREAT_LAKES_GUIDES = {
       'It is unclear whether ashes may be scattered on Wisconsin’s public waters. Ask the Department of Natural Resources first.',
     permitSteps: [
       'Ask the Department of Natural Resources. One law firm sees no legal right to scatter on public waters, but reports that the department would not cite a family for a discreet scattering.',
-      'Ask the crematory to confirm that no particle is larger than 1/8 inch. Ashes that fine are reported to be allowed to rest in any way that is otherwise lawful.',
+      'Ask the crematory to confirm that no particle is larger than 1/8 inch. Wisconsin is reported to let such ashes be laid to rest in any way that is otherwise lawful.',
     ],
     checklistItems: [
       createScatteringItem(
@@ -160,7 +156,7 @@ export const GREAT_LAKES_GUIDES = {
       createScatteringItem(
         'before',
         'Ask the crematory to confirm that the ashes are fine enough',
-        'Wisconsin is reported to ask for particles of 1/8 inch or smaller.',
+        'Wisconsin is reported to require particles of 1/8 inch or smaller.',
       ),
     ],
     offices: ['The Wisconsin Department of Natural Resources'],

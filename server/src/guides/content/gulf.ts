@@ -10,7 +10,7 @@ import {
 } from './builders';
 
 const WHOLE_COAST_DEPTH_NOTE =
-  'From the Mississippi River Delta to Pensacola it asks for 1,800 feet. As we read it, that takes in this state’s whole coast.';
+  'From the Mississippi River Delta to Pensacola it requires 1,800 feet. As we read it, that takes in this state’s whole coast.';
 
 export const GULF_GUIDES = {
   AL: buildCoastalGuide({
@@ -62,7 +62,7 @@ export const GULF_GUIDES = {
     burialSteps: [
       'Ask the parish coroner first. Louisiana allows a body to go only to a cemetery or a building set aside for that purpose, unless another law allows otherwise, and the penalty can include prison. We could not confirm how this applies at sea.',
     ],
-    depthNote: 'Off the Mississippi River Delta, east of longitude 89°50′ W, it asks for 1,800 feet.',
+    depthNote: 'Off the Mississippi River Delta, east of longitude 89°50′ W, it requires 1,800 feet.',
     checklistItems: [
       createBurialItem(
         'before',
@@ -94,7 +94,7 @@ export const GULF_GUIDES = {
       createBurialItem(
         'before',
         'Ask the State Department of Health which papers you need',
-        'Mississippi is reported to ask for embalming or refrigeration if the burial is not within 48 hours.',
+        'Mississippi is reported to require embalming or refrigeration if the burial is not within 48 hours.',
       ),
     ],
     offices: ['Vital records, at the Mississippi State Department of Health'],

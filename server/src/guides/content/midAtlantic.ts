@@ -14,7 +14,7 @@ export const MID_ATLANTIC_GUIDES = {
     title: 'Delaware',
     epaRegion: 3,
     summary:
-      'We found no state rule that asks for a separate permit to scatter ashes. A burial-transit permit travels with a body, and may have come to you with the ashes.',
+      'We found no state rule that requires a separate permit to scatter ashes. A burial-transit permit travels with a body, and may have come to you with the ashes.',
     permitSteps: [
       'Delaware’s law is quoted as leaving the choice to the person who receives the ashes.',
       'After a cremation, the burial-transit permit stays with the ashes or with the funeral director. Find out who has it.',
@@ -43,10 +43,10 @@ export const MID_ATLANTIC_GUIDES = {
     title: 'Maryland',
     epaRegion: 3,
     summary:
-      'Scattering in the Chesapeake Bay or a river is reported not to be allowed, so ask the state before you plan one there. We found no state rule that asks for a permit in the ocean.',
+      'Scattering in the Chesapeake Bay or a river is reported not to be allowed, so ask the state before you plan one there. We found no state rule that requires a permit in the ocean.',
     permitSteps: [
       'The Department of Natural Resources is reported to say that scattering is not legal in the Chesapeake Bay or in rivers. We found no statute on this, so ask the department if you have those waters in mind.',
-      'For the ocean, we found no state rule that asks for a permit or for a filing afterward.',
+      'For the ocean, we found no state rule that requires a permit or a filing afterward.',
     ],
     burialSteps: [
       'The mortician gets a burial-transit permit within 72 hours. It is returned within 10 days after the burial.',
@@ -119,7 +119,7 @@ export const MID_ATLANTIC_GUIDES = {
     title: 'New York',
     epaRegion: 2,
     summary:
-      'We found no state rule that asks for a permit to scatter ashes in the ocean, Lake Erie or Lake Ontario. The federal steps below concern the ocean.',
+      'We found no state rule that requires a permit to scatter ashes in the ocean, Lake Erie or Lake Ontario. The federal steps below concern the ocean.',
     distanceNote: `We found no state rule on distance. ${GREAT_LAKES_DISTANCE}`,
     permitSteps: [
       'The person who arranges the funeral signs a declaration of what is intended for the ashes.',

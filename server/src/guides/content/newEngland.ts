@@ -31,7 +31,7 @@ export const NEW_ENGLAND_GUIDES = {
     title: 'Maine',
     epaRegion: 1,
     summary:
-      'We found no state rule that asks for a permit to scatter ashes. A full-body burial needs three papers, one of them from a medical examiner.',
+      'We found no state rule that requires a permit to scatter ashes. A full-body burial needs three papers, one of them from a medical examiner.',
     permitSteps: [
       'Maine’s law is quoted as allowing ashes to be laid to rest in any way that is otherwise lawful.',
       NO_STATE_RULE_FOUND,
@@ -44,7 +44,7 @@ export const NEW_ENGLAND_GUIDES = {
       createBurialItem(
         'before',
         'Get the medical examiner’s certificate and a certified death certificate',
-        'Maine asks for both before a burial at sea.',
+        'Maine requires both before a burial at sea.',
       ),
       createBurialItem('day', 'The burial-transit permit', 'Ask the municipal clerk for it.'),
     ],
@@ -69,7 +69,7 @@ export const NEW_ENGLAND_GUIDES = {
     title: 'Massachusetts',
     epaRegion: 1,
     summary:
-      'We found no state rule that asks for a permit to scatter ashes. A full-body burial needs a local permit and the medical examiner’s authorization.',
+      'We found no state rule that requires a permit to scatter ashes. A full-body burial needs a local permit and the medical examiner’s authorization.',
     permitSteps: [
       'Massachusetts lets ashes be laid to rest in any way that is otherwise lawful.',
       NO_STATE_RULE_FOUND,

@@ -43,13 +43,13 @@ export const PACIFIC_GUIDES = {
     title: 'California',
     epaRegion: 9,
     summary:
-      'California asks for a permit before ashes are scattered, and for a signed copy within 10 days afterward. A funeral home can get it for you.',
+      'California requires a permit before ashes are scattered, and a signed copy back within 10 days afterward. A funeral home can get it for you.',
     distanceNote:
-      'California’s own rule for ashes is 500 yards from shore. As we read it, that serves in waters such as San Francisco Bay, and is not enough in the ocean. The state’s rule leaves out lakes, streams, bridges and piers.',
+      'California’s own rule for ashes is 500 yards from shore. As we read it, that serves in waters such as San Francisco Bay, and is not enough in the ocean. Scattering on a lake or stream, or from a bridge or pier, does not count as scattering at sea.',
     permitSteps: [
       'Get a disposition permit (form VS 9) from the local registrar. Funeral homes and some captains will get it for you. It must say where the ashes will go, so have it name the county whose coast you will be off.',
       'If you are keeping some of the ashes, each keepsake urn needs its own permit.',
-      'Ask your captain about registration. Someone who scatters ashes for others registers as a Cremated Remains Disposer, and needs your written instructions. Funeral directors, crematories and cemeteries are exempt. So are you, or someone you name, for up to 10 people’s ashes a year.',
+      'Ask your captain about registration. Someone who scatters ashes for others registers as a Cremated Remains Disposer, and needs your written instructions. Licensed funeral directors, crematories and cemeteries are exempt. So are you, or someone you name, for up to 10 people’s ashes in a calendar year.',
       'Take the ashes out of their container, or use a scattering urn that dissolves within 4 hours. Fill that urn no more than 7 days ahead.',
       'Afterward, sign and date the permit. Within 10 days, return the first copy to the registrar where the scattering took place. The third copy goes to the office that issued it.',
       'Whoever scattered the ashes also gives the registrar of the nearest county a verified statement, with the person’s name, the time and place of death, and the place of scattering.',
@@ -126,7 +126,7 @@ export const PACIFIC_GUIDES = {
     title: 'Hawaii',
     epaRegion: 9,
     summary:
-      'We found no state rule that asks a small gathering for a permit to scatter ashes. A large crowd or many boats may need one.',
+      'We found no state rule that requires a permit for a small gathering to scatter ashes. A large crowd or many boats may need one.',
     permitSteps: [
       'If you expect a large crowd or many boats, ask the Department of Land and Natural Resources. It is reported to want a permit only in those cases.',
       'Take the flowers off each lei before they go in the water. The string harms sea life.',

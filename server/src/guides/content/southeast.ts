@@ -13,21 +13,21 @@ export const SOUTHEAST_GUIDES = {
     title: 'Florida',
     epaRegion: 4,
     summary:
-      'We found no state rule that asks for a permit to scatter ashes at sea. A full-body burial needs the medical examiner’s approval, and much deeper water off parts of the coast.',
+      'We found no state rule that requires a permit to scatter ashes at sea. A full-body burial needs the medical examiner’s approval, and much deeper water off parts of the coast.',
     permitSteps: [
       `Florida treats the cremation itself as the final disposition. ${NO_STATE_RULE_FOUND} Sources disagree about fresh water, so ask before you plan on a lake or river.`,
-      'Do not release balloons. Florida counts that as littering.',
+      'Do not release helium balloons. Florida counts that as littering.',
     ],
     burialSteps: [
       'The district medical examiner approves the burial at sea first.',
       'The funeral director gets a burial-transit permit within 5 days, and before the burial.',
     ],
     depthNote:
-      'It asks for 1,800 feet off St. Augustine and Cape Canaveral, off the Dry Tortugas, and from Pensacola west to the Mississippi River Delta.',
+      'It requires 1,800 feet off St. Augustine and Cape Canaveral, off the Dry Tortugas, and from Pensacola west to the Mississippi River Delta.',
     checklistItems: [
       {
         part: 'before',
-        text: 'Tell guests not to release balloons',
+        text: 'Tell guests not to release helium balloons',
         detail: 'Florida counts that as littering.',
       },
       createBurialItem('before', 'Get the district medical examiner’s approval'),
@@ -61,11 +61,11 @@ export const SOUTHEAST_GUIDES = {
     summary:
       'Georgia has its own rules for ashes at sea. The scattering is due within 50 days of the cremation, the ashes leave their container, and a statement is filed afterward.',
     distanceNote:
-      'Georgia’s own rule for ashes asks for at least three miles from the closest shoreline. Plan on the federal 3 nautical miles.',
+      'Georgia’s own rule for ashes requires at least three miles from the closest shoreline. Plan on the federal 3 nautical miles.',
     permitSteps: [
       'Plan the scattering for within 50 days of the cremation. Unsafe weather is the only delay that the law names. It says nothing about older ashes, so ask the county registrar if more time has passed.',
       'Take the ashes out of their container to scatter them. The law makes no exception for a biodegradable urn.',
-      'Afterward, whoever scattered the ashes files a verified statement with the registrar of the nearest county. It gives the person’s name, the time and place of death, and where the ashes were scattered. The law gives no deadline for it.',
+      'Afterward, whoever scattered the ashes files a verified statement with the registrar of the nearest county. It gives the person’s name, the time and place of death, and where the ashes were scattered. The law gives no separate deadline for it.',
     ],
     burialSteps: [
       'Ask the county registrar for a disposition permit. It is needed to take a body out of the state, and local authorities may ask for one in other cases.',
@@ -144,7 +144,7 @@ export const SOUTHEAST_GUIDES = {
     title: 'South Carolina',
     epaRegion: 4,
     summary:
-      'You may carry and scatter ashes once you have received them with two papers. We found no state rule that asks for a further permit.',
+      'You may carry and scatter ashes once you have received them with two papers. We found no state rule that requires a further permit.',
     permitSteps: [
       'When you receive the ashes, see that they come with a copy of the burial-transit permit and the cremation certificate. Keep both with them.',
       `${NO_STATE_RULE_FOUND} State and federal law still apply on public water.`,
