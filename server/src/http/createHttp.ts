@@ -1,8 +1,8 @@
 import { LIMITS } from '@eight-bells/contract/core/limits';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { fastify, type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
 import { hasZodFastifySchemaValidationErrors, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
 import { refusalFor } from '../core/fault';
@@ -60,7 +60,13 @@ export async function createHttp(log: Logger, trustedProxies: string[]): Promise
   });
 
   // TLS ends at the proxy in front; upgrading here would break plain HTTP on a local network.
-  await http.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  const setSecurityHeaders = helmet({
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  // Used directly, because @fastify/helmet rebuilds this middleware on every request.
+  http.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await http.register(multipart, {
     limits: { fileSize: LIMITS.photoMegabytes * 1024 * 1024, files: 1, parts: 4, fieldSize: 1024 },
   });

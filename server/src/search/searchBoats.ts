@@ -4,40 +4,57 @@ import type { BoatListQuery, DockBounds, SearchQuery } from '@eight-bells/contra
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../core/context';
-import { mapPage, readCursor, toPage } from '../core/paging';
-import { areaOf, boatSearch, evaluate, EVERYWHERE, type SearchArea } from './boatSearch';
+import { readCursor, toPage } from '../core/paging';
+import {
+  buildSearchArguments,
+  buildSearchExpression,
+  resolveSearchArea,
+  type SearchArea,
+  UNBOUNDED_AREA,
+} from './boatSearch';
 
-type FoundBoat = Omit<BoatCard, 'distanceMiles'> & { chord: number };
+type BoatRow = Omit<BoatCard, 'distanceMiles'> & { chord: number };
 
-const chordAndId = z.tuple([z.coerce.number<string>().min(0).max(2), z.guid()]);
+// Sent through the pool, because compiling it with Kysely on each request is a measurable share of the route's time.
+const NEAREST_BOATS_SQL =
+  'select nearest_boats(build_boat_search($1, $2, $3, $4, $5, $6, $7, $8, $9, $10), $11, $12, $13, $14) as boats';
+
+const cursorSchema = z.tuple([z.coerce.number<string>().min(0).max(2), z.guid()]);
 
 export const roundMiles = (miles: number): number => Math.round(miles * 100) / 100;
 
-function boxOf({ south, west, north, east }: DockBounds): string | null {
+function formatSqlBox({ south, west, north, east }: DockBounds): string | null {
   if ((south ?? west ?? north ?? east) === undefined) return null;
   return `(${west ?? -180},${south ?? -90}),(${east ?? 180},${north ?? 90})`;
 }
 
-export function nearestBoats(area: SearchArea, query: BoatListQuery, now: Date) {
-  const [afterChord, afterId] = query.cursor ? readCursor(query.cursor, chordAndId) : [null, null];
-  return sql<FoundBoat[]>`nearest_boats(
-    ${boatSearch(area, query, now)}, ${query.limit + 1}, ${afterChord}, ${afterId}, ${boxOf(query)})`;
+/** Selects one row more than `query.limit`, so that `toPage` can tell whether another page follows. */
+async function selectNearestBoats(ctx: Context, area: SearchArea, query: BoatListQuery): Promise<BoatRow[]> {
+  const [afterChord, afterId] = query.cursor ? readCursor(query.cursor, cursorSchema) : [null, null];
+  const searchArguments = buildSearchArguments(area, query, ctx.clock.now());
+  const { rows } = await ctx.pool.query<{ boats: BoatRow[] }>({
+    name: 'nearest_boats',
+    text: NEAREST_BOATS_SQL,
+    values: [...searchArguments, query.limit + 1, afterChord, afterId, formatSqlBox(query)],
+  });
+  return rows[0]?.boats ?? [];
 }
 
 export async function searchBoats(ctx: Context, query: BoatListQuery) {
-  const area = await areaOf(ctx, query);
-  const found = area ? await evaluate(ctx, nearestBoats(area, query, ctx.clock.now())) : [];
-  const page = mapPage(
-    toPage(found, query.limit, ({ chord, id }) => [chord, id]),
-    (boat): BoatCard =>
-      Object.assign(boat, {
-        distanceMiles: area === EVERYWHERE ? null : roundMiles(chordToMiles(boat.chord)),
-      }),
-  );
-  return { ...page, place: area?.place ?? null };
+  const area = await resolveSearchArea(ctx, query);
+  const rows = area ? await selectNearestBoats(ctx, area, query) : [];
+  const { items, nextCursor } = toPage(rows, query.limit, ({ chord, id }) => [chord, id]);
+  const addDistance = (boat: BoatRow): BoatCard =>
+    Object.assign(boat, {
+      distanceMiles: area === UNBOUNDED_AREA ? null : roundMiles(chordToMiles(boat.chord)),
+    });
+  return { items: items.map(addDistance), nextCursor, place: area?.place ?? null };
 }
 
-export async function dockPins(ctx: Context, query: SearchQuery): Promise<DockPin[]> {
-  const area = await areaOf(ctx, query);
-  return area ? evaluate(ctx, sql<DockPin[]>`dock_pins(${boatSearch(area, query, ctx.clock.now())})`) : [];
+export async function listDockPins(ctx: Context, query: SearchQuery): Promise<DockPin[]> {
+  const area = await resolveSearchArea(ctx, query);
+  if (!area) return [];
+  const search = buildSearchExpression(area, query, ctx.clock.now());
+  const { rows } = await sql<{ pins: DockPin[] }>`select dock_pins(${search}) as pins`.execute(ctx.db);
+  return rows[0]?.pins ?? [];
 }
