@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { estimatePrice, listExtras, startingPrice } from '../src/boats/price';
-import { calculateRefundCents, canCancel } from '../src/bookings/rules';
+import { calculateRefundCents, canCancel } from '../src/bookings/cancellation';
 import { HOUR_MS } from '../src/core/time';
 import { splitFare } from '../src/payments/fee';
 import { calculateFamilyRefund } from '../src/payments/refundRule';

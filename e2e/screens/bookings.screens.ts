@@ -59,7 +59,7 @@ test("the family's other states", async ({ world, openApp }) => {
   await captureWith(await openSample('alvarez', 'confirmed'), 'booking-changed', 'I have seen this');
   const postponed = await openSample('raman', 'confirmed');
   await captureWith(postponed, 'booking-postponed', 'You proposed');
-  await captureWith(await openSample('longName', 'completed'), 'booking-completed', 'Afterwards');
+  await captureWith(await openSample('longName', 'completed'), 'booking-completed', 'Afterward');
   await captureWith(await openSample('oconnell', 'cancelled'), 'booking-cancelled', 'You canceled');
 });
 

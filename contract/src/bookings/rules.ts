@@ -1,7 +1,6 @@
 import { DAY_MS } from '../core/time';
 import type { Role } from '../core/wire';
-import { calculateFamilyRefund } from '../payments/refundRule';
-import type { Booking, BookingStatus, CancellationActor } from './booking';
+import type { Booking, BookingStatus } from './booking';
 
 /** Days after its planned start within which a postponed booking needs a new date. */
 export const REBOOKING_WINDOW_DAYS = 30;
@@ -28,25 +27,4 @@ export function isPostponed({ weather }: Pick<Booking, 'weather'>): boolean {
 
 export function getCaptainShareCents({ amountCents, refundCents, platformFeeCents }: Booking): number {
   return amountCents - refundCents - platformFeeCents;
-}
-
-type CancellationTerms = Pick<Booking, 'amountCents' | 'refundCents' | 'startTime' | 'weather'>;
-
-/** A family cannot cancel after the start, unless the captain has withdrawn that date by postponing. */
-export function canCancel(booking: CancellationTerms, actor: CancellationActor, nowMs: number): boolean {
-  return actor !== 'family' || isPostponed(booking) || nowMs < Date.parse(booking.startTime);
-}
-
-/** The refund due if `actor` cancels at `nowMs`, less what the operator has already refunded. */
-export function calculateRefundCents(
-  booking: CancellationTerms,
-  actor: CancellationActor,
-  nowMs: number,
-): number {
-  const { amountCents, refundCents, startTime } = booking;
-  const followsDeadlines = actor === 'family' && !isPostponed(booking);
-  const totalCents = followsDeadlines
-    ? calculateFamilyRefund(amountCents, Date.parse(startTime), nowMs)
-    : amountCents;
-  return Math.max(0, totalCents - refundCents);
 }

@@ -1,5 +1,5 @@
 import type { CancellationActor } from '@eight-bells/contract/bookings/booking';
-import { calculateRefundCents, canCancel } from '@eight-bells/contract/bookings/rules';
+import { calculateRefundCents, canCancel } from '@eight-bells/contract/bookings/cancellation';
 import { formatDollars } from '@eight-bells/contract/core/money';
 import { freeDay } from '../calendar/captainDays';
 import { type Context, transact } from '../core/context';

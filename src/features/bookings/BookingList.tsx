@@ -3,6 +3,7 @@ import type { Role } from '@eight-bells/contract/core/wire';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLayout } from '../../hooks/useLayout';
+import { useNow } from '../../hooks/useNow';
 import { usePanes } from '../../hooks/usePanes';
 import { t } from '../../i18n/t';
 import { BlankState } from '../../ui/BlankState';
@@ -16,6 +17,7 @@ import { useBookingList } from './bookingQueries';
 
 export function BookingList({ role }: { role: Role }) {
   const navigation = useNavigation();
+  const nowMs = useNow().getTime();
   const [period, setPeriod] = useState<BookingPeriod>('upcoming');
   const lists = { upcoming: useBookingList(role, 'upcoming'), past: useBookingList(role, 'past') };
   const panes = usePanes((bookingId) => navigation.navigate('BookingDetail', { bookingId }));
@@ -65,6 +67,7 @@ export function BookingList({ role }: { role: Role }) {
           <BookingCard
             booking={booking}
             role={role}
+            nowMs={nowMs}
             selected={booking.id === selectedId}
             onPress={() => panes.open(booking.id)}
           />

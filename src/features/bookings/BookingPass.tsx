@@ -24,7 +24,7 @@ function PassTimes({ booking }: { booking: Booking }) {
     <Stack accessible gap="none">
       <FieldLabel label={t('bookings.pass.arriveBy')} isChanged={hasUnseenChange(booking, 'arriveBy')} />
       <Words kind="readout">{formatTime(booking.arriveBy, booking.arriveByZone)}</Words>
-      <Words tone="soft">
+      <Words kind="detail" tone="soft">
         {t('bookings.pass.schedule', {
           start: formatTime(booking.startTime),
           end: formatTime(booking.returnTime),

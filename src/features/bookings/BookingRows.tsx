@@ -1,5 +1,6 @@
 import type { Booking } from '@eight-bells/contract/bookings/booking';
-import { canCancel, disclosesDetails, isPostponed } from '@eight-bells/contract/bookings/rules';
+import { canCancel } from '@eight-bells/contract/bookings/cancellation';
+import { disclosesDetails, isPostponed } from '@eight-bells/contract/bookings/rules';
 import { formatDollars } from '@eight-bells/contract/core/money';
 import { stateName } from '@eight-bells/contract/core/states';
 import { useNavigation } from '@react-navigation/native';

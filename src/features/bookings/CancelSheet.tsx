@@ -1,6 +1,6 @@
 import type { Booking } from '@eight-bells/contract/bookings/booking';
 import { bookingRoutes } from '@eight-bells/contract/bookings/routes';
-import { calculateRefundCents } from '@eight-bells/contract/bookings/rules';
+import { calculateRefundCents } from '@eight-bells/contract/bookings/cancellation';
 import { formatDollars } from '@eight-bells/contract/core/money';
 import type { Role } from '@eight-bells/contract/core/wire';
 import { useState } from 'react';

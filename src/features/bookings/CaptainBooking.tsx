@@ -37,11 +37,11 @@ export function CaptainBooking({ booking, nowMs }: { booking: Booking; nowMs: nu
           </Card>
         </Stack>
       )}
+      {booking.status === 'confirmed' && <CaptainTools booking={booking} phase={phase} />}
     </>
   );
   const secondary = (
     <>
-      {booking.status === 'confirmed' && <CaptainTools booking={booking} phase={phase} />}
       <MeetingPointSection booking={booking} />
       {isScheduled(phase) && (
         <RowGroup>

@@ -1,4 +1,5 @@
 import type { Booking } from '@eight-bells/contract/bookings/booking';
+import { getTripStatus, isClosedToGuests } from '@eight-bells/contract/guests/tripSummary';
 import { t } from '../../i18n/t';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionTitle } from '../../ui/SectionTitle';
@@ -20,39 +21,34 @@ import { TripRecordSection } from './TripRecordSection';
 
 export function FamilyBooking({ booking, nowMs }: { booking: Booking; nowMs: number }) {
   const phase = getBookingPhase(booking, nowMs);
-  const isCancelled = phase === 'cancelled';
-  const checklist = <BookingChecklist booking={booking} />;
-  const meetingPoint = <MeetingPointSection booking={booking} />;
-  // Finding the boat matters most on the day, and the checklist at every other time.
-  const [leadingSection, trailingSection] =
-    phase === 'tripDay' ? [meetingPoint, checklist] : [checklist, meetingPoint];
+  const isShareable = !isClosedToGuests(getTripStatus(booking, new Date(nowMs)));
 
+  // The checklist leads except on the day, when reaching the captain and finding the boat matter more.
   const primary = (
     <>
       <BookingOverview booking={booking} nowMs={nowMs}>
         <TellGuestsPrompt booking={booking} />
       </BookingOverview>
       <TripRecordSection booking={booking} />
-      {!isCancelled && leadingSection}
+      {phase !== 'cancelled' && phase !== 'tripDay' && <BookingChecklist booking={booking} />}
+      {phase !== 'cancelled' && <ContactSection booking={booking} />}
+      {phase === 'preparing' && <ProveEmailPrompt />}
+      {phase === 'preparing' && <CloseOtherRequestsPrompt requestId={booking.requestId} />}
     </>
   );
   const secondary = (
     <>
-      {!isCancelled && (
-        <>
-          <ContactSection booking={booking} />
-          {phase === 'preparing' && <ProveEmailPrompt />}
-          {phase === 'preparing' && <CloseOtherRequestsPrompt requestId={booking.requestId} />}
-          {trailingSection}
-          <Stack>
-            <SectionTitle title={t('bookings.rows.sharingTitle')} />
-            <RowGroup>
-              <ShareWithFamily booking={booking} />
-              {isScheduled(phase) && <AddToCalendar booking={booking} />}
-              {phase === 'preparing' && <ReminderRow />}
-            </RowGroup>
-          </Stack>
-        </>
+      <MeetingPointSection booking={booking} />
+      {phase === 'tripDay' && <BookingChecklist booking={booking} />}
+      {isShareable && (
+        <Stack>
+          <SectionTitle title={t('bookings.rows.sharingTitle')} />
+          <RowGroup>
+            <ShareWithFamily booking={booking} />
+            {isScheduled(phase) && <AddToCalendar booking={booking} />}
+            {phase === 'preparing' && <ReminderRow />}
+          </RowGroup>
+        </Stack>
       )}
       <BookingRows booking={booking} nowMs={nowMs} />
     </>

@@ -1,0 +1,101 @@
+import { formatDay, HOUR_MS } from '@eight-bells/contract/core/time';
+import { givenPerson } from '../dev/given/accounts';
+import { givenBoat, HARBORS } from '../dev/given/captains';
+import { seedBooking } from '../dev/given/payments';
+import { getVisibleText, pressButton } from './support/bookings';
+import { expect, test } from './support/fixtures';
+import { fillFields } from './support/forms';
+
+const setHoursFromStart = (world, booking, hours) =>
+  world.clock.moveTo(new Date(new Date(booking.startTime).getTime() + hours * HOUR_MS));
+
+test('acceptance 8: cancelling 10 days ahead shows the amount first and refunds in full', async ({
+  world,
+  openApp,
+}) => {
+  const booking = await seedBooking(world.ctx, { daysAhead: 10 });
+  const page = await openApp({ as: booking.family, path: '/bookings', size: 'tabletWide' });
+  await pressButton(page, 'Cancel booking');
+  await expect(page.getByRole('dialog').getByText('$900')).toBeVisible();
+  await pressButton(page, 'Yes, cancel the booking');
+
+  await expect(getVisibleText(page, /^Refunded$/)).toBeVisible();
+  await expect(getVisibleText(page, '$900 was refunded to your card')).toBeVisible();
+  await expect(getVisibleText(page, 'No upcoming bookings')).toBeVisible();
+  await expect(page.getByText('Slip 14')).toHaveCount(0);
+  expect(world.gateway.listCharges()).toMatchObject([{ refundedCents: 90_000 }]);
+});
+
+test('a refund that drops while the sheet is open needs a second confirmation', async ({
+  world,
+  openApp,
+}) => {
+  const booking = await seedBooking(world.ctx, { daysAhead: 10 });
+  const page = await openApp({ as: booking.family, path: `/bookings/${booking.id}` });
+  await pressButton(page, 'Cancel booking');
+  setHoursFromStart(world, booking, -167);
+  await pressButton(page, 'Yes, cancel the booking');
+  await expect(page.getByRole('alert')).toContainText('The refund has changed to $450');
+
+  await pressButton(page, 'Yes, cancel the booking');
+  await expect(getVisibleText(page, '$450 was refunded to your card')).toBeVisible();
+});
+
+test('on the day, a small phone shows the arrival time, Call and Directions without scrolling', async ({
+  world,
+  openApp,
+}) => {
+  const booking = await seedBooking(world.ctx, {
+    inMemoryOf: 'Commander Theodoros Konstantinidis-Whitfield',
+  });
+  setHoursFromStart(world, booking, -2);
+  const page = await openApp({ as: booking.family, path: `/bookings/${booking.id}`, size: 'smallPhone' });
+  await expect(getVisibleText(page, /^8:40 AM/)).toBeInViewport({ ratio: 1 });
+  for (const name of ['Call', 'Directions']) {
+    await expect(page.getByRole('button', { name, exact: true })).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test("the captain's record of the trip appears in the family's booking", async ({ world, openApp }) => {
+  const booking = await seedBooking(world.ctx);
+  setHoursFromStart(world, booking, 3);
+  const path = `/bookings/${booking.id}`;
+  const captain = await openApp({ as: booking.captain, path });
+  await pressButton(captain, 'Mark as completed');
+  await fillFields(captain, { Latitude: '32° 37.5′ N', Longitude: '117 19.8' });
+  await pressButton(captain, 'Time at that position');
+  await pressButton(captain, 'Done');
+  await captain.getByRole('radio', { name: 'The family does' }).click();
+  await pressButton(captain, 'Mark as completed');
+  await expect(getVisibleText(captain, 'The family files it.')).toBeVisible();
+
+  const family = await openApp({ as: booking.family, path });
+  for (const text of [
+    '32.62500, -117.33000',
+    `${formatDay(booking.date, 'long')} at 9:00 AM`,
+    'You file it',
+  ]) {
+    await expect(getVisibleText(family, text)).toBeVisible();
+  }
+});
+
+test('9:00 AM in November, booked in October in Miami and Honolulu, is 9:00 AM on a phone in Denver', async ({
+  world,
+  openApp,
+}) => {
+  world.clock.moveTo('2030-10-10T18:00:00Z');
+  const family = await givenPerson(world.ctx);
+  for (const harbor of [HARBORS.miami, HARBORS.honolulu]) {
+    await seedBooking(world.ctx, { family, boat: await givenBoat(world.ctx, harbor), date: '2030-11-15' });
+  }
+  const page = await openApp({ as: family, path: '/bookings' });
+  for (const zoneLabel of ['EST', 'HST']) {
+    await pressButton(page, `9:00 AM ${zoneLabel}`);
+    await expect(getVisibleText(page, `8:40 AM ${zoneLabel}`)).toBeVisible();
+    await expect(getVisibleText(page, 'Leaves 9:00 AM')).toBeVisible();
+    await pressButton(page, 'Open the conversation');
+    await expect(getVisibleText(page, `Booked for Fri, Nov 15 at 9:00 AM ${zoneLabel}`)).toBeVisible();
+    await pressButton(page, /^Back$/);
+    await pressButton(page, /^Back$/);
+  }
+});
