@@ -93,10 +93,10 @@ test('relatives in three time zones reach the right slip after the date and the 
     await pressButton(captain, 'Propose a new date');
     await pressButton(captain, 'New date:');
     await pickDate(captain, newDate);
-    await expect(getVisibleText(captain, '$450 back')).toBeVisible();
+    await expect(getVisibleText(captain, '$450 refund')).toBeVisible();
     await pressButton(captain, 'Send proposal');
     await pressButton(family, 'Review the new date');
-    await expect(getVisibleText(family, '$450 back')).toBeVisible();
+    await expect(getVisibleText(family, '$450 refund')).toBeVisible();
     await pressButton(family, 'Accept the new date');
     await expect(captain.getByRole('heading', { name: formatDay(newDate) })).toBeVisible();
     await expect

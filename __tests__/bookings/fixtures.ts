@@ -111,6 +111,7 @@ export function buildBookingReplies(bookings: Booking[]): Replies {
   return [
     [bookingRoutes.listBookings, listBookings],
     [bookingRoutes.readBooking, ({ params }) => bookings.find(({ id }) => id === params.id)],
+    [bookingRoutes.readAvailableDays, { from: '2030-01-01', to: '2030-12-31', taken: [] }],
     [checklistRoutes.readChecklist, { items: [] }],
     [guideRoutes.listGuides, page([GUIDE])],
   ];

@@ -13,7 +13,7 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 beforeEach(() => jest.mocked(setStringAsync).mockClear());
 
-const pressButton = (name) => settle(() => fireEvent.press(screen.getByRole('button', { name })));
+const pressButton = (label) => settle(() => fireEvent.press(screen.getByLabelText(label)));
 
 const renderTripDay = (signedInAs = FAMILY, link = BOOKING_PATH) =>
   renderApp({ signedInAs, link, replies: buildBookingReplies([buildBooking({ daysAhead: 0 })]) });

@@ -39,7 +39,8 @@ export function formatConfirmation(booking: Booking, recipient: Role): AlertText
   return buildAlertText(`Booking confirmed: ${formatStart(booking)}`, [
     summary,
     ...formatTripDetails(booking, recipient),
-    ...formatPayment(booking, recipient),
+    formatPayment(booking, recipient),
+    formatRefundDeadlines(booking),
     'The attached file adds the trip to your calendar.',
   ]);
 }
@@ -114,12 +115,12 @@ export function formatEventAlert(booking: Booking, event: BookingEvent, recipien
       return buildAlertText(`New date proposed: ${formatStart(event)}`, [
         `${booking[event.actor].name} proposes ${formatStart(event)}, at the same price. You can accept or decline in the app.`,
         isPostponed(booking) ? '' : `Until you accept, the trip stays on ${formatStart(booking)}.`,
-        booking.proposal ? formatRefundDeadlines(booking.proposal.refundDeadlines) : '',
       ]);
     case 'dateAccepted':
       return buildAlertText(`Your trip is now on ${formatStart(event)}`, [
         'The new date is agreed. The attached file updates your calendar.',
         ...formatTripDetails(booking, recipient),
+        formatRefundDeadlines(booking),
       ]);
     case 'proposalEnded':
       return buildAlertText(`The proposed date was ${event.reason}`, [

@@ -6,7 +6,6 @@ import { formatDay, formatMoment, formatTime } from '@eight-bells/contract/core/
 import type { Role } from '@eight-bells/contract/core/wire';
 import { formatLabeledLines } from '@eight-bells/contract/guests/tripSummary';
 import { formatPhone } from '@eight-bells/contract/input/contact';
-import type { RefundDeadlines } from '@eight-bells/contract/payments/refundDeadlines';
 
 /** One "label: value" line for each entry that has a value. */
 function formatFields(fields: Record<string, string | null | undefined>): string {
@@ -63,20 +62,23 @@ export function formatTripDetails(booking: Booking, recipient: Role): string[] {
   return [formatSchedule(booking), ...sections];
 }
 
-export function formatRefundDeadlines(deadlines: RefundDeadlines): string {
-  const lines = deadlines.map(
-    ({ until, untilZone, refundCents }) =>
-      `- By ${formatMoment(until, untilZone)}: ${formatDollars(refundCents)} back`,
-  );
+/** Omits the deadlines that had already passed at payment. */
+export function formatRefundDeadlines({ refundDeadlines, createdAt }: Booking): string {
+  const lines = refundDeadlines
+    .filter(({ until }) => Date.parse(until) >= Date.parse(createdAt))
+    .map(
+      ({ until, untilZone, refundCents }) =>
+        `- By ${formatMoment(until, untilZone)}: ${formatDollars(refundCents)} refund`,
+    );
+  if (lines.length === 0) return 'The trip is close, so there is no refund if the family cancels.';
   return ['If the family cancels:', ...lines, '- After that: no refund'].join('\n');
 }
 
-export function formatPayment(booking: Booking, recipient: Role): string[] {
-  const amounts = formatFields({
+export function formatPayment(booking: Booking, recipient: Role): string {
+  return formatFields({
     Paid: `${formatDollars(booking.amountCents)} on ${formatDay(booking.createdAt, 'long')}`,
     'Your payout': recipient === 'captain' ? formatDollars(getCaptainShareCents(booking)) : null,
   });
-  return [amounts, formatRefundDeadlines(booking.refundDeadlines)];
 }
 
 export function formatTripRecord({ date, tripRecord }: Booking): string {

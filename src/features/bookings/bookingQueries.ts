@@ -8,6 +8,7 @@ import { useRead, useReadPages } from '../../hooks/useRead';
 import { useWrite } from '../../hooks/useWrite';
 import { pagesOptions, pathKey, readOptions } from '../../services/reads';
 import { runtime } from '../../services/runtime';
+import { useSession } from '../../store/session';
 
 const PERSISTENCE = { saved: 'always' } as const;
 const { listBookings, readBooking } = bookingRoutes;
@@ -47,7 +48,11 @@ function isCachedAfter(id: string, timeMs: number): boolean {
 
 /** Stores `booking` as a persisted detail query, unless a copy has arrived since `requestedAtMs`. */
 export function cacheBooking(booking: Booking, requestedAtMs: number): void {
+  // A mutation's response can arrive after its user has signed out.
+  const userId = useSession.getState().user?.id;
+  if (userId !== booking.familyId && userId !== booking.captainId) return;
   if (isCachedAfter(booking.id, requestedAtMs)) return;
+
   const { queryClient } = runtime();
   const options = buildDetailOptions(booking.id);
   // setQueryData alone would create the query without the `meta` that marks it for persistence.
