@@ -48,6 +48,7 @@ test('list, map and shortlist', async ({ openApp }) => {
 
   await getButton(page, 'Map').click();
   await expect(getMapPins(page).first()).toBeVisible();
+  await dragMap(page, 40, 20);
   await capture(page, 'search-map');
 
   await page.setViewportSize({ width: 1180, height: 820 });
@@ -56,7 +57,6 @@ test('list, map and shortlist', async ({ openApp }) => {
     .first()
     .click();
   await expect(getSelectedBoats(page).getByText(/^From/).first()).toBeVisible();
-  await dragMap(page, 10, 0);
   await capture(page, 'search-map-selection');
 
   await getButton(page, 'Clear').click();

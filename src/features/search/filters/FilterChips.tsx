@@ -11,6 +11,8 @@ import { updateFilters, useFilters } from '../searchStore';
 import { FILTER_ICONS, formatFilters } from './filterLabels';
 import { DateSheet, GuestsSheet, PriceSheet, ServiceSheet } from './FilterSheets';
 
+/** On a narrower screen, icons would wrap the chips onto a third row. */
+const MIN_WIDTH_FOR_ICONS = 390;
 const CHIP_ORDER: FilterName[] = ['guests', 'date', 'wheelchair', 'type', 'maxPrice'];
 const SHEETS = { guests: GuestsSheet, date: DateSheet, type: ServiceSheet, maxPrice: PriceSheet };
 
@@ -37,7 +39,7 @@ function FilterSheet({ name, onClose }: { name: keyof typeof SHEETS; onClose: ()
 
 /** The chips wrap so that all are visible. With `singleRow` they scroll horizontally instead, to save height. */
 export function FilterChips({ singleRow }: { singleRow: boolean }) {
-  const { gutter } = useLayout();
+  const { gutter, width } = useLayout();
   const filters = useFilters();
   const [openSheet, setOpenSheet] = useState<keyof typeof SHEETS>();
   const activeLabels = formatFilters(filters);
@@ -58,7 +60,7 @@ export function FilterChips({ singleRow }: { singleRow: boolean }) {
       {CHIP_ORDER.map((name) => (
         <Chip
           key={name}
-          icon={FILTER_ICONS[name]}
+          icon={width >= MIN_WIDTH_FOR_ICONS ? FILTER_ICONS[name] : undefined}
           label={activeLabels[name] ?? t(`search.filter.name.${name}`)}
           selected={activeLabels[name] !== undefined}
           onPress={() => handlePress(name)}

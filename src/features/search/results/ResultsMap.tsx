@@ -31,6 +31,7 @@ interface ResultsMapProps {
   onSelect: (selection: Bounds | undefined) => void;
   /** Rendered over the map when nothing matches. */
   emptyState?: ReactNode;
+  /** Hidden while a pin is selected, to leave room for its cards. */
   footer?: ReactNode;
 }
 
@@ -143,7 +144,7 @@ export function ResultsMap({ origin, selection, onSelect, emptyState, footer }: 
         {selection && (
           <SelectedBoats query={query} selection={selection} onClose={() => onSelect(undefined)} />
         )}
-        <View style={styles.footer}>{footer}</View>
+        <View style={styles.footer}>{!selection && footer}</View>
       </View>
     </View>
   );

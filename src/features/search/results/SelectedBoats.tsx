@@ -56,7 +56,7 @@ const useStyles = themedStyles(({ line, page }) => ({
   panel: {
     width: '100%',
     maxWidth: size.sheet,
-    maxHeight: '52%',
+    maxHeight: '60%',
     overflow: 'hidden',
     borderRadius: corner.sheet,
     borderWidth: stroke.thin,
