@@ -1,7 +1,6 @@
 import { formatDollars } from '@eight-bells/contract/core/money';
 import type { Product } from '@eight-bells/contract/store/product';
 import { useNavigation } from '@react-navigation/native';
-import { useLayout } from '../../hooks/useLayout';
 import { t } from '../../i18n/t';
 import { Gallery } from '../../ui/Gallery';
 import { Row } from '../../ui/Row';
@@ -11,15 +10,19 @@ import { Words } from '../../ui/Words';
 import { usePhotoSources } from '../photos/usePhotoSource';
 import { AddToCartButton } from './AddToCartButton';
 
-/** In the two-column layout this includes `AddToCartButton`. Otherwise the screen's footer holds it. */
-export function ProductDetails({ product }: { product: Product }) {
+interface ProductDetailsProps {
+  product: Product;
+  /** Puts the photos beside the text, and includes `AddToCartButton`. */
+  isTwoColumn: boolean;
+}
+
+export function ProductDetails({ product, isTwoColumn }: ProductDetailsProps) {
   const navigation = useNavigation();
-  const { twoPanes } = useLayout();
   const photos = usePhotoSources(product.photos, 'full').map((source) => ({ source, label: product.name }));
 
   const gallery = <Gallery photos={photos} aspectRatio={1} />;
   const details = (
-    <Stack gap="lg" grow={twoPanes}>
+    <Stack gap="lg" grow={isTwoColumn}>
       <Stack gap="xs">
         <Words kind="title" role="heading" aria-level={2}>
           {product.name}
@@ -31,7 +34,6 @@ export function ProductDetails({ product }: { product: Product }) {
           </Words>
         </Row>
       </Stack>
-      <Words>{product.description}</Words>
       {product.category === 'urn' && (
         <StatusPanel
           tone="info"
@@ -44,11 +46,12 @@ export function ProductDetails({ product }: { product: Product }) {
           }}
         />
       )}
-      {twoPanes && <AddToCartButton product={product} />}
+      <Words>{product.description}</Words>
+      {isTwoColumn && <AddToCartButton product={product} />}
     </Stack>
   );
 
-  return twoPanes ? (
+  return isTwoColumn ? (
     <Row gap="xxl" align="flex-start">
       <Stack grow>{gallery}</Stack>
       {details}

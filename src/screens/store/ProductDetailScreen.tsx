@@ -1,8 +1,8 @@
 import { storeRoutes } from '@eight-bells/contract/store/routes';
+import { useWindowDimensions } from 'react-native';
 import { AddToCartButton } from '../../features/store/AddToCartButton';
 import { CartButton } from '../../features/store/CartButton';
 import { ProductDetails } from '../../features/store/ProductDetails';
-import { useLayout } from '../../hooks/useLayout';
 import { useRead } from '../../hooks/useRead';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../lib/screenParams';
@@ -10,7 +10,8 @@ import { Loaded } from '../../ui/Loaded';
 import { Page } from '../../ui/Page';
 
 export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>) {
-  const { twoPanes } = useLayout();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const query = useRead(
     storeRoutes.readProduct,
     { params: { id: route.params.productId } },
@@ -19,11 +20,13 @@ export function ProductDetailScreen({ route }: ScreenProps<'ProductDetail'>) {
   return (
     <Page
       title={t(query.data ? `store.product.${query.data.category}` : 'shell.tabs.Store')}
-      width="wide"
-      actions={<CartButton />}
-      footer={!twoPanes && query.data && <AddToCartButton product={query.data} />}
+      width={isLandscape ? 'wide' : 'column'}
+      actions={<CartButton kind="plain" />}
+      footer={!isLandscape && query.data && <AddToCartButton product={query.data} />}
     >
-      <Loaded query={query}>{(product) => <ProductDetails product={product} />}</Loaded>
+      <Loaded query={query}>
+        {(product) => <ProductDetails product={product} isTwoColumn={isLandscape} />}
+      </Loaded>
     </Page>
   );
 }

@@ -28,7 +28,7 @@ export function StoreScreen() {
   const columnCount = Math.max(2, Math.floor(Math.min(width, size.page) / size.gridTile));
 
   return (
-    <Page title={t('shell.tabs.Store')} actions={<CartButton />} scroll={false} width="wide">
+    <Page title={t('shell.tabs.Store')} actions={<CartButton kind="outlined" />} scroll={false} width="wide">
       <PagedList
         query={products}
         columns={largeText ? Math.ceil(columnCount / 2) : columnCount}
