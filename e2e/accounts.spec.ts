@@ -96,12 +96,13 @@ test('Profile saves each edited detail', async ({ world, openApp }) => {
 
 test('captain mode is restored after a restart', async ({ world, openApp }) => {
   const captain = await givenCaptain(world.ctx);
-  await world.call(captain, accountRoutes.updateMe, { body: { activeMode: 'family' } });
   const page = await openApp({ as: captain, path: '/profile' });
   await page.getByRole('tab', { name: 'Captain' }).click();
   await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
 
-  await page.goto(new URL(page.url()).origin);
+  // The root URL is the deep link to Find, which selects family mode. About belongs to neither mode.
+  await page.goto(new URL('/about', page.url()).href);
+  await clickButton(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
 });
 

@@ -1,12 +1,9 @@
 import { accountRoutes } from '@eight-bells/contract/accounts/routes';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { refusal } from '../support/fakeServer';
 import { FAMILY, sessionOf } from '../support/people';
-import { renderApp, settle } from '../support/renderApp';
-
-const pressControl = (name, role = 'button') =>
-  settle(() => void fireEvent.press(screen.getByRole(role, { name })));
-const fillField = (label, text) => settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
+import { renderApp } from '../support/renderApp';
+import { fillFields, pressControl } from '../support/userActions';
 
 test.each([
   ['/profile', 'Profile'],
@@ -24,23 +21,21 @@ test.each([
 test('sign-up writes the token to the token store', async () => {
   const session = sessionOf(FAMILY);
   const app = await renderApp({ link: '/sign-up', replies: [[accountRoutes.signUp, session]] });
-  await fillField('Your name', FAMILY.name);
-  await fillField('Email', FAMILY.email);
-  await fillField('Password', 'a long calm harbor');
+  await fillFields({ 'Your name': FAMILY.name, Email: FAMILY.email, Password: 'a long calm harbor' });
   await pressControl('Create account');
   expect(await app.device.tokenStore.read()).toBe(session.token);
 });
 
 test('phone sign-in offers one-time-code autofill', async () => {
   await renderApp({ link: '/sign-in/phone', replies: [[accountRoutes.requestSignInCode, undefined]] });
-  await fillField('Phone number', '619 555 0123');
+  await fillFields({ 'Phone number': '619 555 0123' });
   await pressControl('Text me a code');
   expect(screen.getByLabelText('Code').props.autoComplete).toBe('one-time-code');
 });
 
 test('password reset reuses the address typed at sign-in', async () => {
   await renderApp({ link: '/sign-in', replies: [[accountRoutes.requestResetCode, undefined]] });
-  await fillField('Email', 'ruth@example.com');
+  await fillFields({ Email: 'ruth@example.com' });
   await pressControl('Forgot your password?', 'link');
   await pressControl('Email me a code');
   expect(screen.getByText(/If ruth@example.com has an account/)).toBeTruthy();
@@ -55,7 +50,7 @@ test('a phone number is saved unproved when the server cannot send text messages
       [accountRoutes.updateMe, FAMILY],
     ],
   });
-  await fillField('Phone number', '619 555 0123');
+  await fillFields({ 'Phone number': '619 555 0123' });
   await pressControl('Continue');
   expect(app.server.callsTo(accountRoutes.updateMe)).toMatchObject([{ body: { phone: '+16195550123' } }]);
 });

@@ -1,5 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// React Native sets this at start-up and its Jest preset does not. Libraries read it to select their native code path.
+globalThis.navigator = { product: 'ReactNative' };
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
