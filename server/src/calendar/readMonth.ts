@@ -7,18 +7,26 @@ import { refuse } from '../core/refusal';
 import { claimsBetween, type Span } from './captainDays';
 import { openOffersByDay } from './openOffers';
 
-/** A postponed booking has given up its day, so it is left out. */
-async function bookingsBetween(ctx: Context, captainId: string, { from, to }: Span) {
+/** Excludes postponed bookings, which hold no day. */
+async function listCalendarBookings(ctx: Context, captainId: string, { from, to }: Span) {
   const bookings = await ctx.db
     .selectFrom('bookings')
-    .innerJoin('requests', 'requests.id', 'bookings.requestId')
+    // LIMIT forces a primary key lookup per booking. A plain join is planned as a scan of every request.
+    .crossJoinLateral((builder) =>
+      builder
+        .selectFrom('requests')
+        .select(['serviceType', 'groupSize'])
+        .whereRef('requests.id', '=', 'bookings.requestId')
+        .limit(1)
+        .as('requests'),
+    )
     .innerJoin('users', 'users.id', 'bookings.familyId')
     .select(['bookings.id', 'bookings.date', 'bookings.boatName', 'users.name as familyName'])
     .select(['bookings.startTime', 'bookings.timeZone', 'bookings.durationMin'])
     .select(['requests.serviceType', 'requests.groupSize'])
     .where('bookings.captainId', '=', captainId)
     .where((booking) => booking.between('bookings.date', from, to))
-    // Spelled as in the index one_booking_per_captain_day, which a prepared statement could not otherwise use.
+    // Literal values let a prepared statement use the partial index one_booking_per_captain_day.
     .where(
       sql<boolean>`bookings.status in ('confirmed', 'completed') and weather is distinct from 'postponed'`,
     )
@@ -29,14 +37,18 @@ async function bookingsBetween(ctx: Context, captainId: string, { from, to }: Sp
   }));
 }
 
-export async function readMonth(ctx: Context, captainId: string, wanted?: string): Promise<CalendarMonth> {
+export async function readMonth(
+  ctx: Context,
+  captainId: string,
+  requestedMonth?: string,
+): Promise<CalendarMonth> {
   const { today } = (await findCaptain(ctx, captainId)) ?? refuse('not_found');
-  const month = wanted ?? monthOf(today);
+  const month = requestedMonth ?? monthOf(today);
   const dates = daysOfMonth(month);
   const span = { from: `${month}-01`, to: `${month}-${dates.length}` };
   const [claims, bookings, offers] = await Promise.all([
     claimsBetween(ctx, captainId, span),
-    bookingsBetween(ctx, captainId, span),
+    listCalendarBookings(ctx, captainId, span),
     openOffersByDay(ctx, captainId, span),
   ]);
 

@@ -187,7 +187,7 @@ describe('deletion', () => {
     world.clock.advance(5 * DAY_MS);
     await world.runSweeps();
     await deleteBoat(boat);
-    const booking = await world.call(family, bookingRoutes.read, { params: { id } });
-    expect(booking).toMatchObject({ status: 'completed', boatName: boat.name });
+    const booking = await world.call(family, bookingRoutes.readBooking, { params: { id } });
+    expect(booking).toMatchObject({ status: 'completed', boat: { name: boat.name } });
   });
 });
