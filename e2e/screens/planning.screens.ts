@@ -50,7 +50,7 @@ test('comparing offers', async ({ world, openApp }) => {
     amountCents: 167_450,
     durationMin: 150,
   });
-  await expect(page.getByText('$1,674.50')).toBeVisible();
+  await expect(page.getByLabel('Pacific Grace, Price: $1,674.50')).toBeVisible();
   await page.getByText('Nothing is charged').scrollIntoViewIfNeeded();
   await capture(page, 'planning-compare-three');
 });

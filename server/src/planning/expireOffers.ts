@@ -8,14 +8,15 @@ import { hasParticipant, isHeld, lockOffer } from './rows';
 export async function expireDueOffers(ctx: Context, userId?: string): Promise<void> {
   const dueOffers = ctx.db
     .selectFrom('offers')
-    .innerJoin('requests', 'requests.id', 'offers.requestId')
     .select('offers.id')
     .where('offers.status', '=', sql.lit('open'))
     .where('expiresAt', '<=', ctx.clock.now())
     .where((eb) => eb.not(isHeld));
-  const due = await (userId ? dueOffers.where(hasParticipant(userId)) : dueOffers).execute();
+  const query = userId
+    ? dueOffers.innerJoin('requests', 'requests.id', 'offers.requestId').where(hasParticipant(userId))
+    : dueOffers;
 
-  await eachDue(due, ({ id }) =>
+  await eachDue(await query.execute(), ({ id }) =>
     transact(ctx, async (tx) => {
       const offer = await lockOffer(tx, id);
       if (offer.status === 'open' && !offer.held) await endOffer(tx, offer, 'offerExpired');

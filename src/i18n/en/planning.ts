@@ -145,7 +145,7 @@ export const planning = {
     },
   },
   refund: {
-    deadline: 'if canceled by %{time}',
+    deadline: 'if canceled by\n%{time}',
     amount: '%{amount} refund',
     afterDeadlines: 'after that',
     none: 'No refund',
