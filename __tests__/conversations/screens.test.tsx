@@ -110,7 +110,8 @@ test('a denied camera permission shows the Settings hint', async () => {
   });
   await pressButton('Add a photo');
   await pressButton('Take a photo');
-  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  await pressButton('Open Settings');
+  expect(app.device.openSettings).toHaveBeenCalled();
 });
 
 test('a live message that skips a sequence number triggers a gap fill', async () => {
@@ -122,6 +123,11 @@ test('a live message that skips a sequence number triggers a gap fill', async ()
 
 test('no read receipt is sent while another screen covers the conversation', async () => {
   const app = await renderConversation();
+  // A native scroll view reports its initial position, which FlashList needs to compute viewability.
+  const dimensions = { width: 390, height: 844 };
+  fireEvent.scroll(screen.getByText('Message 2'), {
+    nativeEvent: { contentOffset: { x: 0, y: 0 }, contentSize: dimensions, layoutMeasurement: dimensions },
+  });
   await app.openLink('/about');
   await app.socket.receive('message:new', buildMessage(3));
   await app.wait(1000);

@@ -4,10 +4,10 @@ import { ERRORS, isErrorCode } from '@eight-bells/contract/errors';
 import type { StoreApi } from 'zustand/vanilla';
 import { CallFailure } from '../../services/callFailure';
 import type { Live } from '../../services/live';
+import { emitWithTimeout } from './emitWithTimeout';
 
 // No React Native imports: the delivery test runs this module in Node.
 
-export const ACK_TIMEOUT_MS = 10_000;
 const RETRY_DELAY_MS = 2000;
 
 export interface OutboxEntry {
@@ -28,7 +28,7 @@ export interface OutboxState {
 
 interface OutboxWorkerOptions {
   store: StoreApi<OutboxState>;
-  live: Pick<Live, 'socket' | 'reconnect'>;
+  live: Live;
   /** Resolves with the photo's URL. Rejects with a `CallFailure`, or another error if the file is missing. */
   uploadPhoto: (photoName: string, signal: AbortSignal) => Promise<string>;
   /** Called with the stored message just before its entry is removed. */
@@ -59,14 +59,7 @@ function classifyUploadError(error: unknown): SendResult {
  * preserves its order; the server deduplicates retries by `clientId`. Returns a function that stops the worker.
  */
 export function startOutboxWorker(options: OutboxWorkerOptions): () => void {
-  const {
-    store,
-    live,
-    uploadPhoto,
-    onSent,
-    ackTimeoutMs = ACK_TIMEOUT_MS,
-    retryDelayMs = RETRY_DELAY_MS,
-  } = options;
+  const { store, live, uploadPhoto, onSent, ackTimeoutMs, retryDelayMs = RETRY_DELAY_MS } = options;
   const { socket } = live;
   const inFlightByConversation = new Map<string, { clientId: string; controller: AbortController }>();
   let isStopped = false;
@@ -90,17 +83,14 @@ export function startOutboxWorker(options: OutboxWorkerOptions): () => void {
       updateEntry(clientId, { photoUrl });
     }
 
-    const connectionId = socket.id;
-    try {
-      const response = await socket
-        .timeout(ackTimeoutMs)
-        .emitWithAck('message:send', { conversationId, clientId, text, photoUrl });
-      return 'error' in response ? classifyError(response.error) : { status: 'sent', message: response };
-    } catch {
-      // A timeout on a connection that is still open means that it drops traffic silently.
-      if (!isStopped && socket.connected && socket.id === connectionId) live.reconnect();
-      return { status: 'queued' };
-    }
+    const response = await emitWithTimeout(
+      live,
+      'message:send',
+      { conversationId, clientId, text, photoUrl },
+      ackTimeoutMs,
+    );
+    if (!response) return { status: 'queued' };
+    return 'error' in response ? classifyError(response.error) : { status: 'sent', message: response };
   }
 
   async function processEntry(entry: OutboxEntry): Promise<void> {

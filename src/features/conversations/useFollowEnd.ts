@@ -31,7 +31,7 @@ export function useFollowEnd(
     if (!isVisible || ownKey === undefined || ownKey === handledOwnKey.current) return;
     handledOwnKey.current = ownKey;
     isFollowing.current = true;
-    listRef.current?.scrollToEnd();
+    listRef.current?.scrollToEnd({ animated: false });
   }, [listRef, ownKey, isVisible]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -44,7 +44,7 @@ export function useFollowEnd(
   }
 
   function handleContentSizeChange(): void {
-    if (isFollowing.current) listRef.current?.scrollToEnd();
+    if (isFollowing.current) listRef.current?.scrollToEnd({ animated: false });
   }
 
   return { isAtEnd, handleScroll, handleContentSizeChange };

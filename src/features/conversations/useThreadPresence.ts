@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { runtime } from '../../services/runtime';
-import { ACK_TIMEOUT_MS } from './outboxWorker';
+import { emitWithTimeout } from './emitWithTimeout';
 import { getCachedThread, refetchThread } from './queries';
 import { getContiguousSeq } from './thread';
 
@@ -25,17 +25,10 @@ export function useIsScreenVisible(): boolean {
 }
 
 async function joinConversation(conversationId: string): Promise<void> {
-  const { socket, reconnect } = runtime().live;
-  const connectionId = socket.id;
-  try {
-    const response = await socket.timeout(ACK_TIMEOUT_MS).emitWithAck('join', conversationId);
-    const thread = getCachedThread(conversationId);
-    if (thread && 'lastSeq' in response && response.lastSeq > getContiguousSeq(thread))
-      void refetchThread(conversationId);
-  } catch {
-    // A connection that died while the app was in the background still reports `connected`.
-    if (socket.connected && socket.id === connectionId) reconnect();
-  }
+  const response = await emitWithTimeout(runtime().live, 'join', conversationId);
+  const thread = getCachedThread(conversationId);
+  if (!response || 'error' in response || !thread) return;
+  if (response.lastSeq > getContiguousSeq(thread)) await refetchThread(conversationId);
 }
 
 /** Emits `join` whenever the screen becomes visible or the socket reconnects, to detect missed messages. */
