@@ -1,6 +1,6 @@
 import { accountRoutes } from '@eight-bells/contract/accounts/routes';
 import type { User } from '@eight-bells/contract/accounts/user';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, cleanup, render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Dimensions, Linking } from 'react-native';
 import { App } from '../../App';
@@ -12,6 +12,7 @@ import { fakeServer, refusal, type Replies } from './fakeServer';
 import { type Answers, fakeSocketServer } from './fakeSocket';
 import { sessionOf } from './people';
 
+const SHEET_DISMISSAL_MS = 100;
 const WINDOWS = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
 
 interface Setting {
@@ -36,9 +37,19 @@ export async function settle(change?: () => unknown) {
   await wait(10);
 }
 
+let hasFakeTimers = false;
+
+// On iOS an unmounted sheet blocks the next one, even in a later test, until its dismissal timer fires.
+afterEach(() => {
+  cleanup();
+  if (hasFakeTimers) jest.advanceTimersByTime(SHEET_DISMISSAL_MS);
+  hasFakeTimers = false;
+});
+
 /** Mounts the real app on a fake device, network and clock. */
 export async function renderApp({ signedInAs, link, replies = [], events = {}, ...setting }: Setting = {}) {
   jest.useFakeTimers({ now: Date.now() });
+  hasFakeTimers = true;
   network.reach = 'online';
   Dimensions.set({ window: { ...WINDOWS[setting.window ?? 'phone'], scale: 2, fontScale: 1 } });
   jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
