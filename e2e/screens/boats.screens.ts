@@ -49,6 +49,7 @@ test('the Boats tab and each section of the boat form', async ({ world, openApp 
   await continueTo(page, 'Meeting point');
   await getField(page, 'Street address').fill('2071 Shelter Island Drive');
   await capture(page, 'boats-form-meeting');
+  await getButton(page, 'Place the pin at the center').click();
 
   await continueTo(page, 'What to bring');
   await getButton(page, 'A warm layer').click();

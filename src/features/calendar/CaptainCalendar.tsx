@@ -25,6 +25,8 @@ export function CaptainCalendar({ today }: { today: string }) {
   const { pendingDates, blockDay, unblockDay } = useDayBlocking();
 
   const days = query.data?.days ?? [];
+  // A month that failed to load must not look like a month of open days.
+  const hasLoadFailed = query.isError && !query.data;
   const findDay = (date: string) => days.find((day) => day.date === date);
   const openBooking = (bookingId: string) => navigation.navigate('BookingDetail', { bookingId });
 
@@ -42,7 +44,7 @@ export function CaptainCalendar({ today }: { today: string }) {
         <MonthGrid
           today={today}
           marks={buildDayMarks(days, pendingDates)}
-          isDisabled={(date) => date < today && !findDay(date)?.booking}
+          isDisabled={(date) => hasLoadFailed || (date < today && !findDay(date)?.booking)}
           onPick={handleDayPress}
           onMonthChange={(firstDay) => setMonth(monthOf(firstDay))}
         />
