@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { Dimensions } from 'react-native';
 import { App } from '../../App';
 import type { Device } from '../../src/services/device';
 import { apiUrl } from './apiUrl';
@@ -13,6 +14,7 @@ import { photoPicker } from './photoPicker';
 import { reminders } from './reminders';
 import { savedData } from './savedData';
 import { sharing } from './sharing';
+import { testControls } from './testControls';
 import { tokenStore } from './tokenStore';
 
 const device: Device = {
@@ -32,5 +34,10 @@ const device: Device = {
 const styleSheet = new CSSStyleSheet();
 styleSheet.replaceSync('textarea { field-sizing: content }');
 document.adoptedStyleSheets.push(styleSheet);
+
+// A browser has no system text size and always reports a fontScale of 1.
+Dimensions.addEventListener('change', (dimensions) => {
+  dimensions.window.fontScale = testControls().fontScale ?? 1;
+});
 
 registerRootComponent(() => createElement(App, { device, apiUrl }));

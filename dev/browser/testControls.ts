@@ -9,6 +9,8 @@ interface TestControls {
   storageLimitBytes?: number;
   /** The answer to the reminders prompt, which is otherwise `granted`. */
   reminderAnswer?: Permission;
+  /** The system text size multiplier, reported to the app at the next resize event. */
+  fontScale?: number;
 
   shared?: { text: string; name?: string; mimeType?: string }[];
   reminders?: Reminder[];

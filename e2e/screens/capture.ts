@@ -2,8 +2,9 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { PROJECT_ROOT } from '../../dev/run/programs';
 import { SCREEN_SIZES } from '../../dev/world/webApp';
-import { axeFindings, doubleText, layoutFindings } from '../support/audit';
+import { axeFindings, layoutFindings } from '../support/audit';
 import { expect } from '../support/fixtures';
+import { emulateFontScale } from '../support/fontScale';
 
 const FOLDER = join(PROJECT_ROOT, 'screenshots');
 const SHEET = { height: 760, gap: 16 };
@@ -59,15 +60,15 @@ export async function capture(page, name, { targets = true } = {}) {
     await page.setViewportSize(SCREEN_SIZES[size]);
     await page.emulateMedia({ colorScheme });
     await waitUntilIdle(page);
-    const undo = largeText && (await doubleText(page));
-    if (undo) await waitUntilIdle(page);
+    const restoreFontScale = largeText && (await emulateFontScale(page, 2));
+    if (restoreFontScale) await waitUntilIdle(page);
     const picture = await page.screenshot({
       path: join(FOLDER, name, `${size}-${colorScheme}${largeText ? '-largeText' : ''}.png`),
     });
     if (sheet) sheetPictures.push(picture);
     if (targets) for (const finding of await layoutFindings(page)) findings.add(finding);
     if (axe) for (const finding of await axeFindings(page)) findings.add(finding);
-    if (undo) await undo();
+    if (restoreFontScale) await restoreFontScale();
   }
 
   await page.setViewportSize(viewport);

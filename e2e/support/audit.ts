@@ -29,32 +29,3 @@ export const layoutFindings = (page) =>
       ? [...small, 'the page scrolls sideways']
       : small;
   });
-
-/** Doubles all text as a phone's setting would, which a browser cannot do to sizes in pixels. Returns the undo. */
-export async function doubleText(page) {
-  const sizes = await page.evaluateHandle(() => {
-    const isIcon = (element) => getComputedStyle(element).fontFamily.includes('material');
-    const measured = [...document.querySelectorAll('[dir], [dir] span, input, textarea')]
-      .filter((element) => !isIcon(element))
-      .map((element) => {
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        const scale = Math.min(2, Number(element.closest('[data-most-scale]')?.dataset.mostScale ?? 2));
-        return {
-          element,
-          fontSize,
-          lineHeight,
-          scale,
-          before: [element.style.fontSize, element.style.lineHeight],
-        };
-      });
-    for (const { element, fontSize, lineHeight, scale } of measured) {
-      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-      element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-    }
-    return measured;
-  });
-  return () =>
-    sizes.evaluate((measured) => {
-      for (const { element, before } of measured) [element.style.fontSize, element.style.lineHeight] = before;
-    });
-}

@@ -1,6 +1,7 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import { t } from '../i18n/t';
 import { useBadges } from '../store/badges';
 import { useMode } from '../store/mode';
@@ -20,6 +21,7 @@ const BAR_ROLE = Platform.select<ViewProps>({
 
 function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; onPress: () => void }) {
   const styles = useStyles();
+  const { largeText } = useLayout();
   const count = useBadges((badges) => badges[tab.mode][tab.name] ?? 0);
   const label = t(`shell.tabs.${tab.name}`);
   const tone = isActive ? 'accent' : 'soft';
@@ -31,7 +33,7 @@ function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; on
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
-      style={styles.tab}
+      style={[styles.tab, !largeText && styles.equalWidth]}
     >
       {isActive && <View style={styles.activeLine} />}
       <Glyph name={tab.icon} tone={tone} />
@@ -79,7 +81,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = themedStyles(({ accent, card, line }) => ({
   bar: { alignItems: 'center', backgroundColor: card, borderTopWidth: stroke.thin, borderColor: line },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: size.column },
-  // Each starts from the width of its label, so that a long one borrows from a short one at large text.
   tab: {
     flexGrow: 1,
     flexShrink: 1,
@@ -88,6 +89,8 @@ const useStyles = themedStyles(({ accent, card, line }) => ({
     paddingTop: space.md,
     paddingBottom: space.sm,
   },
+  // Omitted at large text sizes, where a long label needs more width than a short one.
+  equalWidth: { flexBasis: 0 },
   activeLine: {
     position: 'absolute',
     top: 0,
