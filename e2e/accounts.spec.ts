@@ -96,6 +96,7 @@ test('Profile saves each edited detail', async ({ world, openApp }) => {
 
 test('captain mode is restored after a restart', async ({ world, openApp }) => {
   const captain = await givenCaptain(world.ctx);
+  await world.call(captain, accountRoutes.updateMe, { body: { activeMode: 'family' } });
   const page = await openApp({ as: captain, path: '/profile' });
   await page.getByRole('tab', { name: 'Captain' }).click();
   await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
