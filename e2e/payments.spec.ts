@@ -22,10 +22,12 @@ test("acceptance 6: paying for an offer confirms the booking and shows the capta
     'Confirmed',
     formatPhone(offer.captain.phone),
     '2071 Shelter Island Drive',
-    'A warm layer',
+    'What to bring',
   ]) {
     await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   }
+  await page.getByRole('button', { name: 'See the whole checklist' }).click();
+  await expect(page.getByRole('checkbox', { name: /A warm layer/ })).toBeVisible();
   expect(world.gateway.listCharges()).toMatchObject([{ amountCents: 90_000 }]);
 });
 

@@ -5,7 +5,8 @@ import { HOUR_MS } from '../src/core/time';
 import { splitFare } from '../src/payments/fee';
 import { calculateFamilyRefund } from '../src/payments/refundRule';
 
-const START_MS = Date.parse('2030-06-15T09:00:00-07:00');
+const START_TIME = '2030-06-15T09:00:00-07:00';
+const START_MS = Date.parse(START_TIME);
 
 describe('splitFare', () => {
   test.each([
@@ -34,31 +35,29 @@ describe('calculateFamilyRefund', () => {
 });
 
 describe('cancellation', () => {
-  const terms = { amountCents: 90_000, refundedCents: 0, startMs: START_MS, isPostponed: false };
+  const terms = { amountCents: 90_000, refundCents: 0, startTime: START_TIME, weather: null };
+  const postponed = { weather: { status: 'postponed' } };
 
   test.each([
     ['family', {}, 45_000],
     ['captain', {}, 90_000],
-    ['family', { isPostponed: true }, 90_000],
-    ['family', { refundedCents: 30_000 }, 15_000],
-    ['family', { refundedCents: 60_000 }, 0],
-  ])('by the %s 72 hours ahead with %o refunds %i cents', (actor, overrides, expectedCents) => {
+    ['family', postponed, 90_000],
+    ['family', { refundCents: 30_000 }, 15_000],
+    ['family', { refundCents: 60_000 }, 0],
+  ])('by the %s 72 hours ahead with %j refunds %i cents', (actor, overrides, expectedCents) => {
     expect(calculateRefundCents({ ...terms, ...overrides }, actor, START_MS - 72 * HOUR_MS)).toBe(
       expectedCents,
     );
   });
 
   test.each([
-    ['family', -1, false, true],
-    ['family', 0, false, false],
-    ['family', 0, true, true],
-    ['captain', 0, false, true],
-  ])(
-    'by the %s %i ms after the start with isPostponed=%s is allowed: %s',
-    (actor, offsetMs, isPostponed, expected) => {
-      expect(canCancel({ ...terms, isPostponed }, actor, START_MS + offsetMs)).toBe(expected);
-    },
-  );
+    ['family', -1, {}, true],
+    ['family', 0, {}, false],
+    ['family', 0, postponed, true],
+    ['captain', 0, {}, true],
+  ])('by the %s %i ms after the start with %j is allowed: %s', (actor, offsetMs, overrides, expected) => {
+    expect(canCancel({ ...terms, ...overrides }, actor, START_MS + offsetMs)).toBe(expected);
+  });
 });
 
 describe('prices', () => {

@@ -76,3 +76,10 @@ interface OfferExpiry {
 /** The effective status at `nowMs`, including an expiry that is not stored yet. */
 export const getOfferStatus = ({ status, held, expiresAt }: OfferExpiry, nowMs: number): OfferStatus =>
   status === 'open' && !held && new Date(expiresAt).getTime() <= nowMs ? 'expired' : status;
+
+/** The error code that explains why an offer is no longer open. */
+export function getOfferErrorCode(status: Exclude<OfferStatus, 'open'>, reason: OfferReason | null) {
+  if (reason === 'dayTaken') return 'day_taken';
+  if (reason === 'offerReplaced') return 'offer_replaced';
+  return `offer_${status}` as const;
+}

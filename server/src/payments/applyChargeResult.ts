@@ -105,11 +105,16 @@ async function applyToUnreceivedPayment(
   await updatePayment(tx, payment, { nextCheckAt: isFinal ? null : getNextCheckTime(tx, payment.createdAt) });
 }
 
+/** Locks the purchase and then the payment's row, and returns the row's current values. */
+export async function lockPayment(tx: Context, snapshot: Payment): Promise<Payment> {
+  await getPurchase(snapshot).acquireLocks(tx);
+  return selectPayment(tx, snapshot.id).forNoKeyUpdate().executeTakeFirstOrThrow();
+}
+
 /** The only function that changes a payment's status. Idempotent: a settled payment ignores `result`. */
 export const applyChargeResult = (ctx: Context, snapshot: Payment, result: GatewayResult): Promise<void> =>
   transact(ctx, async (tx) => {
-    await getPurchase(snapshot).acquireLocks(tx);
-    const payment = await selectPayment(tx, snapshot.id).forNoKeyUpdate().executeTakeFirstOrThrow();
+    const payment = await lockPayment(tx, snapshot);
     if (payment.status === 'open') await applyToOpenPayment(tx, payment, result);
     else if (payment.failure === 'payment_not_received') await applyToUnreceivedPayment(tx, payment, result);
   });

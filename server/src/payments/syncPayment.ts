@@ -1,8 +1,9 @@
 import type { Card } from '@eight-bells/contract/payments/card';
 import type { GatewayResult } from '../adapters/gateway';
-import type { Context } from '../core/context';
+import { type Context, transact } from '../core/context';
 import { refuse } from '../core/refusal';
-import { applyChargeResult } from './applyChargeResult';
+import { applyChargeResult, lockPayment } from './applyChargeResult';
+import type { ChangeHook } from './changeHook';
 import { selectPayment } from './paymentRow';
 import { requireGateway } from './requireGateway';
 
@@ -39,14 +40,20 @@ export async function resolvePayment(
   ctx: Context,
   id: string,
   outcome: 'charged' | 'notCharged',
+  onChange?: ChangeHook,
 ): Promise<void> {
   await syncPayment(ctx, id);
-  const payment = (await selectPayment(ctx, id).executeTakeFirst()) ?? refuse('not_found');
-  if (payment.status !== 'open') refuse('payment_settled');
+  const snapshot = (await selectPayment(ctx, id).executeTakeFirst()) ?? refuse('not_found');
   const detail = 'resolved by the operator';
   const result: GatewayResult =
     outcome === 'charged'
       ? { status: 'succeeded', detail }
       : { status: 'failed', failure: 'payment_not_received', detail };
-  await applyChargeResult(ctx, payment, result);
+
+  await transact(ctx, async (tx) => {
+    const payment = await lockPayment(tx, snapshot);
+    if (payment.status !== 'open') refuse('payment_settled');
+    await applyChargeResult(tx, payment, result);
+    await onChange?.(tx);
+  });
 }

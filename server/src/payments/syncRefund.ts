@@ -6,6 +6,7 @@ import type { Job } from '../core/jobs';
 import { announceChange } from '../core/live';
 import { refuse } from '../core/refusal';
 import { alertOperators } from './alertOperators';
+import type { ChangeHook } from './changeHook';
 import { addToNow, getNextCheckTime } from './polling';
 import { requireGateway } from './requireGateway';
 import type { Refund } from './tables';
@@ -56,13 +57,16 @@ async function rescheduleRefund(tx: Context, refund: Refund, { status, detail }:
   }
 }
 
-/** Ignores a stale `result`: one whose refund has since been confirmed or given a new `gatewayId`. */
-const applyRefundResult = (ctx: Context, { id, gatewayId }: Refund, result: GatewayResult) =>
+/** Returns undefined if `snapshot` is stale: the refund has since been confirmed or given a new `gatewayId`. */
+const lockRefund = (tx: Context, snapshot: Refund) =>
+  selectOwedRefund(tx, snapshot.id)
+    .where('gatewayId', '=', snapshot.gatewayId)
+    .forUpdate()
+    .executeTakeFirst();
+
+const applyRefundResult = (ctx: Context, snapshot: Refund, result: GatewayResult) =>
   transact(ctx, async (tx) => {
-    const refund = await selectOwedRefund(tx, id)
-      .where('gatewayId', '=', gatewayId)
-      .forUpdate()
-      .executeTakeFirst();
+    const refund = await lockRefund(tx, snapshot);
     if (!refund) return;
     if (result.status === 'succeeded') await confirmRefund(tx, refund, result.detail);
     else await rescheduleRefund(tx, refund, result);
@@ -86,10 +90,15 @@ export const syncRefundJob: Job<{ id: string }> = {
 };
 
 /** Operator action: records that a refund with `needsOperator` was paid outside the gateway. */
-export async function confirmManualRefund(ctx: Context, id: string): Promise<void> {
-  const refund = await selectOwedRefund(ctx, id).executeTakeFirst();
-  if (!refund?.needsOperator) refuse('refund_in_progress');
-  const { status } = await requireGateway(ctx).getRefund(refund.gatewayId);
+export async function confirmManualRefund(ctx: Context, id: string, onChange?: ChangeHook): Promise<void> {
+  const snapshot = await selectOwedRefund(ctx, id).executeTakeFirst();
+  if (!snapshot?.needsOperator) refuse('refund_in_progress');
+  const { status } = await requireGateway(ctx).getRefund(snapshot.gatewayId);
   if (status === 'pending' || status === 'unknown') refuse('refund_in_progress');
-  await applyRefundResult(ctx, refund, { status: 'succeeded', detail: 'confirmed by the operator' });
+
+  await transact(ctx, async (tx) => {
+    const refund = (await lockRefund(tx, snapshot)) ?? refuse('refund_in_progress');
+    await confirmRefund(tx, refund, 'confirmed by the operator');
+    await onChange?.(tx);
+  });
 }

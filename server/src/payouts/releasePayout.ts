@@ -3,6 +3,7 @@ import { lockCaptain } from '../captains/lockCaptain';
 import { type Context, transact } from '../core/context';
 import { eachDue, enqueue, type Job } from '../core/jobs';
 import { refuse } from '../core/refusal';
+import type { ChangeHook } from '../payments/changeHook';
 import { MAX_ROWS_PER_SWEEP } from '../payments/polling';
 import { recalculatePayout } from './captainShare';
 import { findPayout, holdReason, type PayoutRow, selectPayouts, updatePayout } from './payoutRows';
@@ -39,7 +40,7 @@ export async function releaseDuePayouts(ctx: Context): Promise<void> {
  * Operator action: sends a failed payout again under a new `gatewayId`, to the captain's current account.
  * Refunds made since the failure are deducted. A held payout becomes `pending` and is sent when the hold ends.
  */
-export async function retryPayout(ctx: Context, id: string): Promise<void> {
+export async function retryPayout(ctx: Context, id: string, onChange?: ChangeHook): Promise<void> {
   const gateway = ctx.gateway ?? refuse('payouts_unavailable');
   const snapshot = (await findPayout(ctx, id)) ?? refuse('not_found');
   if (snapshot.status !== 'failed' || !snapshot.gatewayId) refuse('payout_not_failed');
@@ -65,5 +66,6 @@ export async function retryPayout(ctx: Context, id: string): Promise<void> {
     });
     await recalculatePayout(tx, payout.paymentId);
     await releasePayout(tx, payout);
+    await onChange?.(tx);
   });
 }

@@ -2,6 +2,7 @@ import {
   type OfferEnding,
   type OfferReason,
   type OfferStatus,
+  getOfferErrorCode,
   getOfferStatus,
 } from '@eight-bells/contract/planning/offer';
 import { type Context, transact } from '../core/context';
@@ -15,9 +16,7 @@ const getStatusForReason = (reason: OfferReason): OfferStatus =>
 
 export function requireOpenOffer(ctx: Context, offer: OfferRow): void {
   const status = getOfferStatus(offer, ctx.clock.now().getTime());
-  if (status === 'open') return;
-  if (offer.reason === 'dayTaken') refuse('day_taken');
-  refuse(offer.reason === 'offerReplaced' ? 'offer_replaced' : `offer_${status}`);
+  if (status !== 'open') refuse(getOfferErrorCode(status, offer.reason));
 }
 
 /** Updates only the offer row and returns the stored reason: `offerExpired` past `expiresAt`, else `cause`. */

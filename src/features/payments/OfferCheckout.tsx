@@ -1,8 +1,9 @@
 import type { ErrorCode } from '@eight-bells/contract/errors';
 import { cardForm } from '@eight-bells/contract/payments/card';
 import { paymentRoutes } from '@eight-bells/contract/payments/routes';
-import type { Offer, OfferStatus } from '@eight-bells/contract/planning/offer';
+import { getOfferErrorCode, type Offer, type OfferStatus } from '@eight-bells/contract/planning/offer';
 import { z } from 'zod';
+import { useLayout } from '../../hooks/useLayout';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t, wordProblem } from '../../i18n/t';
 import { ActionButton } from '../../ui/ActionButton';
@@ -11,6 +12,7 @@ import { Page } from '../../ui/Page';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Stack } from '../../ui/Stack';
 import { StatusPanel } from '../../ui/StatusPanel';
+import { TwoColumns } from '../../ui/TwoColumns';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { RefundDeadlineList } from '../planning/RefundDeadlineList';
 import { useOfferStatus } from '../planning/useOfferStatus';
@@ -24,11 +26,9 @@ import { usePayment } from './usePayment';
 const checkoutForm = z.object({ card: cardForm });
 
 function getUnpayableReason(offer: Offer, status: OfferStatus): ErrorCode | undefined {
-  if (offer.reason === 'offerReplaced') return 'offer_replaced';
-  if (offer.reason === 'dayTaken') return 'day_taken';
   // An accepted offer needs no message: its payment progress opens the booking.
   if (status === 'accepted') return undefined;
-  if (status !== 'open') return `offer_${status}`;
+  if (status !== 'open') return getOfferErrorCode(status, offer.reason);
   return offer.boat.listed ? undefined : 'boat_unavailable';
 }
 
@@ -39,6 +39,7 @@ interface OfferCheckoutProps {
 }
 
 export function OfferCheckout({ offer, onPaid, onOpenConversation }: OfferCheckoutProps) {
+  const { twoPanes } = useLayout();
   const offerStatus = useOfferStatus(offer);
   const { control, submit, formState } = useSchemaForm(checkoutForm, { card: EMPTY_CARD });
   const payment = usePayment(paymentRoutes.acceptOffer, { offerId: offer.id, onPaid });
@@ -84,24 +85,33 @@ export function OfferCheckout({ offer, onPaid, onOpenConversation }: OfferChecko
   }
 
   const submitCard = submit((body) => payment.submitPayment({ params: { id: offer.id }, body }));
-  return (
-    // The key remounts the page, so that a status which replaces this form starts scrolled to the top.
-    <Page
-      key="form"
-      title={title}
-      footer={<PayButton payment={payment} amountCents={offer.amountCents} onPress={submitCard} />}
-    >
-      <UpcomingBookingWarning offerId={offer.id} />
+  const offerDetails = (
+    <>
       <OfferSummary offer={offer} />
       <Stack>
         <SectionTitle title={t('payments.checkout.cancellation')} />
         <RefundDeadlineList deadlines={offer.refundDeadlines} />
       </Stack>
-      <Stack gap="lg">
-        <SectionTitle title={t('payments.card.title')} detail={t('payments.card.notStored')} />
-        <PaymentStatus payment={payment} />
-        <CardFields control={control} />
-      </Stack>
+    </>
+  );
+  const cardSection = (
+    <Stack gap="lg">
+      <SectionTitle title={t('payments.card.title')} detail={t('payments.card.notStored')} />
+      <PaymentStatus payment={payment} />
+      <CardFields control={control} />
+    </Stack>
+  );
+  const payButton = <PayButton payment={payment} amountCents={offer.amountCents} onPress={submitCard} />;
+  return (
+    // The key remounts the page, so that a status which replaces this form starts scrolled to the top.
+    <Page
+      key="form"
+      title={title}
+      width={twoPanes ? 'wide' : 'column'}
+      footer={<TwoColumns isSideBySide={twoPanes} right={payButton} />}
+    >
+      <UpcomingBookingWarning offerId={offer.id} />
+      <TwoColumns isSideBySide={twoPanes} left={offerDetails} right={cardSection} />
     </Page>
   );
 }

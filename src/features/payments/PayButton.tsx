@@ -2,6 +2,7 @@ import { formatDollars } from '@eight-bells/contract/core/money';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { t } from '../../i18n/t';
 import { ActionButton } from '../../ui/ActionButton';
+import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
 import type { PaymentState } from './usePayment';
 
@@ -14,7 +15,7 @@ interface PayButtonProps {
 export function PayButton({ payment, amountCents, onPress }: PayButtonProps) {
   const isOnline = useIsOnline();
   return (
-    <>
+    <Stack gap="sm">
       {!isOnline && (
         <Words kind="detail" tone="soft" centered>
           {t('payments.needsConnection')}
@@ -26,6 +27,6 @@ export function PayButton({ payment, amountCents, onPress }: PayButtonProps) {
         disabled={!isOnline}
         onPress={onPress}
       />
-    </>
+    </Stack>
   );
 }

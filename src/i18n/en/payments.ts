@@ -12,7 +12,7 @@ export const payments = {
     openConversation: 'Back to the conversation',
     alreadyBooked: {
       title: 'You already have a booking',
-      body: 'It is on %{boat} on %{date}. Paying here adds a second trip and does not cancel that one.',
+      body: 'You are booked on %{boat} for %{date}. Paying here adds a second trip and does not cancel that one.',
       action: 'See that booking',
     },
   },
@@ -42,7 +42,7 @@ export const payments = {
     },
     overdue: {
       title: 'Still checking with your bank',
-      body: 'This is taking longer than we can hold it for you, and Eight Bells support has been told. Please do not pay again. If your card was charged, we will either confirm this or refund you in full.',
+      body: 'We could not keep this reserved any longer. Please do not pay again. If your card was charged, we will confirm it or refund you in full. Eight Bells support has been told.',
     },
     returned: {
       title: 'Your payment is being refunded',

@@ -2,7 +2,7 @@ import type { PayoutListQuery } from '@eight-bells/contract/payouts/payout';
 import { payoutRoutes } from '@eight-bells/contract/payouts/routes';
 import { useState } from 'react';
 import { CaptainStatusPanel } from '../../features/captains/CaptainStatusPanel';
-import { BalanceCard } from '../../features/payouts/BalanceCard';
+import { PayoutOverview } from '../../features/payouts/PayoutOverview';
 import { PayoutCard } from '../../features/payouts/PayoutCard';
 import { useLayout } from '../../hooks/useLayout';
 import { useRead, useReadPages } from '../../hooks/useRead';
@@ -30,7 +30,7 @@ export function PayoutsScreen() {
         header={
           <>
             <CaptainStatusPanel />
-            {summary.data && <BalanceCard summary={summary.data} />}
+            {summary.data && <PayoutOverview summary={summary.data} />}
             <Segments
               label={t('shell.tabs.Payouts')}
               options={PERIODS.map((value) => ({ value, label: t(`payouts.period.${value}`) }))}
