@@ -62,8 +62,8 @@ export function BoatResultCard({ boat, guests, compact, selected, actions, onPre
       >
         <Picture
           source={photo}
-          shape={isHorizontal ? 'fill' : PHOTO_ASPECT_RATIO}
-          style={isHorizontal && styles.compactPhoto}
+          shape={compact ? 'fill' : PHOTO_ASPECT_RATIO}
+          style={compact && (isHorizontal ? styles.sidePhoto : styles.bannerPhoto)}
         />
         <Stack gap="sm" grow={isHorizontal} style={compact ? styles.compactBody : styles.body}>
           <Stack gap="hair">
@@ -97,7 +97,8 @@ export function BoatResultCard({ boat, guests, compact, selected, actions, onPre
 
 const styles = StyleSheet.create({
   horizontal: { flexDirection: 'row' },
-  compactPhoto: { width: COMPACT_PHOTO_WIDTH },
+  sidePhoto: { width: COMPACT_PHOTO_WIDTH },
+  bannerPhoto: { height: size.touch + 2 * space.sm },
   body: { padding: space.lg },
   compactBody: { padding: space.md },
   facts: { columnGap: space.lg, rowGap: space.xs },

@@ -40,7 +40,7 @@ function useAndroidBack(isEnabled: boolean, handler: () => void): void {
 
 export function FindScreen() {
   const navigation = useNavigation();
-  const { gutter } = useLayout();
+  const { gutter, largeText } = useLayout();
   const origin = useSearchStore((state) => state.origin);
   const hasShortlist = useShortlist().length > 0;
   const nearMe = useNearMe();
@@ -66,7 +66,12 @@ export function FindScreen() {
     />
   );
   return (
-    <Page title={t('search.title')} actions={shortlistButton} scroll={false} width="full">
+    <Page
+      title={t(largeText ? 'shell.tabs.Find' : 'search.title')}
+      actions={shortlistButton}
+      scroll={false}
+      width="full"
+    >
       <View style={styles.searchBar}>
         <SearchBar input={input} nearMe={nearMe} />
       </View>

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useReadPages } from '../../../hooks/useRead';
 import { t } from '../../../i18n/t';
 import { themedStyles } from '../../../theme/themedStyles';
-import { corner, size, space, stroke } from '../../../theme/tokens';
+import { corner, size, space, stroke, textGrowth } from '../../../theme/tokens';
 import { ActionButton } from '../../../ui/ActionButton';
 import { IconButton } from '../../../ui/IconButton';
 import { NotLoaded } from '../../../ui/NotLoaded';
@@ -27,7 +27,7 @@ export function SelectedBoats({ query, selection, onClose }: SelectedBoatsProps)
   return (
     <View role="region" aria-label={t('search.map.selection')} style={styles.panel}>
       <Row spread style={styles.header}>
-        <Words kind="strong" role="heading" aria-level={2}>
+        <Words kind="strong" role="heading" aria-level={2} maxFontSizeMultiplier={textGrowth.fixed}>
           {isCountKnown
             ? t('search.map.selectionCount', { count: boats.items.length })
             : t('search.map.selection')}
