@@ -11,7 +11,8 @@ const FULL_WIDTH_SHIFT = 0xfee0;
 
 // Never a letter or a digit, so a pattern built with it has one way to match and cannot backtrack far.
 const PUNCTUATION = String.raw`[^\p{L}\p{N}]*`;
-const SPOKEN_PUNCTUATION = `${PUNCTUATION}(?:(?:at|dot|dash|hyphen|underscore|plus)${PUNCTUATION})?`;
+const PUNCTUATION_WORD = '(?:at|dot|dash|hyphen|underscore|plus)';
+const SPOKEN_PUNCTUATION = `${PUNCTUATION}(?:${PUNCTUATION_WORD}${PUNCTUATION})?`;
 
 const buildCharacterPattern = (character: string) =>
   `[${character}${String.fromCharCode(character.charCodeAt(0) + FULL_WIDTH_SHIFT)}]`;
@@ -29,18 +30,39 @@ function buildPhonePatterns(phone: string): string[] {
   return [fullNumber, String.raw`(?=${local})(?<![$\p{N}]|${areaCode})${local}(?!\p{N})`];
 }
 
+const splitEmail = (email: string): string[] => email.toLowerCase().match(/[a-z\d]+/g) ?? [];
+
 function buildEmailPattern(email: string): string {
-  const words = email.match(/[a-z\d]+/gi) ?? [];
-  const address = words
+  const address = splitEmail(email)
     .map((word) => Array.from(word, buildCharacterPattern).join(PUNCTUATION))
     .join(SPOKEN_PUNCTUATION);
   return String.raw`(?<![a-z\d])${address}(?![a-z\d])`;
 }
 
+const mayContainEmail = (alphanumericText: string, email: string) =>
+  splitEmail(email).every((word) => alphanumericText.includes(word));
+
+const ANY_SEVEN_DIGITS = new RegExp(String.raw`(?:(?:\d|${DIGIT_WORDS.join('|')})${PUNCTUATION_WORD}?){7}`);
+
+function mayContainPhone(alphanumericText: string, phone: string): boolean {
+  if (!ANY_SEVEN_DIGITS.test(alphanumericText)) return false;
+  const digits = Array.from(phone.slice(-7), (digit) => `(?:${digit}|${DIGIT_WORDS[Number(digit)]})`);
+  return new RegExp(digits.join(`${PUNCTUATION_WORD}?`)).test(alphanumericText);
+}
+
 /** Replaces these numbers and addresses however they are punctuated or spelled out, and leaves all others. */
 export function hideContactDetails(text: string, { phones, emails }: Contacts): string {
+  // The Unicode patterns take milliseconds to compile, so they are built only for contacts that can match.
+  const alphanumericText = text
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .normalize('NFKC')
+    .toLowerCase();
   // Addresses go first, since one may have a phone number in it.
-  return [...emails.map(buildEmailPattern), ...phones.flatMap(buildPhonePatterns)].reduce(
+  const patterns = [
+    ...emails.filter((email) => mayContainEmail(alphanumericText, email)).map(buildEmailPattern),
+    ...phones.filter((phone) => mayContainPhone(alphanumericText, phone)).flatMap(buildPhonePatterns),
+  ];
+  return patterns.reduce(
     (result, pattern) => result.replace(new RegExp(pattern, 'giu'), HIDDEN_CONTACT),
     text,
   );

@@ -1,5 +1,5 @@
 import type { ConversationEvent, Message } from '@eight-bells/contract/conversations/message';
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import type { Context } from '../core/context';
 import { emitTo } from '../core/live';
 import { refuse } from '../core/refusal';
@@ -17,6 +17,19 @@ export interface MessageInput {
   contactHidden?: boolean;
 }
 
+// A constant statement, which keeps the query builder off the send path.
+const APPEND_SQL = `
+  with conversation as (
+    select * from advance_conversation(conversation_id => $1, sender_id => $2, sent_at => $3, schedules_alert => $4)
+  ), message as (
+    insert into messages
+      (conversation_id, seq, sent_at, sender_id, client_id, text, photo_url, offer_id, event, contact_hidden)
+    select id, last_seq, last_message_at, $2, $5, $6, $7, $8, $9, $10 from conversation
+    returning *
+  )
+  select message.*, family_id, captain_id, time_zone from message, conversation
+`;
+
 /**
  * Stores a message under the next sequence number and emits `message:new` to both participants after commit.
  * Does no authorization. Text and photos schedule the unread alert; callers send their own alerts for
@@ -24,22 +37,22 @@ export interface MessageInput {
  */
 export async function appendMessage(ctx: Context, input: MessageInput): Promise<Message> {
   const schedulesAlert = !input.event && !input.offerId;
-  const { rows } = await sql<MessageRow & { familyId: string; captainId: string; timeZone: string }>`
-    with conversation as (
-      select * from advance_conversation(
-        ${input.conversationId}, ${input.senderId}, ${ctx.clock.now()}, ${schedulesAlert}
-      )
-    ), message as (
-      insert into messages
-        (conversation_id, seq, sent_at, sender_id, client_id, text, photo_url, offer_id, event, contact_hidden)
-      select id, last_seq, last_message_at, ${input.senderId}, ${input.clientId ?? null}, ${input.text ?? ''},
-        ${input.photoUrl ?? null}, ${input.offerId ?? null}, ${input.event ? JSON.stringify(input.event) : null},
-        ${input.contactHidden ?? false}
-      from conversation
-      returning *
-    )
-    select message.*, family_id, captain_id, time_zone from message, conversation
-  `.execute(ctx.db);
+  const { rows } = await ctx.db.executeQuery<
+    MessageRow & { familyId: string; captainId: string; timeZone: string }
+  >(
+    CompiledQuery.raw(APPEND_SQL, [
+      input.conversationId,
+      input.senderId,
+      ctx.clock.now(),
+      schedulesAlert,
+      input.clientId ?? null,
+      input.text ?? '',
+      input.photoUrl ?? null,
+      input.offerId ?? null,
+      input.event ?? null,
+      input.contactHidden ?? false,
+    ]),
+  );
   const row = rows[0] ?? refuse('not_found');
   const message = serializeMessage(row, row.timeZone);
   emitTo(ctx, [row.familyId, row.captainId], 'message:new', message);
