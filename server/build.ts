@@ -4,7 +4,7 @@ import server from './package.json' with { type: 'json' };
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: { main: 'src/main.ts' },
+  entryPoints: { main: 'src/main.ts', operator: 'src/operator.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

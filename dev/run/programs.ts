@@ -42,4 +42,4 @@ export const appSettings = (serverUrl: string) => ({
   EXPO_PUBLIC_SUPPORT_EMAIL: 'support@eightbells.example',
 });
 
-export const buildConsole = (): Promise<void> => Promise.resolve();
+export const buildConsole = (): Promise<void> => finished(launch('vite', ['build', 'console']));

@@ -1,5 +1,9 @@
+import { HOUR_MS } from '@eight-bells/contract/core/time';
 import type { Context } from '../core/context';
-import { digest } from '../core/secrets';
+import type { Sweep } from '../core/jobs';
+import { digest, newToken } from '../core/secrets';
+
+const SESSION_LIFETIME_MS = 12 * HOUR_MS;
 
 export const operatorOf = (ctx: Context, token: string): Promise<{ operatorId: string } | undefined> =>
   ctx.db
@@ -8,3 +12,24 @@ export const operatorOf = (ctx: Context, token: string): Promise<{ operatorId: s
     .where('tokenHash', '=', digest(token))
     .where('expiresAt', '>', ctx.clock.now())
     .executeTakeFirst();
+
+export async function startOperatorSession(ctx: Context, operatorId: string): Promise<string> {
+  const token = newToken();
+  const expiresAt = new Date(ctx.clock.now().getTime() + SESSION_LIFETIME_MS);
+  await ctx.db
+    .insertInto('operatorSessions')
+    .values({ tokenHash: digest(token), operatorId, expiresAt })
+    .execute();
+  return token;
+}
+
+export async function endOperatorSession(ctx: Context, token: string): Promise<void> {
+  await ctx.db.deleteFrom('operatorSessions').where('tokenHash', '=', digest(token)).execute();
+}
+
+export const deleteExpiredOperatorSessions: Sweep = {
+  name: 'delete-expired-operator-sessions',
+  run: async ({ db, clock }) => {
+    await db.deleteFrom('operatorSessions').where('expiresAt', '<=', clock.now()).execute();
+  },
+};

@@ -15,7 +15,7 @@ const fingerprintOf = ({ url, body }: FastifyRequest) =>
  */
 export function createOnce(
   ctx: Context,
-  { request, viewer: { userId } }: { request: FastifyRequest; viewer: Viewer },
+  { request, viewer: { userId } }: { request: FastifyRequest; viewer: Pick<Viewer, 'userId'> },
   create: (tx: Context) => Promise<string>,
 ): Promise<string> {
   const key = request.headers[IDEMPOTENCY_HEADER];

@@ -16,15 +16,22 @@ export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => (st
   return { items, nextCursor: last ? Buffer.from(keyOf(last).join(' ')).toString('base64url') : null };
 }
 
-const timeAndId = z.tuple([z.iso.datetime().refine((time) => time >= '1900'), z.guid()]);
+const cursorTime = z.iso.datetime().refine((time) => time >= '1900');
+
+const CURSOR_SCHEMAS = {
+  uuid: z.tuple([cursorTime, z.guid()]),
+  text: z.tuple([cursorTime, z.string().regex(/^[\w-]+$/)]),
+};
 
 interface TimeOrder<Column> {
   time: Column;
   id: Column;
+  /** The SQL type of `id`. Defaults to uuid. */
+  idType?: keyof typeof CURSOR_SCHEMAS;
   direction: 'asc' | 'desc';
 }
 
-/** One page of `query` in order of a timestamp and a uuid. An index on the two keeps every page as quick. */
+/** Keyset pagination of `query` by `order.time` and `order.id`, which need a composite index. */
 export async function pageByTime<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
   order: TimeOrder<StringReference<DB, Table>>,
@@ -32,9 +39,9 @@ export async function pageByTime<DB, Table extends keyof DB, Row>(
 ): Promise<Page<Row>> {
   const [time, id] = [sql.ref(order.time), sql.ref(order.id)];
   if (cursor) {
-    const [afterTime, afterId] = readCursor(cursor, timeAndId);
-    const beyond = sql.raw(order.direction === 'asc' ? '>' : '<');
-    query = query.where(sql<boolean>`(${time}, ${id}) ${beyond} (${afterTime}, ${afterId})`);
+    const [afterTime, afterId] = readCursor(cursor, CURSOR_SCHEMAS[order.idType ?? 'uuid']);
+    const comparison = sql.raw(order.direction === 'asc' ? '>' : '<');
+    query = query.where(sql<boolean>`(${time}, ${id}) ${comparison} (${afterTime}, ${afterId})`);
   }
   // As text, since a Date would drop the microseconds and repeat or skip rows.
   const exactTime = sql`to_char(${time} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"')`;

@@ -1,0 +1,24 @@
+import type { BookingSummary } from '@eight-bells/contract/console/records';
+import { formatDollars } from '@eight-bells/contract/core/money';
+import { formatDay } from '@eight-bells/contract/core/time';
+import { RecordList, RowLink } from '../ui/RecordList';
+import { BookingStatus } from './BookingStatus';
+
+export function BookingList() {
+  return (
+    <RecordList<BookingSummary>
+      title="Bookings"
+      searchLabel="Search by family or captain"
+      views={{ all: 'All', waiting: 'At risk' }}
+      emptyText="There are no bookings in this list."
+      columns={{
+        Family: ({ familyName }) => <RowLink>{familyName}</RowLink>,
+        Trip: ({ date }) => formatDay(date, 'long'),
+        Captain: ({ captainName }) => captainName,
+        Boat: ({ boatName }) => boatName,
+        Paid: ({ amountCents }) => formatDollars(amountCents),
+        Status: (booking) => <BookingStatus booking={booking} />,
+      }}
+    />
+  );
+}
