@@ -46,8 +46,9 @@ create table bookings (
 );
 create unique index one_booking_per_captain_day on bookings (captain_id, date)
   where status in ('confirmed', 'completed') and weather is distinct from 'postponed';
--- One index range for each role and period keeps the cost of a page independent of the user's history.
-create index bookings_by_family on bookings (family_id, (status = 'confirmed'), start_time, id);
-create index bookings_by_captain on bookings (captain_id, (status = 'confirmed'), start_time, id);
+create index bookings_by_family on bookings (family_id, start_time, id);
+create index bookings_by_captain on bookings (captain_id, start_time, id);
+-- Lets the upcoming list skip a captain's past bookings.
+create index confirmed_bookings_by_captain on bookings (captain_id, start_time, id) where status = 'confirmed';
 create index confirmed_bookings_by_start on bookings (start_time) where status = 'confirmed';
 create index bookings_by_reminder on bookings (remind_at) where remind_at is not null;

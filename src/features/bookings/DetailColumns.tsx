@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { usePageChrome } from '../../ui/pageChrome';
-import { Stack } from '../../ui/Stack';
+import { TwoColumns } from '../../ui/TwoColumns';
 
 /** True when Booking Detail fills a wide window, and false in the pane beside a list. */
 export function useHasTwoColumns(): boolean {
@@ -10,19 +9,6 @@ export function useHasTwoColumns(): boolean {
   return usePageChrome().place === 'pushed' && twoPanes;
 }
 
-/** The element tree is the same at every width, so rotating the device keeps an open sheet and its input. */
 export function DetailColumns({ primary, secondary }: { primary: ReactNode; secondary: ReactNode }) {
-  const hasTwoColumns = useHasTwoColumns();
-  return (
-    <Stack gap="xl" style={hasTwoColumns && styles.columns}>
-      <Stack gap="xl" grow={hasTwoColumns}>
-        {primary}
-      </Stack>
-      <Stack gap="xl" grow={hasTwoColumns}>
-        {secondary}
-      </Stack>
-    </Stack>
-  );
+  return <TwoColumns isSideBySide={useHasTwoColumns()} left={primary} right={secondary} />;
 }
-
-const styles = StyleSheet.create({ columns: { flexDirection: 'row', alignItems: 'flex-start' } });

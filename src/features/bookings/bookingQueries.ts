@@ -37,7 +37,7 @@ export function prefetchBookingList(role: Role, period: BookingPeriod): Promise<
 export function useBookingWrite<R extends Route & Pick<typeof readBooking, 'response'>>(route: R) {
   return useWrite(route, {
     refreshes: [listBookings.path, '/requests', '/captain/calendar'],
-    onSuccess: (booking) => cacheBooking(booking as Booking, Date.now()),
+    onSuccess: (booking) => cacheBooking(booking, Date.now()),
   });
 }
 
