@@ -35,7 +35,7 @@ async function start({ host = LOOPBACK, appLinks = 'eightbells://' }: Reach) {
     services: { addresses: { server: url, app: appLinks } },
   });
 
-  if (await loadSample(server.ctx)) {
+  if (await loadSample(server.ctx, standIns.gateway)) {
     await finishJobs(server.ctx);
     standIns.mailbox.deliveries.length = 0;
   }

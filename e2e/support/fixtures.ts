@@ -25,7 +25,7 @@ export const test = base.extend({
       await use(async () => {
         if (original) return original;
         original = await openWorld();
-        await loadSample(original.ctx);
+        await loadSample(original.ctx, original.gateway);
         await original.finishJobs();
         await original.stopServer();
         return original;
