@@ -1,4 +1,4 @@
-export interface FareSplit {
+interface FareSplit {
   feeCents: number;
   netCents: number;
 }

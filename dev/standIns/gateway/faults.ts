@@ -2,7 +2,7 @@ import type { LedgerEntry } from './ledger';
 import type { GatewayResponse } from './protocol';
 
 /** `before` or `after` the request changes the ledger. */
-export type Phase = 'before' | 'after';
+type Phase = 'before' | 'after';
 
 /** Alters the handling of one request. */
 export interface Fault {
