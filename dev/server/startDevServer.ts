@@ -5,6 +5,9 @@ import { readSettings } from '@eight-bells/server/settings';
 import { addDevRoutes } from './devRoutes';
 import type { StandIns } from './standIns';
 
+/** Benchmarks run their bulk loaders on this server's pool. */
+const DATABASE_TIMEOUT_MS = '600000';
+
 interface DevServerOptions extends Pick<ServerOptions, 'host' | 'port' | 'sweepSchedule'> {
   standIns: StandIns;
   /** Production settings, laid over those of the stand-ins. */
@@ -14,7 +17,7 @@ interface DevServerOptions extends Pick<ServerOptions, 'host' | 'port' | 'sweepS
 
 /** The production server and its real adapters, talking to the stand-ins. */
 export async function startDevServer({ standIns, ...options }: DevServerOptions): Promise<RunningServer> {
-  const settings = readSettings({ ...standIns.settings, ...options.settings });
+  const settings = readSettings({ DATABASE_TIMEOUT_MS, ...standIns.settings, ...options.settings });
   const services = { ...(await createRealServices(settings, options.services?.log)), ...options.services };
   return startServer(services, {
     ...options,

@@ -8,6 +8,9 @@ import { openPool } from './core/database';
 import { createLog } from './core/log';
 import { type Settings, SettingsError } from './settings';
 
+const POOL_SIZE = 18;
+const RELAY_POOL_SIZE = 6;
+
 const rethrowAsSettingsError = (name: keyof Settings) => (error: NodeJS.ErrnoException) => {
   throw new SettingsError(`${name} does not work: ${error.message || error.code}.`);
 };
@@ -17,17 +20,20 @@ export async function createRealServices(
   settings: Settings,
   log = createLog(settings.LOG_LEVEL),
 ): Promise<Services> {
+  const { DATABASE_URL, DATABASE_TIMEOUT_MS: timeoutMs } = settings;
   const { SMS_URL, SMS_USERNAME = '', SMS_PASSWORD = '', SMS_FROM = '' } = settings;
   const { GATEWAY_URL, GATEWAY_API_KEY = '', GATEWAY_PROFILE_ID } = settings;
 
   await mkdir(settings.FILES_DIR, { recursive: true })
     .then(() => access(settings.FILES_DIR, constants.W_OK))
     .catch(rethrowAsSettingsError('FILES_DIR'));
-  const pool = openPool(settings.DATABASE_URL, log);
+  const pool = openPool(DATABASE_URL, log, { maxConnections: POOL_SIZE, timeoutMs });
   await pool.query('select 1').catch(rethrowAsSettingsError('DATABASE_URL'));
 
   return {
     pool,
+    relayPool: openPool(DATABASE_URL, log, { maxConnections: RELAY_POOL_SIZE, timeoutMs }),
+    migrationPool: openPool(DATABASE_URL, log),
     log,
     clock: { now: () => new Date() },
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),

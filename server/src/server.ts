@@ -2,12 +2,14 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { AREAS } from './areas';
 import type { Context, Services } from './core/context';
-import { queryBuilderOn } from './core/database';
+import { closePool, queryBuilderOn } from './core/database';
 import { migrate } from './core/migrate';
-import { startWorker } from './core/worker';
+import { startWorkers } from './core/worker';
 import { createHttp } from './http/createHttp';
+import { drainConnections } from './http/drainConnections';
 import { mountRoute } from './http/mountRoute';
-import { createSockets, mountEvents } from './http/sockets';
+import { mountEvents } from './http/sockets';
+import { createSocketServer } from './http/socketServer';
 
 export interface ServerOptions {
   host: string;
@@ -22,20 +24,21 @@ export interface ServerOptions {
 export interface RunningServer {
   ctx: Context;
   port: number;
-  /** Finishes the calls and jobs under way, then closes everything, the pool included. */
+  /** Waits for in-flight requests, background tasks and jobs, then closes the sockets and pools. */
   stop: () => Promise<void>;
 }
 
 export async function startServer(services: Services, options: ServerOptions): Promise<RunningServer> {
   const { host, port, trustedProxies = [], sweepSchedule = '* * * * *' } = options;
-  await migrate(services.pool, services.log);
+  await migrate(services.migrationPool, services.log).finally(() => services.migrationPool.end());
 
   const http = await createHttp(services.log, trustedProxies);
   const ctx: Context = {
     ...services,
     db: queryBuilderOn(services.pool),
-    io: createSockets(http.server, services),
+    io: createSocketServer(http.server, services.relayPool, services.log),
     afterCommit: (effect) => effect(),
+    backgroundTasks: new Set(),
   };
 
   await options.extend?.(http);
@@ -50,14 +53,13 @@ export async function startServer(services: Services, options: ServerOptions): P
   );
 
   await http.listen({ host, port });
-  const worker = await startWorker(ctx, AREAS, sweepSchedule);
+  const workers = await startWorkers(ctx, AREAS, sweepSchedule);
 
   const stop = async () => {
-    // Dropping the transport, unlike a disconnect, has each app reconnect to another server.
-    ctx.io.engine.close();
-    await Promise.all([http.close(), worker.stop()]);
+    await Promise.all([drainConnections(http, ctx.io), ...workers.map((worker) => worker.stop())]);
+    await Promise.all(ctx.backgroundTasks);
     await ctx.io.close();
-    await services.pool.end();
+    await Promise.all([closePool(services.pool), closePool(services.relayPool)]);
   };
   return { ctx, port: (http.server.address() as AddressInfo).port, stop };
 }

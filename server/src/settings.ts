@@ -7,7 +7,17 @@ const network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 const shape = {
   DATABASE_URL: address(/^postgres(ql)?$/).describe('a postgres:// address'),
-  HOST: z.string().default('127.0.0.1').describe('the address to listen on'),
+  DATABASE_TIMEOUT_MS: z.coerce
+    .number()
+    .int()
+    .min(1000)
+    .max(3_600_000)
+    .default(10_000)
+    .describe('1000 to 3600000 milliseconds'),
+  HOST: z
+    .union([z.ipv4(), z.ipv6(), z.literal('localhost')])
+    .default('127.0.0.1')
+    .describe('the IP address to listen on'),
   PORT: z.coerce.number().int().min(0).max(65535).default(8080).describe('a port number'),
   PUBLIC_URL: httpAddress.describe('the https:// address at which people reach this server'),
   TRUSTED_PROXIES: z

@@ -49,6 +49,7 @@ export const phoneProved = (phone: string): Alert =>
 
 export const mailFormerAddress: Job<{ to: string }> = {
   name: 'mail-former-address',
+  service: 'mail',
   run: ({ mailer }, { to }) =>
     mailer.send({
       to,

@@ -22,6 +22,7 @@ const resetOf = (email: string): CodeUse => ({ purpose: 'reset', to: email });
  */
 export const mailResetCode: Job<{ email: string; askedAtMs: number }> = {
   name: 'mail-reset-code',
+  service: 'mail',
   run: async (ctx, { email, askedAtMs }) => {
     // After a long mail outage nobody is still waiting for it.
     if (ctx.clock.now().getTime() - askedAtMs > CODE_MINUTES * MINUTE_MS) return;

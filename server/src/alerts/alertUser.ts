@@ -1,6 +1,7 @@
 import { SMS_LENGTH } from '../adapters/kannelSms';
 import type { Context } from '../core/context';
 import { enqueue, type Job } from '../core/jobs';
+import { getQuietHoursDelayMs } from './quietHours';
 
 export interface Alert {
   subject: string;
@@ -36,6 +37,7 @@ const SOMETHING_WAITING = {
 
 export const mailAlert: Job<{ userId: string; alert: Alert }> = {
   name: 'mail-alert',
+  service: 'mail',
   run: async (ctx, { userId, alert }) => {
     const user = await recipient(ctx, userId);
     if (!user?.email || !(user.emailAlerts || alert.essential)) return;
@@ -49,6 +51,7 @@ export const mailAlert: Job<{ userId: string; alert: Alert }> = {
 
 export const textAlert: Job<{ userId: string; sentence: string; path: string }> = {
   name: 'text-alert',
+  service: 'sms',
   run: async (ctx, { userId, sentence, path }) => {
     const user = await recipient(ctx, userId);
     if (!user?.phone || !user.phoneProved || !user.textAlerts) return;
@@ -58,8 +61,10 @@ export const textAlert: Job<{ userId: string; sentence: string; path: string }> 
   },
 };
 
-/** Mail and text go as separate jobs, so an outage of one delays it alone and fails nothing. */
+/** Enqueues the email and the SMS as separate jobs, so an outage of one service does not affect the other. */
 export async function alertUser(ctx: Context, userId: string, alert: Alert): Promise<void> {
   await enqueue(ctx, mailAlert, { userId, alert });
-  if (alert.sms) await enqueue(ctx, textAlert, { userId, sentence: alert.sms, path: alert.path });
+  if (!alert.sms) return;
+  const delayMs = ctx.hasQuietHours ? await getQuietHoursDelayMs(ctx, userId) : 0;
+  await enqueue(ctx, textAlert, { userId, sentence: alert.sms, path: alert.path }, delayMs);
 }

@@ -1,6 +1,7 @@
 import { REBOOKING_WINDOW_DAYS } from '@eight-bells/contract/bookings/rules';
 import { DAY_MS, HOUR_MS } from '@eight-bells/contract/core/time';
 import { type RawBuilder, sql } from 'kysely';
+import { applyQuietHours } from '../alerts/quietHours';
 import { lockCaptain } from '../captains/lockCaptain';
 import { type Context, transact } from '../core/context';
 import { eachDue, type Sweep } from '../core/jobs';
@@ -27,7 +28,7 @@ function defineBookingSweep({ name, buildCondition, handler }: BookingSweepOptio
     name,
     run: async (ctx) =>
       eachDue(await selectDue(ctx).execute(), ({ id, captainId }) =>
-        transact(ctx, async (tx) => {
+        transact(applyQuietHours(ctx), async (tx) => {
           await lockCaptain(tx, captainId);
           if (await selectDue(tx).where('id', '=', id).executeTakeFirst()) await handler(tx, id);
         }),

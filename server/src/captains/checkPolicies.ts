@@ -2,6 +2,7 @@ import { POLICY_REMINDER_DAYS, policyDaysLeft } from '@eight-bells/contract/capt
 import { dayOf, shiftDay } from '@eight-bells/contract/core/time';
 import { sql } from 'kysely';
 import { alertUser } from '../alerts/alertUser';
+import { applyQuietHours } from '../alerts/quietHours';
 import { type Context, transact } from '../core/context';
 import { eachDue, type Sweep } from '../core/jobs';
 import { policyEndedAlert, policyEndingAlert } from './alerts';
@@ -40,6 +41,6 @@ export const checkPolicies: Sweep = {
       .where('policyCheckOn', '<=', latestDate)
       .where('policyCheckOn', '<=', captainToday(ctx))
       .execute();
-    await eachDue(due, ({ userId }) => transact(ctx, (tx) => checkPolicy(tx, userId)));
+    await eachDue(due, ({ userId }) => transact(applyQuietHours(ctx), (tx) => checkPolicy(tx, userId)));
   },
 };

@@ -19,11 +19,15 @@ export interface Viewer {
   isCaptain: boolean;
 }
 
-export type SocketServer = Server<DefaultEventsMap, ServerEvents, DefaultEventsMap, { viewer: Viewer }>;
+export type SocketServer = Server<DefaultEventsMap, ServerEvents, { resync: () => void }, { viewer: Viewer }>;
 
 /** What an entry point hands to the server. */
 export interface Services {
   pool: Pool;
+  /** Carries socket events between servers. It is separate so that a saturated `pool` drops no event. */
+  relayPool: Pool;
+  /** Has no timeouts. `startServer` closes it after the migrations. */
+  migrationPool: Pool;
   clock: Clock;
   log: Logger;
   mailer: Mailer;
@@ -45,6 +49,10 @@ export interface Context extends Services {
   io: SocketServer;
   /** Runs `effect` once the transaction commits, or at once outside one. */
   afterCommit: (effect: () => void) => void;
+  /** Work that can outlive its request. Shutdown waits for it. */
+  backgroundTasks: Set<Promise<void>>;
+  /** Set by `applyQuietHours`. */
+  hasQuietHours?: boolean;
 }
 
 /** Runs `work` in a transaction, or in the caller's if one is open. */

@@ -1,9 +1,13 @@
 import { sql } from 'kysely';
 import type { Context } from './context';
 
+export const MESSAGING_SERVICES = ['mail', 'sms'] as const;
+
 /** Work that follows a change. It is retried until it passes, so it must be safe to run twice. */
 export interface Job<Payload> {
   name: string;
+  /** The service that `run` calls. Each has its own workers, so an unresponsive one delays no other job. */
+  service?: (typeof MESSAGING_SERVICES)[number];
   run: (ctx: Context, payload: Payload) => Promise<void>;
 }
 
@@ -17,10 +21,15 @@ export interface Sweep {
 }
 
 /** Inside a transaction, the job commits with the change that caused it. */
-export async function enqueue<Payload>(ctx: Context, job: Job<Payload>, payload: Payload): Promise<void> {
-  await sql`select 1 from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)`.execute(
-    ctx.db,
-  );
+export async function enqueue<Payload>(
+  ctx: Context,
+  job: Job<Payload>,
+  payload: Payload,
+  delayMs = 0,
+): Promise<void> {
+  await sql`select 1 from graphile_worker.add_job(
+    ${job.name}, ${JSON.stringify(payload)}::json, run_at := now() + ${delayMs} * interval '1 millisecond'
+  )`.execute(ctx.db);
 }
 
 /** Handles every due row, so that one that fails holds up no other, then reports the failures. */

@@ -5,7 +5,7 @@ import { hasZodFastifySchemaValidationErrors, validatorCompiler } from 'fastify-
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
-import { refusalFor } from '../core/fault';
+import { convertToRefusal } from '../core/fault';
 import { invalidFields, Refusal } from '../core/refusal';
 import { CALLER } from './mountRoute';
 
@@ -33,6 +33,7 @@ export async function createHttp(log: Logger, trustedProxies: string[]): Promise
     bodyLimit: LIMITS.bodyKilobytes * 1024,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     requestTimeout: 180_000,
+    return503OnClosing: false,
     frameworkErrors: (_error, _request, reply) => sendRefusal(reply, new Refusal('malformed_request')),
   });
   http.decorateRequest(CALLER, null);
@@ -46,7 +47,7 @@ export async function createHttp(log: Logger, trustedProxies: string[]): Promise
 
   http.setNotFoundHandler((_request, reply) => sendRefusal(reply, new Refusal('not_found')));
   http.setErrorHandler<FastifyError>((error, { method, routeOptions }, reply) =>
-    sendRefusal(reply, badRequest(error) ?? refusalFor(error, log, `${method} ${routeOptions.url}`)),
+    sendRefusal(reply, badRequest(error) ?? convertToRefusal(error, log, `${method} ${routeOptions.url}`)),
   );
   // The route's pattern and never its URL, which can hold a position or a guest link.
   http.addHook('onResponse', ({ method, routeOptions }, reply, done) => {

@@ -1,25 +1,10 @@
-import type { Server as HttpServer } from 'node:http';
-import { LIMITS } from '@eight-bells/contract/core/limits';
 import { EVENT_TABLE } from '@eight-bells/contract/core/live';
-import { createAdapter } from '@socket.io/postgres-adapter';
-import { Server } from 'socket.io';
 import { viewerOf } from '../accounts/sessions';
 import type { EventHandler } from '../core/area';
-import type { Context, Services, SocketServer, Viewer } from '../core/context';
-import { refusalFor } from '../core/fault';
+import type { Context, Viewer } from '../core/context';
+import { convertToRefusal } from '../core/fault';
 import { sessionRoom, userRoom } from '../core/live';
 import { invalidFields, refuse } from '../core/refusal';
-
-export const createSockets = (server: HttpServer, { pool, log }: Services): SocketServer =>
-  new Server(server, {
-    serveClient: false,
-    maxHttpBufferSize: LIMITS.bodyKilobytes * 1024,
-    // A socket signs in by token and never by cookie, so its origin grants nothing.
-    cors: { origin: '*' },
-    adapter: createAdapter(pool, {
-      errorHandler: (err) => log.warn({ err }, 'An event did not reach the other servers'),
-    }),
-  });
 
 async function answerEvent(ctx: Context, viewer: Viewer, { name, answer }: EventHandler, sent: unknown) {
   try {
@@ -32,7 +17,7 @@ async function answerEvent(ctx: Context, viewer: Viewer, { name, answer }: Event
     }
     return reply.parse(await answer(ctx, viewer, data as never));
   } catch (error) {
-    return refusalFor(error, ctx.log, name).reply;
+    return convertToRefusal(error, ctx.log, name).reply;
   }
 }
 
@@ -47,7 +32,7 @@ export function mountEvents(ctx: Context, handlers: readonly EventHandler[]): vo
         socket.data.viewer = viewer;
         next();
       },
-      (error: unknown) => next(new Error(refusalFor(error, ctx.log, 'connect').code)),
+      (error: unknown) => next(new Error(convertToRefusal(error, ctx.log, 'connect').code)),
     );
   });
 

@@ -3,6 +3,7 @@ import { enqueue, type Job } from '../core/jobs';
 
 export const mailOperatorJob: Job<{ to: string; subject: string; text: string }> = {
   name: 'mail-operator',
+  service: 'mail',
   run: (ctx, mail) => ctx.mailer.send(mail),
 };
 

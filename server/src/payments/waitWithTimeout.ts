@@ -7,5 +7,7 @@ import type { Context } from '../core/context';
  */
 export async function waitWithTimeout(ctx: Context, task: Promise<void>, timeoutMs: number): Promise<void> {
   const loggedTask = task.catch((err: unknown) => ctx.log.error({ err }, 'Failed to apply a charge result'));
+  ctx.backgroundTasks.add(loggedTask);
+  void loggedTask.then(() => ctx.backgroundTasks.delete(loggedTask));
   await Promise.race([loggedTask, sleep(timeoutMs, undefined, { ref: false })]);
 }

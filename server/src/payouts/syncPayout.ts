@@ -2,6 +2,7 @@ import { formatDollars } from '@eight-bells/contract/core/money';
 import { DAY_MS } from '@eight-bells/contract/core/time';
 import type { GatewayResult } from '../adapters/gateway';
 import { alertUser } from '../alerts/alertUser';
+import { applyQuietHours } from '../alerts/quietHours';
 import { lockCaptain } from '../captains/lockCaptain';
 import { type Context, transact } from '../core/context';
 import { alertOperators } from '../payments/alertOperators';
@@ -33,7 +34,7 @@ async function markPaid(tx: Context, payout: PayoutRow): Promise<void> {
 async function markFailed(tx: Context, payout: PayoutRow, detail: string): Promise<void> {
   if (payout.status === 'failed') return;
   await updatePayout(tx, payout, { status: 'failed', paidAt: null, nextCheckAt: null, needsOperator: true });
-  await alertUser(tx, payout.captainId, buildFailedAlert(payout));
+  await alertUser(applyQuietHours(tx), payout.captainId, buildFailedAlert(payout));
   await alertOperatorsOfPayout(tx, payout, detail);
 }
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { alertUser } from '../alerts/alertUser';
+import { applyQuietHours } from '../alerts/quietHours';
 import { type Context, transact } from '../core/context';
 import { dateIn } from '../core/harborTime';
 import { eachDue, type Sweep } from '../core/jobs';
@@ -88,5 +89,5 @@ const STEPS = [expireDueOffers, closePastRequests, sendReplyReminders, sendExpir
 
 export const followUpRequests: Sweep = {
   name: 'follow-up-requests',
-  run: (ctx) => eachDue(STEPS, (step) => step(ctx)),
+  run: (ctx) => eachDue(STEPS, (step) => step(applyQuietHours(ctx))),
 };
