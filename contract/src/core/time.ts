@@ -1,14 +1,22 @@
-import { TZDate } from '@date-fns/tz';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** Reads a calendar date, or an instant in the offset that it carries. The device's zone plays no part. */
-function asWritten(value: string): TZDate {
-  const offset = /T.*([+-]\d\d:\d\d)$/.exec(value)?.[1] ?? '+00:00';
-  return new TZDate(Date.parse(value), offset);
+/** The UTC offset written in `value`, or 0 for a calendar date. */
+function parseOffsetMs(value: string): number {
+  const [, sign, hours = 0, minutes = 0] = /T.*([+-])(\d\d):(\d\d)$/.exec(value) ?? [];
+  return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);
+}
+
+/**
+ * The wall-clock time at `timeMs` in the offset of `value`, independent of the device's zone. Not a `TZDate`,
+ * which on Hermes constructs an `Intl.DateTimeFormat` and catches its error for every offset lookup.
+ */
+function getWallClock(value: string, timeMs = Date.parse(value)): Date {
+  return new UTCDateMini(timeMs + parseOffsetMs(value));
 }
 
 const DAY_STYLES = {
@@ -20,11 +28,11 @@ const DAY_STYLES = {
 
 /** Takes a calendar date or an instant. */
 export const formatDay = (value: string, style: keyof typeof DAY_STYLES = 'full'): string =>
-  format(asWritten(value), DAY_STYLES[style]);
+  format(getWallClock(value), DAY_STYLES[style]);
 
 /** "9:00 AM", or "9:00 AM PST" when given the zone's label. */
 export const formatTime = (instant: string, zoneLabel = ''): string =>
-  `${format(asWritten(instant), 'h:mm a')} ${zoneLabel}`.trim();
+  `${format(getWallClock(instant), 'h:mm a')} ${zoneLabel}`.trim();
 
 /** "Sat, Mar 6 at 9:00 AM PST" */
 export const formatMoment = (instant: string, zoneLabel: string, style: keyof typeof DAY_STYLES = 'short') =>
@@ -50,7 +58,7 @@ export const getLocalTime = (instant: string): string => instant.slice(11, 16);
 
 /** The calendar date at `nowMs`, in the offset that `instant` carries. */
 export const todayBeside = (instant: string, nowMs: number): string =>
-  format(new TZDate(nowMs, asWritten(instant).timeZone), 'yyyy-MM-dd');
+  format(getWallClock(instant, nowMs), 'yyyy-MM-dd');
 
 export const shiftDay = (date: string, days: number): string =>
   dayOf(new Date(Date.parse(date) + days * DAY_MS).toISOString());
