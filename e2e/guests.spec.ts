@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { bookingRoutes } from '@eight-bells/contract/bookings/routes';
 import ICAL from 'ical.js';
 import { seedSharedBooking } from '../dev/given/guests';
@@ -68,11 +69,13 @@ test('each change offers a message for the guests', async ({ world, openApp }) =
   expect(await sendGuestMessage()).toContain('has been canceled');
 });
 
-test('Add to calendar shares a file that ical.js parses', async ({ world, openApp }) => {
+test('Add to calendar downloads a file that ical.js parses', async ({ world, openApp }) => {
   const { id, family, startTime } = await seedBooking(world.ctx);
   const app = await openApp({ as: family, path: `/bookings/${id}` });
+  const download = app.waitForEvent('download');
   await clickButton(app, 'Add to calendar');
-  const calendar = new ICAL.Component(ICAL.parse((await waitForShare(app)).text));
+  const fileText = await readFile(await (await download).path(), 'utf8');
+  const calendar = new ICAL.Component(ICAL.parse(fileText));
   expect(new ICAL.Event(calendar.getFirstSubcomponent('vevent')).startDate.toJSDate()).toEqual(
     new Date(startTime),
   );

@@ -80,7 +80,7 @@ export function fakeDevice() {
     },
     keptFiles: fakeKeptFiles(),
     reminders: { ...allowed(), replaceAll: answering(), onOpened: jest.fn(() => () => {}) },
-    sharing: { shareText: answering(), shareFile: answering() },
+    sharing: { shareText: answering() },
     openSettings: answering(),
     MapSurface: FakeMap,
   } satisfies Device;

@@ -7,12 +7,4 @@ export const sharing: Sharing = {
     (testControls().shared ??= []).push({ text });
     await setStringAsync(text);
   },
-  shareFile(file) {
-    (testControls().shared ??= []).push(file);
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([file.text], { type: file.mimeType }));
-    link.download = file.name;
-    link.click();
-    return Promise.resolve();
-  },
 };

@@ -12,7 +12,7 @@ interface TestControls {
   /** The system text size multiplier, reported to the app at the next resize event. */
   fontScale?: number;
 
-  shared?: { text: string; name?: string; mimeType?: string }[];
+  shared?: { text: string }[];
   reminders?: Reminder[];
   settingsOpened?: number;
   crashes?: string[];

@@ -78,7 +78,6 @@ export interface Reminders {
 
 export interface Sharing {
   shareText: (text: string) => Promise<void>;
-  shareFile: (file: { name: string; mimeType: string; text: string }) => Promise<void>;
 }
 
 /** Everything that differs by where the app runs. An entry point hands it to `App`. */

@@ -31,12 +31,20 @@ export const guestRoutes = defineRoutes({
     access: 'party',
     params: idParams,
   },
-  readCalendarFile: {
-    method: 'GET',
-    path: '/bookings/:id/calendar.ics',
-    summary: 'The booking as an iCalendar file',
+  createCalendarLink: {
+    method: 'POST',
+    path: '/bookings/:id/calendar-link',
+    summary: "Create a short-lived link to the booking's iCalendar file",
     access: 'party',
     params: idParams,
+    response: z.object({ url: z.string() }),
+  },
+  readCalendarFile: {
+    method: 'GET',
+    path: '/trip/:token/eight-bells.ics',
+    summary: 'The iCalendar file behind a short-lived link',
+    access: 'public',
+    params: tokenParams,
     produces: CALENDAR_MEDIA_TYPE,
   },
   readPage: {

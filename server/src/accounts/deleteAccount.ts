@@ -8,6 +8,7 @@ import { announceChange } from '../core/live';
 import { refuse } from '../core/refusal';
 import { eraseDisputeDescriptions } from '../disputes/eraseDisputeDescriptions';
 import { deleteUnusedPayoutAccount } from '../payouts/payoutAccount';
+import { deleteCalendarLinks } from '../guests/calendarLinks';
 import { deleteGuestLinks } from '../guests/guestLinks';
 import { deletePhotosOf } from '../photos/photos';
 import { deletePlanningData } from '../planning/deletePlanningData';
@@ -35,6 +36,7 @@ const FORGET: ((tx: Context, userId: string) => Promise<unknown>)[] = [
   forgetCaptain,
   deleteChecklists,
   deleteGuestLinks,
+  deleteCalendarLinks,
   deletePhotosOf,
   forgetDetails,
   // These two require `deletedAt`, which `forgetDetails` sets.

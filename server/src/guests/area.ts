@@ -1,11 +1,11 @@
 import { guestRoutes } from '@eight-bells/contract/guests/routes';
 import { getTripStatus, isClosedToGuests } from '@eight-bells/contract/guests/tripSummary';
 import type { FastifyReply } from 'fastify';
-import { readBooking } from '../bookings/readBooking';
 import { type Area, serve } from '../core/area';
 import { refuse } from '../core/refusal';
 import { getPhotoId, photoBytes } from '../photos/photos';
 import { buildCalendarFile } from './calendarFile';
+import { createCalendarLink, readLinkedCalendarFile } from './calendarLinks';
 import { buildGuestUrl, createGuestLink, findGuestLink, readGuestUrl, revokeGuestLink } from './guestLinks';
 import { renderClosedPage } from './page/closedPage';
 import { renderGuestPage } from './page/guestPage';
@@ -29,9 +29,14 @@ export const guestsArea: Area = {
     serve(guestRoutes.revokeLink, (ctx, { viewer, params }) =>
       revokeGuestLink(ctx, viewer.userId, params.id),
     ),
-    serve(guestRoutes.readCalendarFile, async (ctx, { viewer, params }) =>
-      buildCalendarFile(await readBooking(ctx, viewer.userId, params.id), ctx.clock.now()),
-    ),
+    serve(guestRoutes.createCalendarLink, async (ctx, { viewer, params }) => ({
+      url: await createCalendarLink(ctx, viewer.userId, params.id),
+    })),
+
+    serve(guestRoutes.readCalendarFile, (ctx, { params, reply }) => {
+      setGuestHeaders(reply);
+      return readLinkedCalendarFile(ctx, params.token);
+    }),
 
     serve(guestRoutes.readPage, async (ctx, { params, reply }) => {
       setGuestHeaders(reply);

@@ -51,15 +51,20 @@ describe.each([
 
 test.each(['family', 'captain'])("the file that the %s downloads has the feed's UID", async (role) => {
   const booking = await seedSharedBooking(world.ctx);
-  const response = await world.send(booking[role], guestRoutes.readCalendarFile, {
-    params: { id: booking.id },
-  });
+  const { url } = await callAs(role, booking, guestRoutes.createCalendarLink);
+  const response = await fetch(url);
   expect(parseEvent(await response.text()).uid).toBe((await fetchFeedEvent(booking)).uid);
 });
 
-test('another user cannot download the file', async () => {
+test('a calendar link expires after 10 minutes', async () => {
+  const { url } = await callAs('family', await seedSharedBooking(world.ctx), guestRoutes.createCalendarLink);
+  world.clock.advance(10 * 60_000);
+  expect((await fetch(url)).status).toBe(404);
+});
+
+test('another user cannot create a calendar link', async () => {
   const { id } = await seedSharedBooking(world.ctx);
-  const response = await world.send(await givenPerson(world.ctx), guestRoutes.readCalendarFile, {
+  const response = await world.send(await givenPerson(world.ctx), guestRoutes.createCalendarLink, {
     params: { id },
   });
   expect(response.status).toBe(404);

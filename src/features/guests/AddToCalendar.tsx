@@ -1,21 +1,21 @@
 import type { Booking } from '@eight-bells/contract/bookings/booking';
 import { guestRoutes } from '@eight-bells/contract/guests/routes';
 import { useMutation } from '@tanstack/react-query';
+import { openURL } from 'expo-linking';
 import { t } from '../../i18n/t';
 import { runtime } from '../../services/runtime';
 import { ListRow } from '../../ui/ListRow';
 import { showFailure } from './showFailure';
 
-/** Always downloads the file, because a cached one could put an outdated time in the calendar. */
-async function shareCalendarFile(bookingId: string): Promise<void> {
-  const { api, device } = runtime();
-  const text = await api.call(guestRoutes.readCalendarFile, { params: { id: bookingId } });
-  await device.sharing.shareFile({ name: 'eight-bells.ics', mimeType: 'text/calendar', text });
+/** Opens the file in the browser, which hands it to the calendar app. A share sheet does not list that app. */
+async function openCalendarFile(bookingId: string): Promise<void> {
+  const { url } = await runtime().api.call(guestRoutes.createCalendarLink, { params: { id: bookingId } });
+  await openURL(url);
 }
 
 /** A single row, for a `RowGroup`. */
 export function AddToCalendar({ booking }: { booking: Booking }) {
-  const { mutate, isPending } = useMutation({ mutationFn: shareCalendarFile, onError: showFailure });
+  const { mutate, isPending } = useMutation({ mutationFn: openCalendarFile, onError: showFailure });
   return (
     <ListRow
       icon="event"
