@@ -1,7 +1,11 @@
 import type { Route } from '@eight-bells/contract/core/route';
 import { type ErrorCode, ERRORS } from '@eight-bells/contract/errors';
 import axios, { AxiosError, CanceledError, type InternalAxiosRequestConfig } from 'axios';
+import { Platform } from 'react-native';
 import { network } from './fakeNetwork';
+
+// React Native's Android networking module does not flag OkHttp's call timeout as a timeout.
+const TIMEOUT_ERROR_CODE = Platform.OS === 'android' ? AxiosError.ERR_NETWORK : AxiosError.ETIMEDOUT;
 
 /** A route, and its reply or a function from the call to its reply. */
 export type Replies = [Route, unknown][];
@@ -64,7 +68,7 @@ export function fakeServer(initialReplies: Replies) {
   axios.defaults.adapter = (config) =>
     new Promise((resolve, reject) => {
       if (network.reach !== 'online') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
-      setTimeout(() => reject(new AxiosError('Timeout exceeded', AxiosError.ETIMEDOUT)), config.timeout);
+      setTimeout(() => reject(new AxiosError('Timeout exceeded', TIMEOUT_ERROR_CODE)), config.timeout);
       config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
       respond(config).then(resolve, reject);
     });

@@ -5,8 +5,8 @@ import { CallFailure } from './callFailure';
 import type { KeptFiles } from './device';
 import { noteServerDate } from './serverClock';
 
-const CALL_LIMIT_MS = 15_000;
-const UPLOAD_LIMIT_MS = 180_000;
+const CALL_TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 180_000;
 
 export interface ApiSettings {
   baseUrl: string;
@@ -55,7 +55,7 @@ function readReply({ status, data, headers }: AxiosResponse<unknown>): unknown {
 export function createApi({ baseUrl, keptFiles, getToken, onSignedOut, hasNetwork, watch }: ApiSettings) {
   const http = create({
     baseURL: baseUrl,
-    timeout: CALL_LIMIT_MS,
+    timeout: CALL_TIMEOUT_MS,
     validateStatus: null,
     // A marina's Wi-Fi sign-in page must not pass for a reply.
     transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
@@ -66,22 +66,25 @@ export function createApi({ baseUrl, keptFiles, getToken, onSignedOut, hasNetwor
     return token ? { Authorization: `Bearer ${token}` } : {};
   }
 
-  async function send(route: Route, { params, query, body }: CallParts, config: AxiosRequestConfig) {
+  async function sendRequest(route: Route, { params, query, body }: CallParts, config: AxiosRequestConfig) {
     const token = getToken();
+    const deadlineMs = Date.now() + (config.timeout ?? CALL_TIMEOUT_MS);
     try {
       const response = await http.request<unknown>({
         method: route.method,
         url: fillPath(route, params),
         params: query,
         data: body,
-        responseType: route.produces ? 'text' : 'json',
+        responseType: 'json',
         ...config,
         headers: { ...authHeaders(), ...config.headers },
       });
       return readReply(response);
     } catch (error) {
       if (error instanceof AxiosError && !isCancel(error as unknown)) {
-        if (error.code === AxiosError.ETIMEDOUT) throw new CallFailure('timedOut');
+        // React Native on Android reports an expired `timeout` as a plain network error.
+        if (error.code === AxiosError.ETIMEDOUT || Date.now() >= deadlineMs)
+          throw new CallFailure('timedOut');
         throw new CallFailure((await hasNetwork()) ? 'unreachable' : 'offline');
       }
       // A late refusal of an earlier token must not end a newer sign-in.
@@ -95,7 +98,7 @@ export function createApi({ baseUrl, keptFiles, getToken, onSignedOut, hasNetwor
     /** Rejects with a `CallFailure`. */
     call: <R extends Route>(route: R, input: RouteInput<R>, { signal, idempotencyKey }: CallOptions = {}) => {
       const parts: CallParts = input as object;
-      const reply = send(route, parts, {
+      const reply = sendRequest(route, parts, {
         signal,
         headers: {
           'Idempotency-Key': idempotencyKey,
@@ -115,11 +118,11 @@ export function createApi({ baseUrl, keptFiles, getToken, onSignedOut, hasNetwor
     ) => {
       const form = new FormData();
       await keptFiles.appendTo(form, 'photo', keptName);
-      const reply = await send(route, input as object, {
+      const reply = await sendRequest(route, input as object, {
         data: form,
         // The platform adds the boundary.
         headers: { 'Content-Type': 'multipart/form-data' },
-        timeout: UPLOAD_LIMIT_MS,
+        timeout: UPLOAD_TIMEOUT_MS,
         signal,
         onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(progress, 1)),
       });
