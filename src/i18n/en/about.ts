@@ -17,27 +17,27 @@ export const about = {
     intro: 'We keep only what is needed to plan a trip. We do not sell it, and we show no advertising.',
     kept: {
       title: 'What we keep',
-      body: 'Your name, email address and phone number, and the requests, messages, photos, bookings and orders you make, with their shipping addresses. For captains, we also keep boats, license and insurance details.',
+      body: 'Your name, email address and phone number, and your requests, messages, photos, bookings, checklists, problem reports and orders, with their shipping addresses. A request includes any mobility needs you describe. For captains, we also keep boats, license and insurance details, payouts and the address on the bank account.',
     },
     seen: {
       title: 'Who sees it',
-      body: 'A captain you write to sees your name, request and messages. Phone numbers are shared once a trip is booked. Anyone you send a guest link to sees the time and meeting point. Eight Bells support checks captains’ documents, handles bookings and orders, and can read a conversation when a problem is reported.',
+      body: 'A captain you write to sees your name, request and messages. Each of you sees when the other has read a message. Phone numbers are shared once a trip is booked. A captain’s name and boats are public. Anyone with your guest link sees who the trip is in memory of, the time, the meeting point and how to reach the captain. Eight Bells support checks captains’ documents, handles bookings and orders, and can read a conversation when a problem is reported.',
     },
     cards: {
       title: 'Cards and bank accounts',
-      body: 'Card and bank account numbers pass through our server to our payment processor. We never store the full numbers.',
+      body: 'Card and bank account numbers pass through our server to our payment processor. We keep no card number, and only the last four digits of a bank account.',
     },
     location: {
       title: 'Your location',
-      body: 'If you choose “Near me,” your position is used for that search and is not stored. Location data is removed from the photos you upload.',
+      body: 'If you choose “Near me,” your position is rounded to about half a mile, used for that search and not stored. Location data is removed from the photos you upload.',
     },
     others: {
       title: 'Other companies',
-      body: 'Google draws the maps, and receives crash reports through Firebase Crashlytics. A report describes the fault and your device, without your name or messages. Email and phone carriers deliver our codes and alerts.',
+      body: 'Google draws the maps, so it learns the area you view and details of your device. It also receives crash reports through Firebase Crashlytics. A report describes the fault and your device, without your name or messages. Email and phone carriers deliver our codes and alerts.',
     },
     choices: {
       title: 'Your choices',
-      body: 'In Profile you can change your details, switch alerts off or delete your account. Deleting removes your personal details, messages, documents and photos. Records of payments are kept. Signing out removes what is saved on this device.',
+      body: 'In Profile you can change your details, switch alerts off or delete your account. Deleting removes your personal details, messages, documents and photos. Records of bookings, orders and payments are kept. So is what we need to finish an order, a payout or a problem report, until it is finished. Signing out removes what is saved on this device.',
     },
   },
   terms: {
