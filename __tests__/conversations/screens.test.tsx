@@ -6,6 +6,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { readOptions } from '../../src/services/reads';
 import { runtime } from '../../src/services/runtime';
 import { beginSession, endSession, suspendSession } from '../../src/store/signIn';
+import { TAB_ROLE } from '../../src/ui/tabRoles';
 import { NO_ANSWER, page, refusal } from '../support/fakeServer';
 import { CAPTAIN, FAMILY, sessionOf } from '../support/people';
 import { renderApp, settle } from '../support/renderApp';
@@ -216,7 +217,7 @@ test('the Inbox tab and the mode switch show their unread counts', async () => {
     link: '/inbox',
     replies: buildReplies(undefined, { role: 'captain' }),
   });
-  expect(screen.getByRole('tab', { name: 'Inbox, 3' })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Inbox, 3' })).toBeOnTheScreen();
   await pressButton('Profile, 1');
-  expect(screen.getByRole('tab', { name: /Family.*, 1/ })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: /Family.*, 1/ })).toBeOnTheScreen();
 });

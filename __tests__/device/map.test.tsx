@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef, useState } from 'react';
 import { Platform, Text } from 'react-native';
@@ -95,6 +96,34 @@ test('a pin is drawn again only for a moment after it changes', () => {
   }
   expect(nativeCalls.redraw).toHaveBeenCalledTimes(Platform.OS === 'android' ? 4 : 0);
   expect(marker().children[0].props.collapsable).toBe(false);
+});
+
+test('a new pin is appended after the pins already on the map', () => {
+  const buildPins = (ids) => ids.map((id) => ({ ...SAN_DIEGO, id, label: id, content: null }));
+  render(<GoogleMap {...base} pins={buildPins(['a', 'b', 'c'])} />);
+  screen.rerender(<GoogleMap {...base} pins={buildPins(['new', 'c', 'a'])} />);
+  expect(screen.getAllByTestId('marker').map(({ props }) => props.title)).toEqual(['a', 'c', 'new']);
+});
+
+describe('a map that is not visible', () => {
+  afterEach(() => act(() => focusManager.setFocused(true)));
+
+  test('is unmounted on Android only', () => {
+    render(<GoogleMap {...base} />);
+    act(() => focusManager.setFocused(false));
+    expect(screen.queryAllByTestId('map')).toHaveLength(Platform.OS === 'android' ? 0 : 1);
+  });
+
+  test('is remounted on Android at the region where it was left', () => {
+    const region = { latitude: 60, longitude: -149, latitudeDelta: 1, longitudeDelta: 2 };
+    render(<GoogleMap {...base} />);
+    fireEvent(map(), 'regionChangeComplete', region, { isGesture: true });
+    act(() => focusManager.setFocused(false));
+    act(() => focusManager.setFocused(true));
+    expect(map().props.initialRegion.latitude).toBe(
+      Platform.OS === 'android' ? region.latitude : LOWER_48.lat,
+    );
+  });
 });
 
 test('a place’s map is one named picture that the page scrolls over, and follows a changed place', () => {

@@ -15,7 +15,7 @@ import { Sheet } from '../../src/ui/Sheet';
 import { Stepper } from '../../src/ui/Stepper';
 import { TwoPanes } from '../../src/ui/TwoPanes';
 import { Words } from '../../src/ui/Words';
-import { press, show, wait } from './show';
+import { press, pushScreen, show, wait } from './show';
 
 test('a busy button and a stepper at its limit ignore presses', async () => {
   const acted = jest.fn();
@@ -60,6 +60,16 @@ test('an open sheet takes the reading focus, and shows banners and questions fro
 
   fireEvent(sheet, 'requestClose');
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet is hidden while its screen is covered, and returns with its text', async () => {
+  await show(<NoteSheet title="Decline?" noteLabel="Note" confirmLabel="Decline" onClose={jest.fn()} />);
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Too early');
+  await pushScreen();
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+  await press('Back');
+  await wait(500);
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Too early');
 });
 
 test('a note outlives a failed try, and goes with the next', async () => {

@@ -44,8 +44,9 @@ test('a refused amount is explained and spoken, and a corrected one is saved as 
   type('1.250,00');
   await press('Save');
   expect(await screen.findByRole('alert')).toHaveTextContent(/Write the amount like/);
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
     expect.stringMatching(/^Answer: Write/),
+    { queue: true },
   );
   expect(screen.getByLabelText('Answer')).toHaveDisplayValue('1.250,00');
 

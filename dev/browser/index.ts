@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { Dimensions } from 'react-native';
 import { App } from '../../App';
 import type { Device } from '../../src/services/device';
+import { installAccessibilityStandIns } from './accessibility';
 import { apiUrl } from './apiUrl';
 import { Chart } from './chart/Chart';
 import { crashReports } from './crashReports';
@@ -39,5 +40,7 @@ document.adoptedStyleSheets.push(styleSheet);
 Dimensions.addEventListener('change', (dimensions) => {
   dimensions.window.fontScale = testControls().fontScale ?? 1;
 });
+
+installAccessibilityStandIns();
 
 registerRootComponent(() => createElement(App, { device, apiUrl }));

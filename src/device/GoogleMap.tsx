@@ -1,12 +1,13 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { MapRegion, MapSurfaceProps } from '../services/mapSurface';
+import { useIsScreenVisible } from '../hooks/useIsScreenVisible';
+import type { MapPin, MapRegion, MapSurfaceProps } from '../services/mapSurface';
 import { GoogleMapPin } from './GoogleMapPin';
 import { mapStyle } from './mapStyle';
 
-const GLIDE_MS = 350;
+const MOVE_DURATION_MS = 350;
 
 const toGoogle = ({ lat, lng, latSpan, lngSpan }: MapRegion): Region => ({
   latitude: lat,
@@ -23,36 +24,57 @@ const fromGoogle = ({ latitude, longitude, latitudeDelta, longitudeDelta }: Regi
   lngSpan: longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta,
 });
 
-export function GoogleMap({
-  ref,
+/**
+ * Keeps the pins already on the map in their order and appends new ones. On Android, react-native-maps 1.27
+ * overwrites the marker at an insertion index, which leaves that marker on the map permanently.
+ */
+function useAppendOnlyOrder(pins: MapPin[]): MapPin[] {
+  const [previousIds, setPreviousIds] = useState<string[]>([]);
+  const pinsById = new Map(pins.map((pin) => [pin.id, pin]));
+  const ids = [...new Set([...previousIds.filter((id) => pinsById.has(id)), ...pinsById.keys()])];
+  if (ids.join() !== previousIds.join()) setPreviousIds(ids);
+  return ids.flatMap((id) => pinsById.get(id) ?? []);
+}
+
+interface NativeMapProps extends Omit<MapSurfaceProps, 'ref'> {
+  /** A requested move, which stays pending until `onMoveStarted` is called. */
+  pendingRegion: MapRegion | undefined;
+  onMoveStarted: () => void;
+}
+
+function NativeMap({
   label,
   initialRegion,
   pins,
   isDark,
   still = false,
+  pendingRegion,
+  onMoveStarted,
   onRegionSettled,
   onPress,
-}: MapSurfaceProps) {
-  const map = useRef<MapView>(null);
-  const glideMs = useReducedMotion() ? 0 : GLIDE_MS;
+}: NativeMapProps) {
+  const mapRef = useRef<MapView>(null);
+  const durationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
+  const orderedPins = useAppendOnlyOrder(pins);
+  const [regionAtMount] = useState(() => toGoogle(initialRegion));
   const [isReady, setReady] = useState(false);
-  const [destination, setDestination] = useState<Region>();
 
-  // The native map drops a move that comes before it is ready.
-  useImperativeHandle(ref, () => ({ moveTo: (region) => setDestination(toGoogle(region)) }), []);
+  // The native map ignores a move until it is ready.
   useEffect(() => {
-    if (isReady && destination) map.current?.animateToRegion(destination, glideMs);
-  }, [isReady, destination, glideMs]);
+    if (!isReady || !pendingRegion) return;
+    mapRef.current?.animateToRegion(toGoogle(pendingRegion), durationMs);
+    onMoveStarted();
+  }, [isReady, pendingRegion, durationMs, onMoveStarted]);
 
-  const asPicture: ViewProps = { accessible: true, role: 'img', 'aria-label': label, pointerEvents: 'none' };
+  const imageProps: ViewProps = { accessible: true, role: 'img', 'aria-label': label, pointerEvents: 'none' };
   return (
-    <View style={StyleSheet.absoluteFill} {...(still && asPicture)}>
+    <View style={StyleSheet.absoluteFill} {...(still && imageProps)}>
       <MapView
-        ref={map}
+        ref={mapRef}
         provider={PROVIDER_GOOGLE}
         style={StyleSheet.absoluteFill}
         accessibilityLabel={still ? undefined : label}
-        initialRegion={toGoogle(initialRegion)}
+        initialRegion={regionAtMount}
         // Google's own dark scheme is fixed when the map is made, so our style carries the theme.
         userInterfaceStyle="light"
         customMapStyle={mapStyle(isDark)}
@@ -70,10 +92,32 @@ export function GoogleMap({
           if (action !== 'marker-press') onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
         }}
       >
-        {pins.map((pin) => (
+        {orderedPins.map((pin) => (
           <GoogleMapPin key={pin.id} {...pin} />
         ))}
       </MapView>
     </View>
+  );
+}
+
+export function GoogleMap({ ref, initialRegion, onRegionSettled, ...mapProps }: MapSurfaceProps) {
+  const isVisible = useIsScreenVisible();
+  const [settledRegion, setSettledRegion] = useState(initialRegion);
+  const [pendingRegion, setPendingRegion] = useState<MapRegion>();
+  useImperativeHandle(ref, () => ({ moveTo: setPendingRegion }), []);
+
+  // A detached or paused Android map loses track of the markers that are added or removed meanwhile.
+  if (Platform.OS === 'android' && !isVisible && !mapProps.still) return null;
+  return (
+    <NativeMap
+      {...mapProps}
+      initialRegion={settledRegion}
+      pendingRegion={pendingRegion}
+      onMoveStarted={() => setPendingRegion(undefined)}
+      onRegionSettled={(region, isGesture) => {
+        setSettledRegion(region);
+        onRegionSettled?.(region, isGesture);
+      }}
+    />
   );
 }

@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceText } from '../lib/screenReader';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
-/** Has VoiceOver and TalkBack speak `text` whenever it changes. A live region would reach Android alone. */
+/** Announces `text` whenever it changes. Covered screens and inactive tabs stay mounted, and announce nothing. */
 export function useAnnouncement(text: string | undefined): void {
+  const isFocused = useIsScreenFocused();
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (text && isFocused) announceText(text);
+  }, [text, isFocused]);
 }

@@ -5,12 +5,14 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { t } from '../i18n/t';
 import type { StackParams } from '../lib/screenParams';
 import { useIsSignedIn } from '../store/session';
 import type { Palette } from '../theme/palettes';
 import { usePalette } from '../theme/ThemeProvider';
+import { cancelConfirmation } from '../ui/confirm';
 import { linking } from './linking';
 import { ModeTabs } from './ModeTabs';
 import { ReminderLinks } from './ReminderLinks';
@@ -35,8 +37,18 @@ export function AppNavigation({ startAtHome }: { startAtHome: boolean }) {
   const palette = usePalette();
   const theme = useMemo(() => themeOf(palette), [palette]);
   const navigation = useNavigationContainerRef<StackParams>();
-  const steer = useSignInDetour(navigation);
+  const redirectForSignIn = useSignInDetour(navigation);
   const isSignedIn = useIsSignedIn();
+  const isMotionReduced = useReducedMotion();
+  const lastRouteKey = useRef<string>(undefined);
+
+  function handleStateChange(): void {
+    const routeKey = navigation.getCurrentRoute()?.key;
+    // A link can open a screen while the previous one awaits a confirmation.
+    if (routeKey !== lastRouteKey.current) cancelConfirmation();
+    lastRouteKey.current = routeKey;
+    redirectForSignIn();
+  }
 
   return (
     <NavigationContainer
@@ -45,10 +57,17 @@ export function AppNavigation({ startAtHome }: { startAtHome: boolean }) {
       linking={linking}
       initialState={startAtHome ? HOME : undefined}
       documentTitle={documentTitle}
-      onReady={steer}
-      onStateChange={steer}
+      onReady={handleStateChange}
+      onStateChange={handleStateChange}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          // From iOS 26 a swipe anywhere goes back by default, which competes with panning a map.
+          fullScreenGestureEnabled: false,
+        }}
+      >
         <Stack.Screen name="Tabs" component={ModeTabs} />
         {SCREENS.map((screen) => (
           <Stack.Screen

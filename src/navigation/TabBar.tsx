@@ -1,6 +1,6 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import { Platform, View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import { t } from '../i18n/t';
 import { useBadges } from '../store/badges';
@@ -9,15 +9,10 @@ import { themedStyles } from '../theme/themedStyles';
 import { corner, size, space, stroke, textGrowth } from '../theme/tokens';
 import { CountBubble } from '../ui/CountBubble';
 import { Glyph } from '../ui/Glyph';
+import { TAB_LIST_PROPS, TAB_ROLE } from '../ui/tabRoles';
 import { Tappable } from '../ui/Tappable';
 import { Words } from '../ui/Words';
 import { type Tab, tabsOf } from './tabPlan';
-
-// VoiceOver says "tab, 2 of 5" only inside iOS's own tab bar trait, which no ARIA role gives.
-const BAR_ROLE = Platform.select<ViewProps>({
-  ios: { accessibilityRole: 'tabbar' },
-  default: { role: 'tablist' },
-});
 
 function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; onPress: () => void }) {
   const styles = useStyles();
@@ -27,7 +22,7 @@ function TabButton({ tab, isActive, onPress }: { tab: Tab; isActive: boolean; on
   const tone = isActive ? 'accent' : 'soft';
   return (
     <Tappable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isActive}
       aria-label={count > 0 ? t('ui.withCount', { label, count }) : label}
       accessibilityShowsLargeContentViewer
@@ -64,7 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View {...BAR_ROLE} style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} style={styles.tabs}>
         {tabs.map((tab) => (
           <TabButton
             key={tab.name}

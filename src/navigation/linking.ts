@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import type { StackParams } from '../lib/screenParams';
 import { SCREENS } from './screenPlan';
 import { TABS } from './tabPlan';
@@ -8,6 +9,8 @@ const pathsOf = (places: { name: string; path?: string }[]) =>
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['eightbells://'],
+  // The default discards the link after 150 ms, which a cold start on a slow phone can exceed.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // Puts the tabs under a linked screen, so that Back has somewhere to go.
     initialRouteName: 'Tabs',

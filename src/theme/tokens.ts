@@ -26,7 +26,7 @@ export const size = {
   sidePane: 380,
 } as const;
 
-export const breakpoint = { tablet: 600, twoPanes: 760 } as const;
+export const breakpoint = { tablet: 600, twoPanes: 760, typingAreaHeight: 280 } as const;
 
 export const photoShape = 3 / 2;
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 export interface ClearModalProps {
@@ -9,8 +9,8 @@ export interface ClearModalProps {
   children: ReactNode;
 }
 
-/** A see-through native modal that reaches every edge and turns with the device. */
-export function ClearModal({ label, onClose, covered, children }: ClearModalProps & { covered?: boolean }) {
+/** A transparent, edge-to-edge native modal that supports every orientation. */
+export function ClearModal({ label, onClose, children }: ClearModalProps) {
   return (
     <Modal
       transparent
@@ -18,12 +18,10 @@ export function ClearModal({ label, onClose, covered, children }: ClearModalProp
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
-      // On a phone the modal in front is this one's descendant, and the system hides what it covers.
-      aria-hidden={Platform.select({ web: covered })}
       onRequestClose={onClose}
     >
       <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
-        {/* The page behind may have used up an inset that a modal must still keep clear of. */}
+        {/* The connection banner and the panes override the insets, so a modal measures its own. */}
         <SafeAreaProvider>{children}</SafeAreaProvider>
       </View>
     </Modal>

@@ -7,7 +7,8 @@ import {
   useImperativeHandle,
   useRef,
 } from 'react';
-import { type ScrollView, View } from 'react-native';
+import { type ScrollView, type Text, View } from 'react-native';
+import { moveScreenReaderFocus } from '../lib/screenReader';
 import { space } from '../theme/tokens';
 
 export interface Focusable {
@@ -19,20 +20,28 @@ export const ScrollerContext = createContext<
   { scroller: RefObject<Pick<ScrollView, 'scrollTo'> | null>; content: RefObject<View | null> } | undefined
 >(undefined);
 
-/** A form focuses its first wrong field. One that takes no cursor answers by scrolling into view. */
-export function FieldAnchor({ ref, children }: { ref?: Ref<Focusable>; children: ReactNode }) {
-  const around = use(ScrollerContext);
-  const field = useRef<View>(null);
+interface FieldAnchorProps {
+  ref?: Ref<Focusable>;
+  /** The text that takes the screen reader's focus. */
+  labelRef?: RefObject<Text | null>;
+  children: ReactNode;
+}
+
+/** Implements `focus` for a field without a text input, by scrolling it into view. */
+export function FieldAnchor({ ref, labelRef, children }: FieldAnchorProps) {
+  const scrollContext = use(ScrollerContext);
+  const fieldRef = useRef<View>(null);
   useImperativeHandle(ref, () => ({
     focus() {
-      if (!around?.content.current) return;
-      field.current?.measureLayout(around.content.current, (_left, top) =>
-        around.scroller.current?.scrollTo({ y: Math.max(top - space.lg, 0), animated: false }),
+      moveScreenReaderFocus(labelRef?.current);
+      if (!scrollContext?.content.current) return;
+      fieldRef.current?.measureLayout(scrollContext.content.current, (_left, top) =>
+        scrollContext.scroller.current?.scrollTo({ y: Math.max(top - space.lg, 0), animated: false }),
       );
     },
   }));
   return (
-    <View ref={field} collapsable={false} style={{ gap: space.sm }}>
+    <View ref={fieldRef} collapsable={false} style={{ gap: space.sm }}>
       {children}
     </View>
   );

@@ -1,4 +1,5 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useRef } from 'react';
+import type { Text } from 'react-native';
 import { t } from '../i18n/t';
 import { FieldAnchor, type Focusable } from './FieldAnchor';
 import { FieldError } from './FieldError';
@@ -26,11 +27,14 @@ export function FieldFrame({
   ref,
   children,
 }: FieldFrameProps & { children: ReactNode }) {
+  const labelRef = useRef<Text>(null);
   return (
-    <FieldAnchor ref={ref}>
+    <FieldAnchor ref={ref} labelRef={labelRef}>
       <Stack gap="hair">
         <Row spread align="baseline">
-          <Words kind="strong">{label}</Words>
+          <Words ref={labelRef} kind="strong">
+            {label}
+          </Words>
           {optional && (
             <Words kind="detail" tone="soft" style={{ flexShrink: 0 }}>
               {t('ui.field.optional')}

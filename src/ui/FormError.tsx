@@ -1,10 +1,8 @@
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { describeFailure } from '../services/failure';
 import { StatusPanel } from './StatusPanel';
 
 /** Why a save failed. Shows nothing while `error` is empty. */
 export function FormError({ error }: { error: unknown }) {
   const reason = error ? describeFailure(error) : undefined;
-  useAnnouncement(reason);
   return reason ? <StatusPanel role="alert" tone="danger" body={reason} /> : null;
 }

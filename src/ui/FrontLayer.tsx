@@ -1,20 +1,30 @@
+import { useEffect, useState } from 'react';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { ClearModal, type ClearModalProps } from './ClearModal';
-import { useQuestion } from './confirm';
 import { ConfirmHost } from './ConfirmHost';
-import { useIsInFront, useLayer } from './layers';
+import { afterDismissal, useLayer } from './layers';
 import { NoticeHost } from './NoticeHost';
 
-/** A modal that takes over the app's questions and banners while it is in front. */
-export function FrontLayer({ children, ...modal }: ClearModalProps) {
+function PresentedLayer({ children, ...modalProps }: ClearModalProps) {
   const { id, ready } = useLayer();
-  const inFront = useIsInFront(id);
-  const asking = useQuestion((state) => state.question !== undefined);
   if (!ready) return null;
   return (
-    <ClearModal {...modal} covered={asking || !inFront}>
+    <ClearModal {...modalProps}>
       {children}
       <NoticeHost layer={id} />
       <ConfirmHost layer={id} />
     </ClearModal>
   );
+}
+
+/**
+ * A modal that hosts the app's confirmations and notices while it is topmost. A native modal stays above a
+ * screen that a link or a reminder pushes, so it is presented only while its own screen is focused.
+ */
+export function FrontLayer(props: ClearModalProps) {
+  const isFocused = useIsScreenFocused();
+  const [isPresented, setIsPresented] = useState(isFocused);
+  // Deferred, because iOS cannot dismiss a modal while it is dismissing a confirmation nested in it.
+  useEffect(() => afterDismissal(() => setIsPresented(isFocused)), [isFocused]);
+  return isPresented ? <PresentedLayer {...props} /> : null;
 }

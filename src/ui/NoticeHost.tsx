@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { themedStyles } from '../theme/themedStyles';
 import { corner, size, space } from '../theme/tokens';
 import { useIsInFront } from './layers';
@@ -17,7 +16,6 @@ export function NoticeHost({ layer }: { layer?: string }) {
   const inFront = useIsInFront(layer);
   const notice = useNotice((state) => (inFront ? state.notice : undefined));
   const insets = useSafeAreaInsets();
-  useAnnouncement(notice?.text);
 
   useEffect(() => {
     if (!notice) return;

@@ -8,6 +8,7 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsTypingAreaShort } from '../hooks/useIsTypingAreaShort';
 import { useLayout } from '../hooks/useLayout';
 import { themedStyles } from '../theme/themedStyles';
 import { size, space, stroke } from '../theme/tokens';
@@ -42,17 +43,19 @@ export function Page({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gutter } = useLayout();
+  const isTypingAreaShort = useIsTypingAreaShort();
   const { place, aboveTabs } = usePageChrome();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const refreshControl = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const ownScroller = useRef<KeyboardAwareScrollViewRef>(null);
   const scroller = scrollRef ?? ownScroller;
+  const contentRef = useRef<View>(null);
 
-  const homeBar = aboveTabs ? 0 : insets.bottom;
+  const bottomInset = aboveTabs ? 0 : insets.bottom;
   const column: ViewStyle = { width: '100%', maxWidth: WIDTHS[width], alignSelf: 'center' };
   const footerBar = footer ? (
-    <View style={[styles.footerBar, { paddingBottom: homeBar }]}>
+    <View style={[styles.footerBar, { paddingBottom: bottomInset }]}>
       <View
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         style={[styles.footer, column, { paddingHorizontal: gutter }]}
@@ -61,7 +64,7 @@ export function Page({
       </View>
     </View>
   ) : null;
-  const clearance = { marginBottom: footer ? 0 : homeBar };
+  const clearance = { marginBottom: footer ? 0 : bottomInset };
 
   return (
     <View style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}>
@@ -72,34 +75,39 @@ export function Page({
           { paddingTop: insets.top },
         ]}
       >
-        <PageHeader {...header} />
+        <View style={isTypingAreaShort && styles.hidden}>
+          <PageHeader {...header} />
+        </View>
       </View>
       {scroll ? (
         <>
           <KeyboardAwareScrollView
             ref={scroller}
             tabIndex={0}
-            // Room for the focused field's error line too.
-            bottomOffset={(footer ? footerHeight : 0) + size.bar}
+            // `size.bar` keeps the focused field's error message visible.
+            bottomOffset={(footer && !isTypingAreaShort ? footerHeight : 0) + size.bar}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             style={styles.fill}
             contentContainerStyle={styles.grow}
           >
             <ScrollContent
-              scroller={scroller}
+              scrollRef={scroller}
+              contentRef={contentRef}
               style={[styles.content, column, clearance, { paddingHorizontal: gutter }]}
             >
               {children}
             </ScrollContent>
           </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: tabBarHeight ?? homeBar }}>{footerBar}</KeyboardStickyView>
+          <KeyboardStickyView enabled={!isTypingAreaShort} offset={{ opened: tabBarHeight ?? bottomInset }}>
+            {footerBar}
+          </KeyboardStickyView>
         </>
       ) : (
         <KeyboardAvoidingView
           behavior="padding"
           automaticOffset
-          keyboardVerticalOffset={-homeBar}
+          keyboardVerticalOffset={-bottomInset}
           style={styles.fill}
         >
           <View style={[styles.fill, column, clearance]}>{children}</View>
@@ -113,6 +121,7 @@ export function Page({
 const useStyles = themedStyles(({ card, line, page }) => ({
   page: { flex: 1, backgroundColor: page },
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   grow: { flexGrow: 1 },
   ruled: { borderBottomWidth: stroke.thin, borderColor: line },
   bar: { backgroundColor: card },

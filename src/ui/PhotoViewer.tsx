@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,16 +20,20 @@ interface PhotoViewerProps {
   onClose: () => void;
 }
 
-/** Covers the screen, on a dark ground, for as long as it is mounted. */
+/** A separate component, so that it reads the modal's insets and not those of the page behind it. */
+function ControlsOverlay({ children }: { children: ReactNode }) {
+  return <View style={[styles.controls, useSafeAreaInsets()]}>{children}</View>;
+}
+
+/** A full-screen modal with a dark background, open while it is mounted. */
 export function PhotoViewer({ photos, startAt = 0, onClose }: PhotoViewerProps) {
-  const insets = useSafeAreaInsets();
   const appearance = usePalette() === PALETTES.highContrast ? 'highContrast' : 'dark';
   const [index, setIndex] = useState(startAt);
   const [zoomed, setZoomed] = useState(false);
 
-  const turn = (next: number) => {
-    if (!photos[next]) return;
-    setIndex(next);
+  const showPhoto = (nextIndex: number) => {
+    if (!photos[nextIndex]) return;
+    setIndex(nextIndex);
     setZoomed(false);
   };
   return (
@@ -38,10 +42,15 @@ export function PhotoViewer({ photos, startAt = 0, onClose }: PhotoViewerProps) 
         <StatusBar style="light" />
         {/* On Android a modal is outside the app's own gesture root. */}
         <GestureHandlerRootView style={[styles.fill, { backgroundColor: PALETTES[appearance].page }]}>
-          <Zoomable key={index} zoomed={zoomed} onZoom={setZoomed} onSwipe={(step) => turn(index + step)}>
+          <Zoomable
+            key={index}
+            zoomed={zoomed}
+            onZoom={setZoomed}
+            onSwipe={(step) => showPhoto(index + step)}
+          >
             <Picture {...photos[index]} shape="fill" fit="contain" style={styles.fill} />
           </Zoomable>
-          <View style={[styles.controls, insets]}>
+          <ControlsOverlay>
             <Row spread style={styles.topRow}>
               <IconButton kind="outlined" icon="close" label={t('ui.close')} onPress={onClose} />
               <IconButton
@@ -51,8 +60,8 @@ export function PhotoViewer({ photos, startAt = 0, onClose }: PhotoViewerProps) 
                 onPress={() => setZoomed(!zoomed)}
               />
             </Row>
-            <PhotoPager index={index} total={photos.length} onTurn={turn} />
-          </View>
+            <PhotoPager index={index} total={photos.length} onTurn={showPhoto} />
+          </ControlsOverlay>
         </GestureHandlerRootView>
       </ThemeProvider>
     </FrontLayer>

@@ -1,17 +1,18 @@
-import { type RefObject, useMemo, useRef } from 'react';
+import { type RefObject, useMemo } from 'react';
 import { type ScrollView, View, type ViewProps } from 'react-native';
 import { ScrollerContext } from './FieldAnchor';
 
-/** What a scroll view holds, set up so that the fields inside can scroll to themselves. */
-export function ScrollContent({
-  scroller,
-  ...view
-}: ViewProps & { scroller: RefObject<Pick<ScrollView, 'scrollTo'> | null> }) {
-  const content = useRef<View>(null);
-  const around = useMemo(() => ({ scroller, content }), [scroller]);
+interface ScrollContentProps extends ViewProps {
+  scrollRef: RefObject<Pick<ScrollView, 'scrollTo'> | null>;
+  contentRef: RefObject<View | null>;
+}
+
+/** The root view of a scroll view's content. It lets the fields inside scroll themselves into view. */
+export function ScrollContent({ scrollRef, contentRef, ...viewProps }: ScrollContentProps) {
+  const refs = useMemo(() => ({ scroller: scrollRef, content: contentRef }), [scrollRef, contentRef]);
   return (
-    <ScrollerContext value={around}>
-      <View ref={content} collapsable={false} {...view} />
+    <ScrollerContext value={refs}>
+      <View ref={contentRef} collapsable={false} {...viewProps} />
     </ScrollerContext>
   );
 }

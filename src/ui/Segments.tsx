@@ -3,6 +3,7 @@ import { t } from '../i18n/t';
 import { themedStyles } from '../theme/themedStyles';
 import { corner, space, stroke } from '../theme/tokens';
 import { CountBubble } from './CountBubble';
+import { TAB_LIST_PROPS, TAB_ROLE } from './tabRoles';
 import { Tappable } from './Tappable';
 import { Words } from './Words';
 
@@ -17,19 +18,19 @@ interface SegmentsProps<Value> {
 export function Segments<Value extends string>({ label, options, value, onChange }: SegmentsProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View {...TAB_LIST_PROPS} aria-label={label} style={styles.track}>
       {options.map(({ count = 0, ...option }) => {
-        const chosen = option.value === value;
+        const isSelected = option.value === value;
         return (
           <Tappable
             key={option.value}
-            role="tab"
-            aria-selected={chosen}
+            role={TAB_ROLE}
+            aria-selected={isSelected}
             aria-label={count > 0 ? t('ui.withCount', { label: option.label, count }) : option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, isSelected && styles.selected]}
           >
-            <Words kind="label" tone={chosen ? 'accent' : 'neutral'} centered>
+            <Words kind="label" tone={isSelected ? 'accent' : 'neutral'} centered>
               {option.label}
             </Words>
             <CountBubble count={count} />
@@ -59,5 +60,5 @@ const useStyles = themedStyles(({ accent, card, tones }) => ({
     borderWidth: stroke.thin,
     borderColor: 'transparent',
   },
-  chosen: { borderColor: accent, backgroundColor: card },
+  selected: { borderColor: accent, backgroundColor: card },
 }));

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { t } from '../i18n/t';
 import { space } from '../theme/tokens';
 import { useControlStyles } from './controlStyles';
@@ -29,10 +29,7 @@ export function SheetField({ icon, shown, placeholder, children, ...frame }: She
         accessibilityHint={frame.error ?? frame.hint}
         tone={shown ? 'plain' : 'soft'}
         trailing={<Glyph name={icon} tone="accent" />}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
+        onPress={() => setOpen(true)}
         style={[control.outline, styles.box, Boolean(frame.error) && control.invalid]}
       />
       {open && children(() => setOpen(false))}

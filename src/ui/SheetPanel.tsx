@@ -1,22 +1,16 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import {
-  AccessibilityInfo,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  type Text,
-  View,
-} from 'react-native';
+import { Pressable, StyleSheet, type Text, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsTypingAreaShort } from '../hooks/useIsTypingAreaShort';
 import { useLayout } from '../hooks/useLayout';
 import { t } from '../i18n/t';
+import { moveScreenReaderFocus } from '../lib/screenReader';
 import { themedStyles } from '../theme/themedStyles';
 import { corner, motion, size, space, stroke } from '../theme/tokens';
 import { IconButton } from './IconButton';
-import { ScrollContent } from './ScrollContent';
+import { SheetScrollView } from './SheetScrollView';
 import { Words } from './Words';
 
 export interface SheetPanelProps {
@@ -27,8 +21,8 @@ export interface SheetPanelProps {
   children?: ReactNode;
 }
 
-/** Slides up as it appears. Reanimated skips this when the device asks for reduced motion. */
-function useRise() {
+/** Reanimated skips the animation when reduced motion is on. */
+function useSlideInStyle() {
   const offset = useSharedValue<number>(space.xxl);
   useEffect(() => {
     offset.set(withTiming(0, { duration: motion.enterMs }));
@@ -36,26 +30,19 @@ function useRise() {
   return useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 }
 
-function useReaderFocus() {
-  const target = useRef<Text>(null);
-  useEffect(() => {
-    // A browser's dialog moves the focus itself.
-    if (Platform.OS === 'web') return;
-    const timer = setTimeout(() => {
-      if (target.current) AccessibilityInfo.sendAccessibilityEvent(target.current, 'focus');
-    }, motion.enterMs);
-    return () => clearTimeout(timer);
-  }, []);
-  return target;
-}
-
 export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isTablet } = useLayout();
-  const scroller = useRef<ScrollView>(null);
-  const rise = useRise();
-  const heading = useReaderFocus();
+  const isTypingAreaShort = useIsTypingAreaShort();
+  const slideInStyle = useSlideInStyle();
+  const titleRef = useRef<Text>(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => moveScreenReaderFocus(titleRef.current), motion.enterMs);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.scrim}>
       <View
@@ -66,25 +53,16 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
         ]}
       >
         <Animated.View
-          style={[styles.panel, isTablet ? styles.floating : { paddingBottom: insets.bottom }, rise]}
+          style={[styles.panel, isTablet ? styles.floating : { paddingBottom: insets.bottom }, slideInStyle]}
         >
-          <View style={styles.header}>
-            <Words ref={heading} kind="heading" role="heading" aria-level={2} style={styles.title}>
+          <View style={[styles.header, isTypingAreaShort && styles.hidden]}>
+            <Words ref={titleRef} kind="heading" role="heading" aria-level={2} style={styles.title}>
               {title}
             </Words>
             <IconButton icon="close" label={t('ui.close')} onPress={onClose} />
           </View>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            ref={scroller}
-          >
-            <ScrollContent scroller={scroller} style={styles.content}>
-              {children}
-            </ScrollContent>
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          <SheetScrollView>{children}</SheetScrollView>
+          {footer ? <View style={[styles.footer, isTypingAreaShort && styles.hidden]}>{footer}</View> : null}
         </Animated.View>
         <Pressable
           aria-hidden
@@ -122,6 +100,6 @@ const useStyles = themedStyles(({ card, line, scrim }) => ({
     paddingRight: space.md,
   },
   title: { flex: 1, alignSelf: 'center', paddingVertical: space.sm },
-  content: { gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.xs, paddingBottom: space.lg },
+  hidden: { display: 'none' },
   footer: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.sm, paddingBottom: space.xl },
 }));

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { t } from '../i18n/t';
 import type { Tone } from '../theme/palettes';
 import { usePalette } from '../theme/ThemeProvider';
@@ -24,6 +25,7 @@ interface StatusPanelProps {
   icon?: GlyphName;
   action?: Action;
   onDismiss?: () => void;
+  /** A panel with a role is announced when it appears or its text changes. */
   role?: 'alert' | 'status';
   children?: ReactNode;
 }
@@ -39,6 +41,7 @@ export function StatusPanel({
   children,
 }: StatusPanelProps) {
   const { fill, line } = usePalette().tones[tone];
+  useAnnouncement(role && [title, body].filter(Boolean).join('. '));
   return (
     <View role={role} style={[styles.panel, { backgroundColor: fill, borderColor: line }]}>
       <Glyph name={icon ?? ICONS[tone]} tone={tone} />

@@ -1,8 +1,11 @@
 import { countCharacters } from '@eight-bells/contract/input/text';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { t } from '../i18n/t';
+import { moveScreenReaderFocus } from '../lib/screenReader';
+import { motion } from '../theme/tokens';
 import { FieldFrame } from './FieldFrame';
 import { TextBox, type TextBoxProps } from './TextBox';
 import { type FieldProps, useField } from './useField';
@@ -18,7 +21,10 @@ interface TextFieldOptions extends Omit<
   format?: (text: string) => string;
 }
 
-const RETURN_MOVES_ON = {
+// An Android modal cannot take focus while its content attaches, so `autoFocus` opens no keyboard in a sheet.
+const IS_AUTO_FOCUS_DEFERRED = Platform.OS === 'android';
+
+const NEXT_FIELD_PROPS = {
   enterKeyHint: 'next',
   submitBehavior: 'submit',
   onSubmitEditing: () => KeyboardController.setFocusTo('next'),
@@ -41,23 +47,40 @@ export function TextField<Values extends FieldValues, Output>({
   optional,
   limit,
   format,
-  ...box
+  autoFocus,
+  ...inputProps
 }: FieldProps<Values, Output> & TextFieldOptions) {
   const { value, onChange, onBlur, attach, error } = useField(control, name);
   const text = typeof value === 'string' ? value : '';
-  const movesOn = box.preset !== 'multiline' && !box.multiline && !box.onSubmitEditing;
+  const advancesOnReturn =
+    inputProps.preset !== 'multiline' && !inputProps.multiline && !inputProps.onSubmitEditing;
+
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(attach, () => ({
+    focus() {
+      inputRef.current?.focus();
+      moveScreenReaderFocus(inputRef.current);
+    },
+  }));
+  useEffect(() => {
+    if (!autoFocus || !IS_AUTO_FOCUS_DEFERRED) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), motion.enterMs);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   return (
     <FieldFrame label={label} hint={hint} optional={optional} error={error}>
       <TextBox
-        ref={attach}
+        ref={inputRef}
+        autoFocus={autoFocus && !IS_AUTO_FOCUS_DEFERRED}
         label={label}
         accessibilityHint={[error, optional && t('ui.field.optional'), hint].filter(Boolean).join(' ')}
         value={text}
         invalid={Boolean(error)}
         onChangeText={(typed) => onChange(format ? format(typed) : typed)}
         onBlur={onBlur}
-        {...(movesOn && RETURN_MOVES_ON)}
-        {...box}
+        {...(advancesOnReturn && NEXT_FIELD_PROPS)}
+        {...inputProps}
       />
       {limit !== undefined && <Counter text={text} limit={limit} />}
     </FieldFrame>

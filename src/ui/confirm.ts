@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { afterDismissal } from './layers';
 
@@ -9,17 +10,23 @@ interface Question {
   danger?: boolean;
 }
 
-export const useQuestion = create<{ question?: Question & { answer: (agreed: boolean) => void } }>(
+export const useQuestion = create<{ question?: Question & { answer: (isConfirmed: boolean) => void } }>(
   () => ({}),
 );
 
-/** Asks in a sheet. Closing the sheet, or asking something else, answers no. */
-export function confirm(question: Question): Promise<boolean> {
+/** Resolves the pending `confirm` call, if there is one, with false. */
+export function cancelConfirmation(): void {
   useQuestion.getState().question?.answer(false);
+}
+
+/** Shows `question` in a sheet. Resolves with false if the sheet is closed or replaced. */
+export function confirm(question: Question): Promise<boolean> {
+  cancelConfirmation();
+  Keyboard.dismiss();
   return new Promise((resolve) => {
-    const answer = (agreed: boolean) => {
+    const answer = (isConfirmed: boolean) => {
       useQuestion.setState({ question: undefined });
-      afterDismissal(() => resolve(agreed));
+      afterDismissal(() => resolve(isConfirmed));
     };
     useQuestion.setState({ question: { ...question, answer } });
   });

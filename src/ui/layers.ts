@@ -1,5 +1,5 @@
 import { useEffect, useId } from 'react';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { create } from 'zustand';
 
 // iOS presents a modal only from the one in front, and not while another is being dismissed.
@@ -28,12 +28,14 @@ export function afterDismissal(next: () => void): void {
 export function useLayer(): { id: string; ready: boolean } {
   const id = useId();
   useEffect(() => {
-    const mine = { id, leaving: false };
-    change((layers) => [...layers, mine]);
+    // The keyboard would keep typing into the covered screen.
+    Keyboard.dismiss();
+    const openLayer = { id, leaving: false };
+    change((layers) => [...layers, openLayer]);
     return () => {
-      const closed = { id, leaving: true };
-      change((layers) => layers.map((layer) => (layer === mine ? closed : layer)));
-      afterDismissal(() => change((layers) => layers.filter((layer) => layer !== closed)));
+      const closedLayer = { id, leaving: true };
+      change((layers) => layers.map((layer) => (layer === openLayer ? closedLayer : layer)));
+      afterDismissal(() => change((layers) => layers.filter((layer) => layer !== closedLayer)));
     };
   }, [id]);
   const ready = useLayers(

@@ -70,7 +70,10 @@ function HeaderCell({ offer }: { offer: Offer }) {
   const photo = usePhotoSource(offer.boat.photo, 'thumb');
   return (
     <Stack gap="sm">
-      <Picture source={photo} rounded style={styles.photo} />
+      {/* Yoga derives a height from `aspectRatio` before it applies `maxWidth`, so the limit is on a parent. */}
+      <View style={styles.photo}>
+        <Picture source={photo} rounded />
+      </View>
       <Stack gap="none">
         <Words kind="strong">{offer.boat.name}</Words>
         <Words kind="detail" tone="soft">

@@ -152,7 +152,7 @@ const useStyles = themedStyles(({ card, line, tones }) => ({
     paddingVertical: space.sm,
   },
   summary: { flex: 1, justifyContent: 'center' },
-  action: { maxWidth: '45%' },
+  action: { maxWidth: '55%' },
   suggestion: { alignItems: 'center', backgroundColor: tones.info.fill },
   suggestionRow: { width: '100%', maxWidth: size.column, paddingHorizontal: space.lg },
 }));

@@ -1,6 +1,5 @@
 import type { TripRequest } from '@eight-bells/contract/planning/request';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { t } from '../../i18n/t';
 import { useUser } from '../../store/session';
 import { Glyph } from '../../ui/Glyph';
@@ -59,10 +58,7 @@ export function SuggestedReplies({ requestId, draft, onSelect }: SuggestedReplie
   const [isOpen, setIsOpen] = useState(false);
   if (!request) return null;
 
-  const openSheet = () => {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  };
+  const openSheet = () => setIsOpen(true);
   const closeSheet = () => setIsOpen(false);
   const selectText = (text: string) => {
     closeSheet();

@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { type DefaultValues, type FieldValues, FormProvider } from 'react-hook-form';
-import { BackHandler, Platform } from 'react-native';
 import type { z } from 'zod';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n/t';
 import { ActionButton } from '../../ui/ActionButton';
@@ -35,20 +34,6 @@ interface FormStepPageProps<Values> {
   children: ReactNode;
 }
 
-/** Makes Android's back button call `handler`, if there is one, instead of popping the screen. */
-function useAndroidBack(handler: (() => void) | undefined): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (!handler || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        handler();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [handler]),
-  );
-}
-
 /** One page of a multi-step form. Give it a `key` per step: each step has its own form state. */
 export function FormStepPage<Values extends FieldValues>({
   pageTitle,
@@ -74,7 +59,7 @@ export function FormStepPage<Values extends FieldValues>({
     () => subscribe({ formState: { values: true }, callback: ({ values }) => reportChange(values) }),
     [subscribe],
   );
-  useAndroidBack(onBack);
+  useAndroidBack(!isFirstStep, onPreviousStep);
 
   return (
     <Page

@@ -1,5 +1,4 @@
 import { formatDollars } from '@eight-bells/contract/core/money';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t } from '../../i18n/t';
 import { StatusPanel } from '../../ui/StatusPanel';
 import type { CartChange } from './useCartChanges';
@@ -24,7 +23,6 @@ interface CartChangesPanelProps {
 /** The accept button is here and not in the footer, where the second tap of a double tap would pay. */
 export function CartChangesPanel({ title, changes, onAccept }: CartChangesPanelProps) {
   const body = changes.flatMap(describeChange).join('\n');
-  useAnnouncement(`${title}. ${body}`);
   return (
     <StatusPanel
       role="alert"
