@@ -1,46 +1,34 @@
-import { View } from 'react-native';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import darkBanner from '../../../assets/welcome-dark.jpg';
+import lightBanner from '../../../assets/welcome-light.jpg';
 import { useLayout } from '../../hooks/useLayout';
 import { t } from '../../i18n/t';
-import { themedStyles } from '../../theme/themedStyles';
-import { corner, size, space, stroke } from '../../theme/tokens';
+import { usePalette } from '../../theme/ThemeProvider';
+import { space } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
-import { Glyph } from '../../ui/Glyph';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
 
-const SUN_DIAMETER = 64;
-const REFLECTION_WIDTHS = [56, 36, 44, 16];
-
-function Seascape() {
-  const styles = useStyles();
-  return (
-    <View aria-hidden style={styles.seascape}>
-      <View style={styles.sky}>
-        <View style={styles.sun} />
-        <View style={styles.boat}>
-          <Glyph name="sailing" tone="accent" size={size.disc} />
-        </View>
-      </View>
-      <View style={styles.sea}>
-        {REFLECTION_WIDTHS.map((width) => (
-          <View key={width} style={[styles.reflection, { width }]} />
-        ))}
-      </View>
-    </View>
-  );
-}
+const BANNER_ASPECT_RATIO = 1200 / 520;
 
 export function Welcome() {
-  const styles = useStyles();
+  const { isDark } = usePalette();
   const { isTablet } = useLayout();
   return (
     <Card flush style={isTablet && styles.sideBySide}>
       <View style={isTablet && styles.half}>
-        <Seascape />
+        <View style={styles.bannerMinSize} />
+        <Image
+          aria-hidden
+          alt=""
+          source={isDark ? darkBanner : lightBanner}
+          style={StyleSheet.absoluteFill}
+        />
       </View>
       <View style={isTablet && styles.half}>
         <Stack gap="xs" style={isTablet ? styles.wideText : styles.text}>
-          <Words kind="heading" role="heading" aria-level={2}>
+          <Words kind={isTablet ? 'title' : 'heading'} role="heading" aria-level={2}>
             {t('search.start.headline')}
           </Words>
           <Words tone="soft">{t('search.start.introduction')}</Words>
@@ -50,34 +38,10 @@ export function Welcome() {
   );
 }
 
-const useStyles = themedStyles(({ brass, tones }) => ({
+const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row-reverse' },
-  half: { flex: 1 },
+  half: { flex: 1, justifyContent: 'center' },
+  bannerMinSize: { width: '100%', aspectRatio: BANNER_ASPECT_RATIO },
   text: { padding: space.lg },
-  wideText: { paddingHorizontal: space.xl, paddingVertical: space.xxl },
-  seascape: { flexGrow: 1 },
-  sky: {
-    flexGrow: 2,
-    minHeight: SUN_DIAMETER,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    zIndex: 1,
-    backgroundColor: tones.info.fill,
-  },
-  sun: {
-    width: SUN_DIAMETER,
-    height: SUN_DIAMETER / 2,
-    borderTopLeftRadius: SUN_DIAMETER / 2,
-    borderTopRightRadius: SUN_DIAMETER / 2,
-    backgroundColor: brass,
-  },
-  boat: { position: 'absolute', left: '22%', bottom: -space.md },
-  sea: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: space.xs + space.hair,
-    paddingVertical: space.sm,
-    backgroundColor: tones.info.line,
-  },
-  reflection: { height: stroke.bold, borderRadius: corner.round, backgroundColor: brass },
-}));
+  wideText: { padding: space.xl },
+});

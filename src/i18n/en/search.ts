@@ -124,7 +124,7 @@ export const search = {
     emptyBody: 'Tap the bookmark on a boat to keep it here while you decide.',
   },
   boat: {
-    title: 'Boat',
+    title: 'About this boat',
     photo: '%{name}, photo %{number}',
     requestQuote: 'Request a quote',
     noCharge: 'Nothing is charged until you accept an offer.',

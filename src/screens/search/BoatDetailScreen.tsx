@@ -63,8 +63,8 @@ function ListedBoat({ boat, prefill }: { boat: BoatDetail; prefill: RequestPrefi
 
   return (
     <Page
-      title={boat.name}
-      actions={<ShortlistButton boat={boat} />}
+      title={t('search.boat.title')}
+      actions={<ShortlistButton boat={boat} isPlain />}
       width={twoPanes ? 'wide' : 'column'}
       footer={footer}
     >

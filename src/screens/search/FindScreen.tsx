@@ -60,6 +60,7 @@ export function FindScreen() {
 
   const shortlistButton = hasShortlist && (
     <IconButton
+      kind="outlined"
       icon="bookmarks"
       label={t('search.shortlist.title')}
       onPress={() => navigation.navigate('Shortlist')}

@@ -45,7 +45,12 @@ export function BoatOverview({ boat }: SectionProps) {
   return (
     <Stack>
       <Gallery photos={photos} />
-      <Words kind="strong">{formatDeparture(boat)}</Words>
+      <Stack gap="xs">
+        <Words kind="title" role="heading" aria-level={2}>
+          {boat.name}
+        </Words>
+        <Words tone="soft">{formatDeparture(boat)}</Words>
+      </Stack>
       <Row wrap>
         <Tag icon="people-outline" label={t('search.capacity', { count: boat.capacity })} />
         {boat.serviceTypes.map((service) => (

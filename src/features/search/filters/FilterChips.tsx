@@ -11,9 +11,7 @@ import { updateFilters, useFilters } from '../searchStore';
 import { FILTER_ICONS, formatFilters } from './filterLabels';
 import { DateSheet, GuestsSheet, PriceSheet, ServiceSheet } from './FilterSheets';
 
-/** On a narrower screen, icons would wrap the chips onto a third row. */
-const MIN_WIDTH_FOR_ICONS = 390;
-const CHIP_ORDER: FilterName[] = ['guests', 'date', 'wheelchair', 'type', 'maxPrice'];
+const CHIP_ORDER: FilterName[] = ['guests', 'date', 'type', 'wheelchair', 'maxPrice'];
 const SHEETS = { guests: GuestsSheet, date: DateSheet, type: ServiceSheet, maxPrice: PriceSheet };
 
 function FilterSheet({ name, onClose }: { name: keyof typeof SHEETS; onClose: () => void }) {
@@ -37,9 +35,9 @@ function FilterSheet({ name, onClose }: { name: keyof typeof SHEETS; onClose: ()
   );
 }
 
-/** The chips wrap so that all are visible. With `singleRow` they scroll horizontally instead, to save height. */
-export function FilterChips({ singleRow }: { singleRow: boolean }) {
-  const { gutter, width } = useLayout();
+/** One row, which scrolls horizontally. Phones omit the icons so that more chips are visible. */
+export function FilterChips() {
+  const { gutter, isTablet } = useLayout();
   const filters = useFilters();
   const [openSheet, setOpenSheet] = useState<keyof typeof SHEETS>();
   const activeLabels = formatFilters(filters);
@@ -50,33 +48,25 @@ export function FilterChips({ singleRow }: { singleRow: boolean }) {
     else setOpenSheet(name);
   }
 
-  const chips = (
-    <Row
-      role="toolbar"
-      aria-label={t('search.filter.label')}
-      wrap={!singleRow}
-      style={[styles.chips, { paddingHorizontal: gutter }]}
-    >
-      {CHIP_ORDER.map((name) => (
-        <Chip
-          key={name}
-          icon={width >= MIN_WIDTH_FOR_ICONS ? FILTER_ICONS[name] : undefined}
-          label={activeLabels[name] ?? t(`search.filter.name.${name}`)}
-          selected={activeLabels[name] !== undefined}
-          onPress={() => handlePress(name)}
-        />
-      ))}
-    </Row>
-  );
   return (
     <>
-      {singleRow ? (
-        <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.scroller}>
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
+      <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.scroller}>
+        <Row
+          role="toolbar"
+          aria-label={t('search.filter.label')}
+          style={[styles.chips, { paddingHorizontal: gutter }]}
+        >
+          {CHIP_ORDER.map((name) => (
+            <Chip
+              key={name}
+              icon={isTablet ? FILTER_ICONS[name] : undefined}
+              label={activeLabels[name] ?? t(`search.filter.name.${name}`)}
+              selected={activeLabels[name] !== undefined}
+              onPress={() => handlePress(name)}
+            />
+          ))}
+        </Row>
+      </ScrollView>
       {openSheet && <FilterSheet name={openSheet} onClose={() => setOpenSheet(undefined)} />}
     </>
   );

@@ -3,11 +3,9 @@ import type { BoatCard } from '@eight-bells/contract/search/listing';
 import { searchRoutes } from '@eight-bells/contract/search/routes';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../../hooks/useLayout';
 import { useReadPages } from '../../../hooks/useRead';
 import { t } from '../../../i18n/t';
-import { size } from '../../../theme/tokens';
 import { IconButton } from '../../../ui/IconButton';
 import { PagedList } from '../../../ui/PagedList';
 import { Words } from '../../../ui/Words';
@@ -64,7 +62,6 @@ export function ResultsList({ origin, selection, onSelect }: ResultsListProps) {
         )
       }
       empty={<EmptyResults query={query} />}
-      footer={!twoPanes && <View style={styles.toggleClearance} />}
       renderItem={(boat) => (
         <LinkedBoatCard
           boat={boat}
@@ -85,5 +82,3 @@ export function ResultsList({ origin, selection, onSelect }: ResultsListProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({ toggleClearance: { height: size.bar } });

@@ -31,8 +31,6 @@ interface ResultsMapProps {
   onSelect: (selection: Bounds | undefined) => void;
   /** Rendered over the map when nothing matches. */
   emptyState?: ReactNode;
-  /** Hidden while a pin is selected, to leave room for its cards. */
-  footer?: ReactNode;
 }
 
 const fitBounds = ({ south, west, north, east }: Bounds): MapRegion =>
@@ -61,7 +59,7 @@ function buildPin(cluster: Cluster, selection: Bounds | undefined): MapPin & { b
   };
 }
 
-export function ResultsMap({ origin, selection, onSelect, emptyState, footer }: ResultsMapProps) {
+export function ResultsMap({ origin, selection, onSelect, emptyState }: ResultsMapProps) {
   const { MapSurface } = useDevice();
   const { isDark } = usePalette();
   const query = useSearchQuery(origin);
@@ -144,7 +142,6 @@ export function ResultsMap({ origin, selection, onSelect, emptyState, footer }: 
         {selection && (
           <SelectedBoats query={query} selection={selection} onClose={() => onSelect(undefined)} />
         )}
-        <View style={styles.footer}>{!selection && footer}</View>
       </View>
     </View>
   );
@@ -158,9 +155,9 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: space.sm,
     padding: space.md,
+    // Keeps the cards clear of the map provider's attribution.
+    paddingBottom: space.xxl,
   },
   searchArea: { minHeight: size.touch, marginBottom: 'auto', borderRadius: corner.round },
-  // Keeps the cards clear of the map provider's attribution.
-  footer: { minHeight: space.md },
   message: { width: '100%', maxWidth: size.sheet },
 });

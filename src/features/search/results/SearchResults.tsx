@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { useLayout } from '../../../hooks/useLayout';
 import { t } from '../../../i18n/t';
 import { themedStyles } from '../../../theme/themedStyles';
-import { corner, space, stroke } from '../../../theme/tokens';
-import { ActionButton } from '../../../ui/ActionButton';
+import { stroke } from '../../../theme/tokens';
 import { StatusPanel } from '../../../ui/StatusPanel';
 import { TwoPanes } from '../../../ui/TwoPanes';
 import { FilterChips } from '../filters/FilterChips';
@@ -13,10 +12,10 @@ import { type SearchOrigin, setMapVisible, useSearchQuery, useSearchStore } from
 import { ResultsList } from './ResultsList';
 import { ResultsMap } from './ResultsMap';
 
-/** The list and the map: side by side with one selection on wide screens, and behind a toggle on narrow ones. */
+/** The list and the map: side by side with one selection on wide screens, and one at a time on narrow ones. */
 export function SearchResults({ origin }: { origin: SearchOrigin }) {
   const styles = useStyles();
-  const { twoPanes, largeText } = useLayout();
+  const { twoPanes } = useLayout();
   const isMapVisible = useSearchStore((state) => state.isMapVisible);
   // The selection and the scroll position both belong to one query.
   const queryKey = JSON.stringify(useSearchQuery(origin));
@@ -27,14 +26,6 @@ export function SearchResults({ origin }: { origin: SearchOrigin }) {
     selection: lastSelection?.queryKey === queryKey ? lastSelection.bounds : undefined,
     onSelect: (bounds: Bounds | undefined) => setLastSelection({ queryKey, bounds }),
   };
-  const viewToggle = (
-    <ActionButton
-      icon={isMapVisible ? 'format-list-bulleted' : 'map'}
-      label={t(isMapVisible ? 'search.results.showList' : 'search.results.showMap')}
-      onPress={() => setMapVisible(!isMapVisible)}
-      style={styles.toggle}
-    />
-  );
   const emptyState = (
     <StatusPanel
       tone="info"
@@ -46,18 +37,15 @@ export function SearchResults({ origin }: { origin: SearchOrigin }) {
 
   return (
     <>
-      <FilterChips singleRow={largeText || isMapVisible} />
+      <FilterChips />
       <View style={styles.results}>
         {isMapVisible && !twoPanes ? (
-          <ResultsMap {...sharedProps} emptyState={emptyState} footer={viewToggle} />
+          <ResultsMap {...sharedProps} emptyState={emptyState} />
         ) : (
-          <>
-            <TwoPanes
-              list={<ResultsList key={queryKey} {...sharedProps} />}
-              detail={<ResultsMap {...sharedProps} />}
-            />
-            {!twoPanes && <View style={styles.floating}>{viewToggle}</View>}
-          </>
+          <TwoPanes
+            list={<ResultsList key={queryKey} {...sharedProps} />}
+            detail={<ResultsMap {...sharedProps} />}
+          />
         )}
       </View>
     </>
@@ -66,11 +54,4 @@ export function SearchResults({ origin }: { origin: SearchOrigin }) {
 
 const useStyles = themedStyles(({ card, line }) => ({
   results: { flex: 1, borderTopWidth: stroke.thin, borderColor: line },
-  floating: { position: 'absolute', bottom: space.md, alignSelf: 'center' },
-  toggle: {
-    paddingHorizontal: space.xl,
-    borderRadius: corner.round,
-    borderWidth: stroke.bold,
-    borderColor: card,
-  },
 }));
