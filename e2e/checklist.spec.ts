@@ -44,6 +44,13 @@ test("offline changes survive a restart and the captain's edit, then reach anoth
   await expect(getCheckbox(phone, 'Dad’s cap')).toBeHidden();
 });
 
+test("a new booking lists the captain's items in Booking Detail", async ({ world, openApp }) => {
+  const boat = await givenBoat(world.ctx, { whatToBring: ['A framed photograph'] });
+  const { id, family } = await seedBooking(world.ctx, { boat });
+  const page = await openApp({ as: family, path: `/bookings/${id}` });
+  await expect(page.getByText('A framed photograph')).toBeVisible();
+});
+
 test('a tick in Booking Detail appears in the whole checklist', async ({ world, openApp }) => {
   const { id, family } = await seedBooking(world.ctx);
   const page = await openApp({ as: family, path: `/bookings/${id}` });

@@ -19,9 +19,10 @@ import { TappableRow } from '../../ui/TappableRow';
 import { Words } from '../../ui/Words';
 import { getBookingPhase } from '../bookings/bookingPhase';
 import { ChecklistRow } from './ChecklistRow';
+import { PackingSummary } from './PackingSummary';
 import { countProgress, useChecklist } from './useChecklist';
 
-const PREVIEW_ITEM_COUNT = 3;
+const PREVIEW_ITEM_COUNTS: Record<ChecklistPart, number> = { before: 2, day: 3, after: 3 };
 
 /** The `day` part becomes current one day early, when the family packs. */
 function getCurrentPart(booking: Booking, nowMs: number): ChecklistPart {
@@ -38,7 +39,7 @@ export function BookingChecklist({ booking }: { booking: Booking }) {
     <Stack>
       <SectionTitle title={t('checklist.title')} />
       {items ? (
-        <PartPreview bookingId={booking.id} part={part} items={items.filter((item) => item.part === part)} />
+        <PartPreview bookingId={booking.id} part={part} items={items} />
       ) : (
         <Card>
           <NotLoaded query={query} />
@@ -58,10 +59,11 @@ function PartPreview({ bookingId, part, items }: PartPreviewProps) {
   const navigation = useNavigation();
   // An item ticked here stays in its row, so that the user sees the tick and can undo it.
   const [toggledKeys, setToggledKeys] = useState<string[]>([]);
-  const previewItems = items
+  const partItems = items.filter((item) => item.part === part);
+  const previewItems = partItems
     .filter(({ key, checked }) => !checked || toggledKeys.includes(key))
-    .slice(0, PREVIEW_ITEM_COUNT);
-  const progress = countProgress(items);
+    .slice(0, PREVIEW_ITEM_COUNTS[part]);
+  const progress = countProgress(partItems);
   const title = t(`checklist.parts.${part}`);
 
   function openChecklist() {
@@ -89,6 +91,7 @@ function PartPreview({ bookingId, part, items }: PartPreviewProps) {
           onToggle={() => setToggledKeys([...toggledKeys, item.key])}
         />
       ))}
+      {part === 'before' && <PackingSummary items={items.filter((item) => item.part === 'day')} />}
       <TappableRow
         label={t('checklist.open')}
         tone="accent"

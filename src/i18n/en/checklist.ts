@@ -5,6 +5,7 @@ export const checklist = {
   parts: { before: 'Before you travel', day: 'On the day', after: 'Afterward' },
   progress: '%{checked} of %{total} done',
   partDone: 'Everything in this part is done.',
+  moreItems: { one: 'And 1 more item', other: 'And %{count} more items' },
   open: 'See the whole checklist',
   fromCaptain: 'From the captain',
   captainNote: 'From the captain: %{note}',
