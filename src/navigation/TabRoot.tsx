@@ -26,7 +26,7 @@ export function TabRoot({
   return (
     <TabRootProvider accessory={profileButton}>
       {invitation && !isSignedIn ? (
-        <Page title={t(`shell.tabs.${name}`)}>
+        <Page title={t(`shell.tabs.${name}`)} width="wide">
           <BlankState
             icon={icon}
             title={t(`shell.invitation.${invitation}.title`)}

@@ -26,13 +26,16 @@ export function PageHeader({ title, subtitle, actions, onBack }: PageHeaderProps
   const navigation = use(NavigationContext);
   const back =
     onBack ?? (place === 'pushed' && navigation?.canGoBack() ? () => navigation.goBack() : undefined);
+  // A tab's outlined buttons align with the gutter by their border, and plain icon buttons by their glyph.
+  const isTabRoot = place === 'tabRoot';
+  const paddingRight = isTabRoot ? gutter : gutter - space.sm;
   return (
     <Row
-      gap="xs"
+      gap={isTabRoot ? 'sm' : 'xs'}
       style={[
         styles.bar,
         place !== 'pushed' && styles.tall,
-        { paddingLeft: back ? space.xs : gutter, paddingRight: gutter - space.sm },
+        { paddingLeft: back ? space.xs : gutter, paddingRight },
       ]}
     >
       {back && <IconButton icon="arrow-back" label={t('ui.back')} onPress={back} />}

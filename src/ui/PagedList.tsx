@@ -26,7 +26,6 @@ interface PagedListProps<Item> {
   renderItem: (item: Item) => ReactNode;
   empty: ReactNode;
   header?: ReactNode;
-  footer?: ReactNode;
   columns?: number;
   ref?: Ref<FlashListRef<Item>>;
 }
@@ -55,7 +54,6 @@ export function PagedList<Item extends { id: string | number }>({
   renderItem,
   empty,
   header,
-  footer,
   columns = 1,
   ref,
 }: PagedListProps<Item>) {
@@ -75,15 +73,14 @@ export function PagedList<Item extends { id: string | number }>({
       numColumns={columns}
       keyExtractor={(item) => String(item.id)}
       renderItem={({ item }) => (
-        <View style={[styles.cell, columns > 1 && styles.tile]}>{renderItem(item)}</View>
+        <View style={[styles.cell, columns > 1 && styles.grow]}>{renderItem(item)}</View>
       )}
       ListHeaderComponent={header ? <Stack style={styles.cell}>{header}</Stack> : null}
-      ListEmptyComponent={<View style={styles.cell}>{pages ? empty : <NotLoaded query={query} />}</View>}
+      ListEmptyComponent={
+        <View style={[styles.cell, styles.grow]}>{pages ? empty : <NotLoaded query={query} />}</View>
+      }
       ListFooterComponent={
-        <Stack style={styles.cell}>
-          {query.hasNextPage && <NextPage query={query} />}
-          {footer}
-        </Stack>
+        <Stack style={styles.cell}>{query.hasNextPage && <NextPage query={query} />}</Stack>
       }
       onEndReached={loadMore}
       onEndReachedThreshold={1}
@@ -91,9 +88,9 @@ export function PagedList<Item extends { id: string | number }>({
       // Otherwise a new first item would arrive out of sight, above the old one.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: gutter - HALF_GAP, paddingVertical: HALF_GAP }}
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: gutter - HALF_GAP, paddingVertical: HALF_GAP }}
     />
   );
 }
 
-const styles = StyleSheet.create({ cell: { padding: HALF_GAP }, tile: { flexGrow: 1 } });
+const styles = StyleSheet.create({ cell: { padding: HALF_GAP }, grow: { flexGrow: 1 } });

@@ -43,7 +43,7 @@ export function BookingList({ role }: { role: Role }) {
       onPress: () => navigation.navigate('Tabs', { screen: 'Find' }),
     };
     return (
-      <Page title={title} onRefresh={lists.upcoming.refetch}>
+      <Page title={title} width="wide" onRefresh={lists.upcoming.refetch}>
         <BlankState
           icon="event-available"
           title={t('bookings.list.empty')}
@@ -82,11 +82,5 @@ export function BookingList({ role }: { role: Role }) {
       />
     </Page>
   );
-  return (
-    <TwoPanes
-      list={list}
-      detail={selectedId && <BookingDetail bookingId={selectedId} />}
-      empty={{ icon: 'event-available', title: t('bookings.list.noSelection') }}
-    />
-  );
+  return <TwoPanes list={list} detail={selectedId && <BookingDetail bookingId={selectedId} />} />;
 }

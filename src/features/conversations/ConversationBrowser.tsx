@@ -44,7 +44,7 @@ export function ConversationBrowser({ title, group, toolbar, header, emptyState 
   }
 
   const list = (
-    <Page title={title} scroll={false}>
+    <Page title={title} scroll={false} width="wide">
       {toolbar && (
         <View style={{ paddingHorizontal: gutter, paddingTop: space.sm, paddingBottom: space.xs }}>
           {toolbar}
@@ -67,19 +67,20 @@ export function ConversationBrowser({ title, group, toolbar, header, emptyState 
     </Page>
   );
 
+  // The Inbox keeps both panes, so that its toolbar stays in position when a group is empty.
+  const hasNoConversations = !group && query.data !== undefined && query.items.length === 0;
+  if (hasNoConversations) return list;
+
+  const selectionPrompt: BlankStateProps = {
+    icon: 'forum',
+    title: t('conversations.noSelection.title'),
+    body: t('conversations.noSelection.body'),
+  };
   return (
     <TwoPanes
       list={list}
       detail={selected && <ConversationView key={selected} conversationId={selected} />}
-      empty={
-        query.items.length > 0
-          ? {
-              icon: 'forum',
-              title: t('conversations.noSelection.title'),
-              body: t('conversations.noSelection.body'),
-            }
-          : { icon: 'forum', title: t('conversations.noSelection.emptyTitle') }
-      }
+      empty={query.items.length > 0 ? selectionPrompt : undefined}
     />
   );
 }

@@ -34,6 +34,7 @@ export function ProductDetails({ product, isTwoColumn }: ProductDetailsProps) {
           </Words>
         </Row>
       </Stack>
+      <Words>{product.description}</Words>
       {product.category === 'urn' && (
         <StatusPanel
           tone="info"
@@ -46,7 +47,6 @@ export function ProductDetails({ product, isTwoColumn }: ProductDetailsProps) {
           }}
         />
       )}
-      <Words>{product.description}</Words>
       {isTwoColumn && <AddToCartButton product={product} />}
     </Stack>
   );

@@ -5,8 +5,6 @@ export const boats = {
   add: 'Add a boat',
   emptyTitle: 'No boats yet',
   emptyBody: 'Add your boat with its photos and prices, and families nearby can find you.',
-  chooseTitle: 'Your listing will be here',
-  chooseBody: 'Photos, prices, the meeting point and what to bring.',
   summary: '%{capacity} · From %{price}',
   visibility: { listed: 'Listed', inactive: 'Deactivated', hidden: 'Hidden from families' },
   draft: {

@@ -28,7 +28,6 @@ export const bookings = {
       upcoming: 'Completed and canceled bookings are under Past.',
       past: 'Completed and canceled bookings will be kept here.',
     },
-    noSelection: 'Booking details appear here',
     pending: { proposal: 'A new date needs your answer', change: 'The captain changed the details' },
   },
   pass: {

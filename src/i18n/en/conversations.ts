@@ -75,7 +75,6 @@ export const conversations = {
   noSelection: {
     title: 'Choose a conversation',
     body: 'Its messages and offers will open here.',
-    emptyTitle: 'Conversations open here',
   },
   inbox: {
     groups: 'Requests',

@@ -9,7 +9,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { usePanes } from '../../hooks/usePanes';
 import { useReadPages } from '../../hooks/useRead';
 import { t } from '../../i18n/t';
-import { ActionButton } from '../../ui/ActionButton';
+import { type Action, ActionButton } from '../../ui/ActionButton';
 import { BlankState } from '../../ui/BlankState';
 import { Page } from '../../ui/Page';
 import { PagedList } from '../../ui/PagedList';
@@ -23,41 +23,47 @@ export function BoatsScreen() {
   const draft = useBoatDraft(NEW_BOAT_DRAFT_KEY);
   const hasDraft = hasChanges(draft);
   const selectedId = twoPanes ? (panes.selected ?? query.items[0]?.id) : undefined;
+  const hasNoBoats = query.data !== undefined && query.items.length === 0;
 
-  const addButton = (
-    <ActionButton
-      icon={hasDraft ? 'edit' : 'add'}
-      label={t(hasDraft ? 'boats.draft.resume' : 'boats.add')}
-      onPress={() => navigation.navigate('AddBoat')}
-    />
+  const addAction: Action = {
+    icon: hasDraft ? 'edit' : 'add',
+    label: t(hasDraft ? 'boats.draft.resume' : 'boats.add'),
+    onPress: () => navigation.navigate('AddBoat'),
+  };
+  const list = (
+    <Page
+      title={t('boats.title')}
+      scroll={false}
+      width="wide"
+      footer={!hasNoBoats && <ActionButton {...addAction} />}
+    >
+      <PagedList
+        query={query}
+        header={
+          <>
+            <CaptainStatusPanel />
+            {hasDraft && <NewBoatDraftPanel boatName={draft.changes.basics?.name.trim()} />}
+          </>
+        }
+        renderItem={(boat) => (
+          <OwnBoatCard boat={boat} selected={boat.id === selectedId} onPress={() => panes.open(boat.id)} />
+        )}
+        empty={
+          <BlankState
+            icon="directions-boat"
+            title={t('boats.emptyTitle')}
+            body={t('boats.emptyBody')}
+            action={addAction}
+          />
+        }
+      />
+    </Page>
   );
+  if (hasNoBoats) return list;
   return (
     <TwoPanes
-      list={
-        <Page title={t('boats.title')} scroll={false} footer={addButton}>
-          <PagedList
-            query={query}
-            header={
-              <>
-                <CaptainStatusPanel />
-                {hasDraft && <NewBoatDraftPanel boatName={draft.changes.basics?.name.trim()} />}
-              </>
-            }
-            renderItem={(boat) => (
-              <OwnBoatCard
-                boat={boat}
-                selected={boat.id === selectedId}
-                onPress={() => panes.open(boat.id)}
-              />
-            )}
-            empty={
-              <BlankState icon="directions-boat" title={t('boats.emptyTitle')} body={t('boats.emptyBody')} />
-            }
-          />
-        </Page>
-      }
+      list={list}
       detail={selectedId && <BoatOverview key={selectedId} boatId={selectedId} onDeleted={panes.clear} />}
-      empty={{ icon: 'anchor', title: t('boats.chooseTitle'), body: t('boats.chooseBody') }}
     />
   );
 }
