@@ -51,7 +51,7 @@ async function writeSheet(name, pictures) {
 }
 
 /** Shoots what the page shows at every size, light and dark, and audits it. `targets: false` is for desktop pages. */
-export async function capture(page, name, { targets = true } = {}) {
+export async function capture(page, name, { targets = true, fullPage = false } = {}) {
   const viewport = page.viewportSize();
   const findings = new Set();
   const sheetPictures = [];
@@ -63,6 +63,7 @@ export async function capture(page, name, { targets = true } = {}) {
     const restoreFontScale = largeText && (await emulateFontScale(page, 2));
     if (restoreFontScale) await waitUntilIdle(page);
     const picture = await page.screenshot({
+      fullPage,
       path: join(FOLDER, name, `${size}-${colorScheme}${largeText ? '-largeText' : ''}.png`),
     });
     if (sheet) sheetPictures.push(picture);

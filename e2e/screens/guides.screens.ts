@@ -92,7 +92,7 @@ test('the sharing sheets', async ({ world, openApp }) => {
 test('the guest page', async ({ world, page }) => {
   const { guestUrl, callAsCaptain } = await seedChangedTrip(world);
   await page.goto(guestUrl);
-  await capture(page, 'guests-page');
+  await capture(page, 'guests-page', { fullPage: true });
 
   await callAsCaptain(bookingRoutes.postWeather, { status: 'postponed', note: 'The swell is too high.' });
   await page.reload();

@@ -37,6 +37,13 @@ export async function emulateFontScale(page, fontScale) {
         };
       },
     );
+    // The guest page and the console size their text in rem.
+    const root = document.documentElement;
+    measurements.push({
+      element: root,
+      originalStyle: { fontSize: root.style.fontSize },
+      scaledStyle: { fontSize: `${parseFloat(getComputedStyle(root).fontSize) * requestedScale}px` },
+    });
     for (const { element, scaledStyle } of measurements) Object.assign(element.style, scaledStyle);
     return measurements;
   }, fontScale);
