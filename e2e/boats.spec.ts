@@ -11,7 +11,7 @@ test('a captain adds a boat across a restart, and search finds it', async ({ wor
   const page = await openApp({ as: captain, path: '/boats' });
   await getButton(page, 'Add a boat').click();
   await getField(page, 'Boat name').fill('Kestrel');
-  await getField(page, 'Most guests').fill('6');
+  await getField(page, 'Guest capacity').fill('6');
 
   await continueTo(page, 'Photos');
   await pickPhotos(page, 'Add photos', [await plainJpeg(), await plainJpeg()]);
@@ -75,10 +75,10 @@ test('a boat moves to another coast together with its meeting point', async ({ w
 test('a capacity below a booked party is refused beside its field', async ({ world, openApp }) => {
   const { boat, captain } = await seedBooking(world.ctx, { groupSize: 8 });
   const page = await openApp({ as: captain, path: `/captain/boats/${boat.id}/basics` });
-  await getField(page, 'Most guests').fill('7');
+  await getField(page, 'Guest capacity').fill('7');
   await getButton(page, 'Save changes').click();
-  await expect(page.getByRole('alert')).toContainText('A party of 8 is booked');
-  await expect(getField(page, 'Most guests')).toHaveAttribute('aria-invalid', 'true');
+  await expect(page.getByRole('alert')).toContainText('A group of 8 is booked');
+  await expect(getField(page, 'Guest capacity')).toHaveAttribute('aria-invalid', 'true');
 });
 
 test('deleting a booked boat offers deactivation instead', async ({ world, openApp }) => {

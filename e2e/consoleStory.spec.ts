@@ -52,7 +52,7 @@ async function completeOnboarding(page) {
 
 async function addBoat(page) {
   await clickButton(page, 'Add a boat');
-  await fillFields(page, { 'Boat name': 'Kestrel', 'Most guests': '12' });
+  await fillFields(page, { 'Boat name': 'Kestrel', 'Guest capacity': '12' });
   await continueTo(page, 'Photos');
   await pickPhotos(page, 'Add photos', [await plainJpeg()]);
   await expect(page.getByText('1 of 12 added')).toBeVisible();

@@ -31,7 +31,7 @@ test('a relative without the app or scripts reads the shared page until the link
 
   await clickButton(app, 'Turn off this link');
   await clickButton(app, /^Turn off$/);
-  await expect(app.getByText('The link was turned off.')).toBeVisible();
+  await expect(app.getByText('The link is turned off.')).toBeVisible();
   await guestPage.reload();
   await expect(guestPage.getByRole('heading', { name: 'This link is not in use' })).toBeVisible();
   await guestPage.close();

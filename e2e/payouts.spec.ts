@@ -31,7 +31,9 @@ test('a held payout is paid after the captain adds bank details', async ({ world
   await world.runSweeps();
 
   await page.getByRole('tab', { name: 'Past' }).click();
-  await expect(page.getByRole('button', { name: /Paid.*Fare \$900.*−\$90 Your payout \$810/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Paid.*Price \$900.*−\$90 Your payout \$810/ }),
+  ).toBeVisible();
 });
 
 test('a failed payout leads to correcting the bank details', async ({ world, openApp }) => {

@@ -210,7 +210,7 @@ test.describe('Boat Detail', () => {
     const page = await openBoat(world, openApp);
     for (const text of [
       ...['A steady trawler', 'Assisted boarding', 'Restroom on board', 'No shade', 'Benches for 12'],
-      ...['Rose petals', '$15 a guest', 'Day trip (full-body burial only)', 'Elena Marsh'],
+      ...['Rose petals', '$15 per guest', 'Day trip (full-body burial only)', 'Elena Marsh'],
       ...[
         'checked this captain’s license and insurance',
         'Half refund',

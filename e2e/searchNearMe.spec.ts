@@ -63,7 +63,7 @@ test('the position is sent rounded, and reaches neither storage nor the log', as
 
 for (const [reason, locatorState, expectedMessage] of [
   ['blocked', { permission: 'blocked' }, 'Eight Bells is not allowed to use your location'],
-  ['switched off', { isEnabled: false }, 'Location is switched off on this device'],
+  ['switched off', { isEnabled: false }, 'Location is turned off on this device'],
   ['outside the US', { position: { lat: 51.5, lng: -0.12 } }, 'You seem to be outside the United States'],
 ]) {
   test(`location ${reason} has its own message and focuses the city input`, async ({ openApp }) => {
@@ -91,7 +91,7 @@ test('fault: a position request that never answers offers city search after 10 s
   await expect(page.getByText('Finding where you are')).toBeVisible();
 
   await page.clock.fastForward(10_000);
-  await expect(page.getByText('We could not tell where you are just now')).toBeVisible();
+  await expect(page.getByText('We could not tell where you are right now')).toBeVisible();
   await expect(getPlaceInput(page)).toBeFocused();
 });
 

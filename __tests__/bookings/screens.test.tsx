@@ -64,7 +64,7 @@ test('the Bookings tab has an empty state', async () => {
 test.each([
   { path: 'meeting-point', fieldLabel: 'Slip' },
   { path: 'what-to-bring', fieldLabel: 'Item 1' },
-  { path: 'new-date', fieldLabel: 'Departure time: 9:00 AM' },
+  { path: 'new-date', fieldLabel: 'Start time: 9:00 AM' },
   { path: 'record', fieldLabel: 'Latitude' },
 ])("the captain's $path form renders", async ({ path, fieldLabel }) => {
   await renderTripDay(CAPTAIN, `${BOOKING_PATH}/${path}`);

@@ -27,7 +27,7 @@ describe('the connection', () => {
     expect([sees(/Still working/), sees(/taking too long/)]).toEqual([false, true]);
 
     app.server.reply(routes.booking, { text: 'Slip 7' });
-    await press('Retry');
+    await press('Try again');
     expect([sees('Slip 7'), sees(/taking too long/)]).toEqual([true, false]);
   });
 

@@ -86,7 +86,7 @@ test('a note outlives a failed try, and goes with the next', async () => {
   );
   fireEvent.changeText(screen.getByLabelText('Note'), 'Thank you');
   await press('Decline');
-  expect(await screen.findByText(/No answer came/)).toBeOnTheScreen();
+  expect(await screen.findByText(/did not answer in time/)).toBeOnTheScreen();
   await press('Close');
   await press('Keep editing');
   await wait(500);

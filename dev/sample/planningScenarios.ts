@@ -222,7 +222,7 @@ export const SCENARIOS: Scenario[] = [
 ];
 
 export const SAVED_REPLIES = [
-  'I am at sea just now and will answer properly this evening.',
+  'I am at sea right now and will answer in full this evening.',
   'If the weather is unsafe we choose a new day together, at the same price.',
   'Flowers are welcome. Please leave off wire, ribbon and plastic.',
 ];

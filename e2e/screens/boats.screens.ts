@@ -18,7 +18,7 @@ test('the Boats tab and each section of the boat form', async ({ world, openApp 
 
   await getButton(page, 'Add a boat').click();
   await getField(page, 'Boat name').fill(BOAT_NAME);
-  await getField(page, 'Most guests').fill('12');
+  await getField(page, 'Guest capacity').fill('12');
   await capture(page, 'boats-form-basics');
 
   await continueTo(page, 'Photos');

@@ -39,6 +39,13 @@ test('asking another captain', async ({ world, openApp }) => {
   await capture(page, 'planning-request-error');
 });
 
+test('changing a request', async ({ world, openApp }) => {
+  const { id } = await findRequest(world, 'Margaret', 'Evening Star');
+  const page = await openApp({ as: await sampleLogin(world, 'family'), path: `/requests/${id}/change` });
+  await expect(getButton(page, 'Save changes')).toBeVisible();
+  await capture(page, 'planning-change-request');
+});
+
 test('comparing offers', async ({ world, openApp }) => {
   const page = await openApp({ as: await sampleLogin(world, 'family'), path: '/offers/compare' });
   await expect(page.getByText('Lowest')).toBeVisible();
@@ -58,7 +65,7 @@ test('comparing offers', async ({ world, openApp }) => {
 test('the offer form', async ({ world, openApp }) => {
   const { id } = await findRequest(world, 'Alexandra', 'Evening Star');
   const page = await openApp({ as: await sampleLogin(world, 'captain'), path: `/requests/${id}/offer` });
-  await expect(page.getByText('You keep')).toBeVisible();
+  await expect(page.getByText('Your payout')).toBeVisible();
   await capture(page, 'planning-offer-form');
 
   await getButton(page, /^Keep the offer open/).scrollIntoViewIfNeeded();

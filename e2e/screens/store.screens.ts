@@ -73,7 +73,7 @@ test('orders and a reported problem', async ({ world, openApp }) => {
   });
   await capture(page, 'disputes-report');
   await clickButton(page, 'Send report');
-  await page.getByText('Your report is with support').scrollIntoViewIfNeeded();
+  await page.getByText('Support has your report').scrollIntoViewIfNeeded();
   await capture(page, 'disputes-open');
 
   const dispute = await world.ctx.db

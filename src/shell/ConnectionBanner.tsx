@@ -50,7 +50,7 @@ function Strip({ trouble }: { trouble: Trouble }) {
         {canRetry && (
           <Tappable onPress={retry} style={styles.retry}>
             <Words kind="label" tone={tone} maxFontSizeMultiplier={textGrowth.fixed} style={styles.retryText}>
-              {t('shell.retry')}
+              {t('ui.retry')}
             </Words>
           </Tappable>
         )}

@@ -15,7 +15,7 @@ export function Setback({ kind, onRetry }: { kind: 'startFailed' | 'crashed'; on
           icon="anchor"
           title={title}
           body={t(`shell.${kind}.body`)}
-          action={{ label: t('shell.tryAgain'), onPress: onRetry }}
+          action={{ label: t('ui.retry'), onPress: onRetry }}
         />
       </ScrollView>
     </SafeAreaView>

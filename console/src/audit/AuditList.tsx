@@ -7,7 +7,7 @@ import { RecordList } from '../ui/RecordList';
 const ACTIONS: Record<AuditAction, [label: string, recordPath?: string]> = {
   signIn: ['Signed in'],
   signOut: ['Signed out'],
-  viewDocument: ['Viewed a document', '/captains/:id/show'],
+  viewDocument: ['Viewed a captain’s papers', '/captains/:id/show'],
   verifyCaptain: ['Verified a captain', '/captains/:id/show'],
   rejectCaptain: ['Rejected papers', '/captains/:id/show'],
   suspendCaptain: ['Suspended a captain', '/captains/:id/show'],

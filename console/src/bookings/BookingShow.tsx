@@ -12,7 +12,7 @@ import { BookingSection, describeRefundEffect, ParticipantsSection } from './Boo
 
 const RISK_ADVICE = {
   uninsured:
-    'The captain’s insurance has lapsed. Ask for a renewal before the trip, or cancel with a full refund.',
+    'The captain’s insurance has expired. Ask for a renewal before the trip, or cancel with a full refund.',
   suspended: 'The captain is suspended. Reinstate them before the trip, or cancel with a full refund.',
 };
 

@@ -7,7 +7,7 @@ const STATUSES: Record<NonNullable<BookingSummary['status' | 'risk']>, Status> =
   cancelled: { label: 'Canceled', severity: 'info' },
   refunded: { label: 'Refunded', severity: 'info' },
   suspended: { label: 'Captain suspended', severity: 'error' },
-  uninsured: { label: 'Insurance lapsed', severity: 'error' },
+  uninsured: { label: 'Insurance expired', severity: 'error' },
 };
 
 export function BookingStatus({ booking }: { booking: BookingSummary }) {

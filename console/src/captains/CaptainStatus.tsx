@@ -7,7 +7,7 @@ const STATUSES: Record<Verification, Status> = {
   pending: { label: 'To review', severity: 'warning' },
   verified: { label: 'Verified', severity: 'success' },
   rejected: { label: 'Rejected', severity: 'error' },
-  expired: { label: 'Insurance lapsed', severity: 'error' },
+  expired: { label: 'Insurance expired', severity: 'error' },
 };
 
 export function CaptainStatus({ captain }: { captain: CaptainSummary }) {

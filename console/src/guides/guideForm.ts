@@ -9,7 +9,7 @@ export const LIST_TITLES = {
   offices: 'Who to ask',
 };
 export const STEP_LISTS = ['permitSteps', 'burialSteps', 'travelSteps'] as const;
-export const PART_LABELS = { before: 'Before the trip', day: 'On the day', after: 'Afterward' };
+export const PART_LABELS = { before: 'Before you travel', day: 'On the day', after: 'Afterward' };
 export const SOURCE_KIND_LABELS = {
   law: 'Text of the law',
   agency: 'Government page',

@@ -20,7 +20,7 @@ const QUEUE_GROUPS: Record<string, Queue[]> = {
   'Families and captains': [
     { resource: 'captains', label: 'Captains to review', hint: 'New papers and renewals' },
     { resource: 'disputes', label: 'Open disputes', hint: 'Problems reported in the app' },
-    { resource: 'bookings', label: 'Bookings at risk', hint: 'Lapsed insurance or a suspension' },
+    { resource: 'bookings', label: 'Bookings at risk', hint: 'Expired insurance or a suspension' },
     { resource: 'orders', label: 'Orders to ship', hint: 'Paid and not yet sent' },
   ],
   Money: [

@@ -18,7 +18,7 @@ export const accountRoutes = defineRoutes({
   signIn: {
     method: 'POST',
     path: '/auth/login',
-    summary: 'Sign in with an e-mail address and password',
+    summary: 'Sign in with an email address and password',
     access: 'public',
     body: z.object({ email: emailAddress, password: existingPassword }),
     response: signedIn,

@@ -10,7 +10,7 @@ export const boatErrors = {
   home_city_unknown: [400, 'No US city of this name was found in this state.'],
   departure_too_far: [400, 'The departure point must be within %{limit} miles of the home city.'],
   meeting_point_too_far: [400, 'The meeting point must be within %{limit} miles of the departure point.'],
-  capacity_below_booking: [409, 'A party of %{limit} is booked on this boat.'],
+  capacity_below_booking: [409, 'A group of %{limit} is booked on this boat.'],
   boat_has_bookings: [409, 'A boat with upcoming bookings cannot be deleted. It can be deactivated.'],
   boat_payment_under_way: [409, 'A family is paying for a trip on this boat. Try again shortly.'],
 } as const satisfies ErrorTable;

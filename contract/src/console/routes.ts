@@ -29,14 +29,14 @@ export const consoleRoutes = defineRoutes({
   requestCode: {
     method: 'POST',
     path: '/console/api/code',
-    summary: "Check an operator's password and e-mail a sign-in code",
+    summary: "Check an operator's password and email a sign-in code",
     access: 'public',
     body: input.operatorCredentials,
   },
   signIn: {
     method: 'POST',
     path: '/console/api/session',
-    summary: 'Sign an operator in with the password and the e-mailed code',
+    summary: 'Sign an operator in with the password and the emailed code',
     access: 'public',
     body: input.operatorCredentials.extend({ code: oneTimeCode }),
     response: z.object({ token: z.string(), email: z.string() }),

@@ -11,7 +11,7 @@ export const coreErrors = {
   too_many: [400, 'Give at most %{limit}.'],
   not_whole_number: [400, 'Give a whole number.'],
   control_characters: [400, 'Control characters are not allowed.'],
-  email_invalid: [400, 'This is not an e-mail address.'],
+  email_invalid: [400, 'This is not an email address.'],
   phone_invalid: [400, 'Give a US phone number with its area code.'],
   state_invalid: [400, 'Give the name or code of a US state or territory.'],
   zip_invalid: [400, 'Give a ZIP code of 5 or 9 digits.'],

@@ -8,9 +8,9 @@ export const paymentErrors = {
   card_declined: [402, 'The card was declined.'],
   card_insufficient_funds: [402, 'The card was declined for insufficient funds.'],
   card_expired: [402, 'The card has expired.'],
-  card_details_refused: [402, "The card's number, security code or ZIP code was refused."],
+  card_details_refused: [402, 'The card’s number, security code or ZIP code was refused.'],
   card_not_supported: [402, 'This kind of card is not accepted.'],
-  card_needs_challenge: [402, "The card's bank asks for a check that checkout does not offer."],
+  card_needs_challenge: [402, 'The card’s bank asks for a check that checkout does not offer.'],
   payment_not_received: [409, 'The payment never reached the gateway. Nothing was charged.'],
   payments_unavailable: [503, 'Payments are unavailable. Nothing was charged.'],
 

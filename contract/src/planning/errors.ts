@@ -19,7 +19,7 @@ export const planningErrors = {
   offer_withdrawn: [409, 'This offer was withdrawn.'],
   offer_declined: [409, 'This offer was declined.'],
   offer_accepted: [409, 'This offer has already been accepted.'],
-  offer_held: [409, 'A payment for this offer is under way.'],
+  offer_held: [409, 'A payment for this offer is in progress.'],
   request_changed: [409, 'The family has changed the request since it was read.'],
   too_many_offers: [409, 'A request takes at most %{limit} offers.'],
   too_many_replies: [409, 'A captain can keep at most %{limit} saved replies.'],

@@ -94,7 +94,7 @@ function formatCancellationAlert(
       ? `${formatDollars(refundCents)} is on its way back to ${refundTarget}.`
       : 'There is no refund for this cancellation.',
     recipient === 'captain' && captainShareCents > 0
-      ? `Your share of the rest is ${formatDollars(captainShareCents)}.`
+      ? `Your payout from the rest is ${formatDollars(captainShareCents)}.`
       : '',
   ]);
 }

@@ -21,7 +21,7 @@ export function formatSchedule(booking: Booking): string {
     Date: formatDay(booking.date),
     'Arrive by': formatTime(booking.arriveBy, booking.arriveByZone),
     Departs: formatTime(booking.startTime, booking.startTimeZone),
-    'Expected return': formatTime(booking.returnTime, booking.returnTimeZone),
+    'Expected back': formatTime(booking.returnTime, booking.returnTimeZone),
   });
 }
 

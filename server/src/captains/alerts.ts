@@ -53,7 +53,7 @@ export const policyEndingAlert = (policyExpiry: string) =>
 
 export const policyEndedAlert = (policyExpiry: string, awaitsReview: boolean) =>
   aboutStanding(
-    'Your insurance has ended',
+    'Your insurance has expired',
     `Your policy ran through ${formatDay(policyExpiry, 'long')}. Your boats are hidden, and you cannot send offers. ${BOOKINGS_STAY}`,
     awaitsReview
       ? 'We are reviewing the new policy that you sent.'

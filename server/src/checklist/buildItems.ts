@@ -11,7 +11,7 @@ const EPA_REPORT_DAYS = 30;
 const EPA_FILER_NOTES = {
   captain: 'The captain is filing it.',
   family: 'The captain has noted that you are filing it.',
-  undecided: 'Agree with the captain who files it.',
+  undecided: 'Decide with the captain which of you will file it.',
 };
 
 /** A trailing clause that explains an entry, as in "A jacket, since the wind is cold". */

@@ -10,7 +10,7 @@ import { createCaptainClient } from './captainClient';
 const START_TIME = '2031-05-01T18:00:00Z';
 const POLICY_EXPIRY = '2031-06-30';
 const REMINDER_SUBJECT = 'Your insurance ends on June 30, 2031';
-const EXPIRY_SUBJECT = 'Your insurance has ended';
+const EXPIRY_SUBJECT = 'Your insurance has expired';
 
 const world = await worldForFile({ now: START_TIME });
 const { ctx, clock } = world;

@@ -21,7 +21,7 @@ export const about = {
     },
     seen: {
       title: 'Who sees it',
-      body: 'A captain you write to sees your name, request and messages. Each of you sees when the other has read a message. Phone numbers are shared once a trip is booked. A captain’s name and boats are public. Anyone with your guest link sees who the trip is in memory of, the time, the meeting point and how to reach the captain. Eight Bells support checks captains’ documents, handles bookings and orders, and can read a conversation when a problem is reported.',
+      body: 'A captain you write to sees your name, request and messages. Each of you sees when the other has read a message. Phone numbers are shared once a trip is booked. A captain’s name and boats are public. Anyone with your guest link sees who the trip is in memory of, the time, the meeting point and how to reach the captain. Eight Bells support checks captains’ papers, handles bookings and orders, and can read a conversation when a problem is reported.',
     },
     cards: {
       title: 'Cards and bank accounts',
@@ -33,11 +33,11 @@ export const about = {
     },
     others: {
       title: 'Other companies',
-      body: 'Google draws the maps, so it learns the area you view and details of your device. It also receives crash reports through Firebase Crashlytics. A report describes the fault and your device, without your name or messages. Email and phone carriers deliver our codes and alerts.',
+      body: 'Google draws the maps, so it learns the area you view and details of your device. It also receives crash reports through Firebase Crashlytics. A report describes the error and your device, without your name or messages. Email and phone carriers deliver our codes and alerts.',
     },
     choices: {
       title: 'Your choices',
-      body: 'In Profile you can change your details, switch alerts off or delete your account. Deleting removes your personal details, messages, documents and photos. Records of bookings, orders and payments are kept. So is what we need to finish an order, a payout or a problem report, until it is finished. Signing out removes what is saved on this device.',
+      body: 'In Profile you can change your details, turn alerts off or delete your account. Deleting removes your personal details, messages, papers and photos. Records of bookings, orders and payments are kept. So is what we need to finish an order, a payout or a problem report, until it is finished. Signing out removes what is saved on this device.',
     },
   },
   terms: {
@@ -57,7 +57,7 @@ export const about = {
     },
     captains: {
       title: 'For captains',
-      body: 'You must keep your license and insurance current, and carry no more guests than they allow. Eight Bells keeps 10% of each fare. The rest is released to you 3 days after the trip is completed, unless a problem has been reported.',
+      body: 'You must keep your license and insurance current, and carry no more guests than they allow. Eight Bells keeps 10% of each trip’s price. The rest is released to you 3 days after the trip is completed, unless a problem has been reported.',
     },
     guides: {
       title: 'Guides and permits',

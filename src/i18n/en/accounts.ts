@@ -77,7 +77,7 @@ export const accountErrorWords = {
   code_expired: 'This code no longer works. Please ask for a new one.',
   name_needed: 'Please tell us your name.',
   credentials_wrong: 'That email and password do not match. Please check them, or reset your password.',
-  password_wrong: 'That is not your current password.',
+  password_wrong: 'That is not your current password. Please type it again.',
   email_taken: 'An account already has this address. You can sign in to it, or reset its password.',
   phone_taken: 'Another account has this number. To reach that account, sign out and sign in by phone.',
   phone_needs_code: 'To change a confirmed phone number, please open Profile.',
@@ -85,6 +85,6 @@ export const accountErrorWords = {
   account_has_bookings: 'You have an upcoming booking. Please cancel it first, or wait until after the trip.',
   account_has_trips: 'A family has an upcoming booking with you. Please complete or cancel it first.',
   account_has_open_payment: 'A payment is still being checked. Please try again once it has been settled.',
-  texts_unavailable: 'Codes by text message are unavailable just now. Please use your email address.',
+  texts_unavailable: 'Codes by text message are unavailable right now. Please use your email address.',
   code_not_sent: 'We could not send the code. Please check what you entered, or try again in a few minutes.',
 } satisfies Record<keyof typeof accountErrors, string>;

@@ -44,13 +44,13 @@ export const boats = {
     created: '%{name} is added.',
     saved: 'Your changes are saved.',
     contactHidden:
-      'Saved. We took your phone number or email out of the listing. Families get them once they have booked.',
+      'Saved. We took out your phone number or email address. A family gets your contact details as soon as they book.',
   },
   basics: {
     title: 'About the boat',
-    intro: 'Families choose on these details, so keep them plain and exact.',
+    intro: 'Families choose by these details, so keep them plain and exact.',
     name: 'Boat name',
-    capacity: 'Most guests',
+    capacity: 'Guest capacity',
     capacityHint: 'The most that your license and vessel papers allow, not counting crew.',
     description: 'Description',
     descriptionHint: 'What the boat is like, and how you hold a service.',
@@ -66,13 +66,13 @@ export const boats = {
   },
   comfort: {
     title: 'Boarding and comfort',
-    intro: 'Many guests are elderly or use a wheelchair. Tell them what to expect.',
+    intro: 'Many guests are older or use a wheelchair. Tell them what to expect.',
     boarding: 'How guests board',
     aboard: 'On board',
     restroom: 'Restroom',
     shade: 'Shade or a cabin',
     seating: 'Seating',
-    seatingHint: 'Such as “Cushioned benches for 12”.',
+    seatingHint: 'Such as “Cushioned benches for 12.”',
   },
   departure: {
     title: 'Departure point',
@@ -97,11 +97,11 @@ export const boats = {
     save: 'Save price',
     remove: 'Remove this price',
     label: 'What it is for',
-    labelHint: 'Such as “Ash scattering, 2 hours”.',
+    labelHint: 'Such as “Ash scattering, 2 hours.”',
     amount: 'Amount',
     unit: 'Charged',
     units: { flat: 'Once for the trip', perGuest: 'For each guest' },
-    perGuest: '%{amount} a guest',
+    perGuest: '%{amount} per guest',
     kind: 'Kind of price',
     kinds: { package: 'Package', required: 'Required charge', extra: 'Optional extra' },
     kindDetails: {
@@ -165,7 +165,7 @@ export const boatErrorWords = {
   departure_too_far:
     'The pin must be within %{limit} miles of the home city. Move it, or choose a nearer city.',
   meeting_point_too_far: 'The pin must be within %{limit} miles of the departure point.',
-  capacity_below_booking: 'A party of %{limit} is booked on this boat, so it must take at least that many.',
+  capacity_below_booking: 'A group of %{limit} is booked on this boat, so it must take at least that many.',
   boat_has_bookings:
     'This boat has upcoming bookings, so it cannot be deleted. You can deactivate it instead.',
   boat_payment_under_way: 'A family is paying for a trip on this boat. Please try again in a few minutes.',

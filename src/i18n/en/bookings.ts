@@ -19,7 +19,8 @@ export const bookings = {
     period: { upcoming: 'Upcoming', past: 'Past' },
     empty: 'No bookings yet.',
     emptyBody: {
-      family: 'Once you accept an offer, you will find who to call, where to meet and what to bring here.',
+      family:
+        'Once you accept an offer, this is where you find who to call, where to meet and what to bring.',
       captain: 'A booking appears here when a family accepts your offer.',
     },
     findBoat: 'Find a boat',
@@ -95,7 +96,7 @@ export const bookings = {
     save: 'Save and tell the family',
   },
   captain: {
-    party: 'Party',
+    party: 'Group',
     toolsTitle: 'Keep the family informed',
     itemCount: { one: '1 item', other: '%{count} items' },
   },
@@ -124,14 +125,14 @@ export const bookings = {
     intro: 'The price stays the same. The trip stays on %{start} until %{name} accepts.',
     postponedIntro: 'The price stays the same. The date is set once %{name} accepts.',
     date: 'New date',
-    time: 'Departure time',
+    time: 'Start time',
     send: 'Send proposal',
-    sent: 'Your proposal is with %{name}.',
+    sent: 'We sent your proposal to %{name}.',
   },
   proposal: {
     ownTitle: 'You proposed %{start}',
     receivedTitle: '%{name} proposes %{start}',
-    currentDateStands: 'The present date stands until this is accepted.',
+    currentDateStands: 'The current date stands until this is accepted.',
     view: 'View or withdraw',
     review: 'Review the new date',
     sheetTitle: 'Proposed date',
@@ -198,7 +199,7 @@ export const bookings = {
     refundPending: 'Refund on its way',
     fee: 'Eight Bells fee',
     total: 'Total paid',
-    captainShare: 'Your share',
+    captainShare: 'Your payout',
   },
   rows: {
     title: 'About this booking',
@@ -262,7 +263,7 @@ export const bookingErrorWords = {
   booking_not_started: 'You can mark the trip completed once it has started.',
   booking_postponed: 'The trip is postponed. Agree on a new date first.',
   booking_changed_again: 'The captain has just made another change. Please look again.',
-  proposal_not_pending: 'This proposal is no longer open.',
+  proposal_not_pending: 'This proposal is no longer open. The booking shows the current date.',
   refund_changed:
     'The refund has changed to %{limit}. Nothing is canceled yet. Confirm again if you still want to cancel.',
 } satisfies Record<keyof typeof bookingErrors, string>;

@@ -33,5 +33,5 @@ export const calendarErrorWords = {
   calendar_day_booked: 'This day is booked, so it cannot be blocked.',
   calendar_day_held: 'A family is paying for this day now, so it cannot be blocked.',
   calendar_day_has_offers: 'This day has open offers. Blocking it would withdraw them.',
-  calendar_day_passed: 'This day has already passed.',
+  calendar_day_passed: 'This day has already passed. Please choose a later one.',
 } satisfies Record<keyof typeof calendarErrors, string>;

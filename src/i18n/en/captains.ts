@@ -82,21 +82,21 @@ export const captains = {
   },
   payout: {
     title: 'Where should we pay you?',
-    intro: 'Your papers are sent. We pay your share 3 days after each trip is completed.',
+    intro: 'Your papers are sent. We send your payout 3 days after each trip is completed.',
     skip: 'Do this later',
   },
   papers: { current: 'Papers on file', submitted: 'New papers' },
   next: {
     boats: 'Your boats',
     boatsDetail: 'Add a boat or change a listing',
-    payoutAccount: 'Payout account',
-    payoutAccountReady: 'The bank account that we pay you into',
-    payoutAccountMissing: 'Not set up yet. Payouts wait until it is.',
+    payoutAccount: 'Bank details',
+    payoutAccountReady: 'Where we send your payouts',
+    payoutAccountMissing: 'Not added yet. Payouts wait until you add them.',
   },
 } as const;
 
 export const captainErrorWords = {
-  policy_date_passed: 'This policy has already ended. Give one that is in force.',
+  policy_date_passed: 'This policy has already ended. Enter one that is current.',
   papers_changed: 'Newer papers have been sent since these were opened.',
   papers_already_reviewed: 'These papers have already been reviewed.',
 } satisfies Record<keyof typeof captainErrors, string>;

@@ -20,8 +20,8 @@ export const coreErrorWords = {
   captains_only: 'Only captains can do this.',
   not_found: 'We could not find this. It may have been removed.',
   idempotency_key_reused: 'An earlier try went through. Please check it before you send this again.',
-  body_too_large: 'That is too much to send at once. The limit is %{limit} KB.',
+  body_too_large: 'That is too much to send at once. The limit is %{limit} KB. Please shorten it.',
   rate_limited: 'There have been too many tries. Please wait %{limit} min and try again.',
   server_fault: 'Something went wrong on our side. Please try again.',
-  database_unavailable: 'Eight Bells is not available just now. Please try again in a moment.',
+  database_unavailable: 'Eight Bells is not available right now. Please try again in a moment.',
 } satisfies Record<keyof typeof coreErrors, string>;

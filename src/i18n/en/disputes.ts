@@ -11,11 +11,11 @@ export const disputes = {
       'Eight Bells support will read your report and the conversation. The other person is not told that you reported it.',
   },
   description: 'What happened?',
-  descriptionHint: 'Please also say what would put it right.',
+  descriptionHint: 'Please also say what would make it right.',
   submit: 'Send report',
   sent: 'Your report has been sent to Eight Bells support.',
   open: {
-    ownTitle: 'Your report is with support',
+    ownTitle: 'Support has your report',
     ownBody: 'You sent it on %{date}. We will tell you the outcome, and show it here.',
     otherTitle: 'A problem was reported',
     otherBody: 'Eight Bells support is looking into it. The captain’s payout waits until they have finished.',

@@ -10,14 +10,14 @@ export const guests = {
     privacy: 'It shows no price or messages, and closes a week after the trip.',
     send: 'Share the link',
     copy: 'Copy the link',
-    copied: 'The link was copied.',
+    copied: 'The link is copied.',
     preview: 'See what your guests see',
     revoke: 'Turn off this link',
     revokeTitle: 'Turn off this link?',
     revokeBody:
       'It will stop working for everyone who has it, and their calendars will no longer follow changes. You can share a new link afterward.',
     revokeConfirm: 'Turn off',
-    revoked: 'The link was turned off.',
+    revoked: 'The link is turned off.',
   },
   calendar: { title: 'Add to calendar', detail: 'Add it again if the plan changes' },
   tell: {

@@ -42,7 +42,7 @@ export const payments = {
     },
     overdue: {
       title: 'Still checking with your bank',
-      body: 'We could not keep this reserved any longer. Please do not pay again. If your card was charged, we will confirm it or refund you in full. Eight Bells support has been told.',
+      body: 'We could not hold this for you any longer. Please do not pay again. If your card was charged, we will confirm it or refund you in full. Eight Bells support has been told.',
     },
     returned: {
       title: 'Your payment is being refunded',
@@ -50,7 +50,7 @@ export const payments = {
     },
     unavailable: {
       title: 'Payments are unavailable',
-      body: 'We cannot take card payments just now. Nothing was charged. Please try again later.',
+      body: 'We cannot take card payments right now. Nothing was charged. Please try again later.',
     },
     unconfirmed: {
       title: 'We could not confirm your payment',
@@ -74,7 +74,7 @@ export const paymentErrorWords = {
   card_needs_challenge:
     'Your bank asks for an extra check that we cannot show here. Please try another card.',
   payment_not_received: 'The payment did not reach your bank. You can try again.',
-  payments_unavailable: 'We cannot take payments just now. Please try again later.',
+  payments_unavailable: 'We cannot take payments right now. Please try again later.',
 
   payment_checking: 'We are still checking this payment with your bank.',
   payment_returned: 'Your bank confirmed this payment too late, so we are refunding it in full.',

@@ -6,7 +6,7 @@ export const payouts = {
   period: { upcoming: 'Upcoming', past: 'Past' },
   booking: '%{family} · %{boat}',
   canceledBooking: 'Canceled · %{family} · %{boat}',
-  fare: 'Fare',
+  fare: 'Price',
   refunded: 'Refunded to the family',
   fee: 'Eight Bells fee (10%)',
   net: 'Your payout',
@@ -33,7 +33,7 @@ export const payouts = {
   empty: {
     upcoming: {
       title: 'No upcoming payouts',
-      body: 'When a family books a trip, you will see its payout here. We send the fare, less a 10% fee, 3 days after the trip.',
+      body: 'When a family books a trip, you will see its payout here. We send the price, less a 10% fee, 3 days after the trip.',
     },
     past: { title: 'No past payouts', body: 'Each payout moves here once it is paid.' },
   },
@@ -68,8 +68,8 @@ export const payouts = {
 export const payoutErrorWords = {
   routing_number_invalid: 'Please check the routing number. It has 9 digits, and one may be mistyped.',
   account_number_invalid: 'Enter the account number, which has 4 to 17 digits.',
-  account_number_mismatch: 'The two account numbers are different.',
+  account_number_mismatch: 'The two account numbers are different. Please check both.',
   bank_account_rejected: 'These bank details were not accepted. Please check both numbers.',
-  payouts_unavailable: 'We cannot save bank details just now. Please try again later.',
+  payouts_unavailable: 'We cannot save bank details right now. Please try again later.',
   payout_not_failed: 'This payout has been paid, or is on its way.',
 } satisfies Record<keyof typeof payoutErrors, string>;

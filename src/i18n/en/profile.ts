@@ -67,7 +67,7 @@ export const profile = {
     removed: 'What is removed',
     details: 'Your name, email address, phone number and password',
     words: 'The messages and photos you sent. Open requests are closed.',
-    papers: 'Your boat listings, license and insurance documents',
+    papers: 'Your boat listings, license and insurance papers',
     kept: 'What is kept',
     records: 'Records of past bookings, orders and payments, without your name',
     owed: 'Any refund, payout or order you are owed, and the details needed to send it',

@@ -1,11 +1,9 @@
 export const shell = {
   appName: 'Eight Bells',
-  tryAgain: 'Try again',
-  retry: 'Retry',
   failure: {
     offline: 'This needs a connection. Please try again when you are back online.',
     unreachable: 'We could not reach Eight Bells. Please try again in a moment.',
-    timedOut: 'No answer came in time. Please try again.',
+    timedOut: 'Eight Bells did not answer in time. Please try again.',
     unexpected: 'Something went wrong. Please try again.',
   },
   banner: {

@@ -37,7 +37,7 @@ export const store = {
     keepLooking: 'Keep looking',
     checkOut: 'Check out',
     paymentSentTitle: 'You have already sent a payment',
-    paymentSentBody: 'Please see how it stands before you order anything else.',
+    paymentSentBody: 'Please check on it before you order anything else.',
     seePayment: 'See my payment',
   },
   changes: {
@@ -70,7 +70,7 @@ export const store = {
     quantity: 'Quantity %{qty}',
     status: { paid: 'Paid', shipped: 'Shipped', delivered: 'Delivered', refunded: 'Refunded' },
     preparing: 'We are getting it ready, and will let you know when it ships.',
-    shippedOn: 'It left us on %{date}.',
+    shippedOn: 'It shipped on %{date}.',
     deliveredBy: 'It was marked as delivered on %{date}.',
     refundOwed: 'A refund of %{amount} is on its way to your card.',
     refundMade: '%{amount} was refunded to your card.',
@@ -83,8 +83,8 @@ export const store = {
 } as const;
 
 export const storeErrorWords = {
-  product_sold_out: '%{limit} has sold out.',
-  product_stock_low: 'We do not have that many left of %{limit}.',
-  product_price_changed: 'The price of %{limit} has changed.',
+  product_sold_out: '%{limit} has sold out. Please remove it from your cart.',
+  product_stock_low: 'We do not have that many left of %{limit}. Please choose fewer.',
+  product_price_changed: 'The price of %{limit} has changed. Please check your cart.',
   order_status_conflict: 'This cannot be done to an order that is %{limit}.',
 } satisfies Record<keyof typeof storeErrors, string>;

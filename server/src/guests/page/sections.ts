@@ -151,7 +151,7 @@ export function renderGuestItems(items: ChecklistItem[]): Markup {
   const standardItems = items.filter(({ source }) => source !== 'captain');
   const captainItems = items.filter(({ source }) => source === 'captain');
   const captainList = html`
-    <h3>The captain also asks the party to bring</h3>
+    <h3>The captain also asks the group to bring</h3>
     <ul>
       ${captainItems.map(renderItem)}
     </ul>

@@ -34,7 +34,7 @@ export const OCEAN_DISTANCE =
   'In the ocean, the federal rule requires at least 3 nautical miles from land, which is about 3.5 ordinary miles. The distance starts at the low-water mark, or at the charted line across the mouth of a bay or river.';
 
 export const GREAT_LAKES_DISTANCE =
-  'As we read it, the federal rule concerns the ocean, not the Great Lakes, so its 3 nautical miles and its 30-day report do not reach the lakes.';
+  'As we read it, the federal rule concerns the ocean, not the Great Lakes, so its 3 nautical miles and its 30-day report do not apply there.';
 
 export const FEDERAL_MATERIALS_STEP =
   'Choose flowers and wreaths that break down readily in the sea. The federal permit does not cover plastic or metal ones, monuments, or the remains of a pet.';
@@ -86,7 +86,7 @@ export function buildCoastalGuide({
     permitSteps: [
       ...state.permitSteps,
       FEDERAL_MATERIALS_STEP,
-      'The federal permit for the ocean is already granted, so you do not apply for it. The trip is reported to the Environmental Protection Agency (EPA) within 30 days afterward. Agree with your captain who will file the report.',
+      'The federal permit for the ocean is already granted, so you do not apply for it. The trip is reported to the Environmental Protection Agency (EPA) within 30 days afterward. Decide with your captain which of you will file the report.',
     ],
     burialSteps: [
       ...state.burialSteps,

@@ -206,7 +206,7 @@ export const PACIFIC_GUIDES = {
     checklistItems: [
       createScatteringItem(
         'before',
-        'Agree with the captain who will scatter the ashes',
+        'Decide whether you or the captain will scatter the ashes',
         'In Washington, anyone who scatters for others needs a state permit. The person with the right to control the ashes does not.',
       ),
       createBurialItem(
