@@ -1,6 +1,7 @@
 import { accountRoutes } from '@eight-bells/contract/accounts/routes';
 import { DAY_MS, HOUR_MS } from '@eight-bells/contract/core/time';
 import { photoRoutes } from '@eight-bells/contract/photos/routes';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { runtime } from '../../src/services/runtime';
 import { serverNow } from '../../src/services/serverClock';
@@ -27,7 +28,8 @@ describe('the connection', () => {
     expect([sees(/Still working/), sees(/taking too long/)]).toEqual([false, true]);
 
     app.server.reply(routes.booking, { text: 'Slip 7' });
-    await press('Try again');
+    const [bannerButton] = screen.getAllByRole('button', { name: 'Try again' });
+    await settle(() => fireEvent.press(bannerButton));
     expect([sees('Slip 7'), sees(/taking too long/)]).toEqual([true, false]);
   });
 

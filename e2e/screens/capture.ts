@@ -22,7 +22,7 @@ const SHOTS = [
   { size: 'tabletWide', colorScheme: 'light', sheet: true },
 ].filter(({ sheet }) => sheet || !process.env.QUICK);
 
-async function waitUntilIdle(page) {
+export async function waitUntilIdle(page) {
   await page.waitForTimeout(250);
   await page.waitForFunction(
     () =>
