@@ -1,9 +1,9 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import { freePort, LOOPBACK } from '../standIns/loopback';
 import { appSettings, buildConsole, launch, runUntilStopped } from './programs';
 import { printWelcome, startServerHalf } from './serverHalf';
+import { waitForBundle } from './waitForBundle';
 
-console.log('Starting Eight Bells. The first start draws the sample pictures and takes about a minute.');
+console.log('Starting Eight Bells. The first start draws the sample pictures and takes a minute or two.');
 
 const appPort = await freePort(Number(process.env.APP_PORT || 8081)).catch(() => freePort());
 const appUrl = `http://localhost:${appPort}`;
@@ -14,11 +14,7 @@ const metro = launch('expo', ['start', 'dev', '--web', '--localhost', '--port', 
 });
 const stopped = runUntilStopped(server, [metro]);
 
-const isServing = () =>
-  fetch(`http://${LOOPBACK}:${appPort}/status`).then(
-    ({ ok }) => ok,
-    () => false,
-  );
-while (!(await isServing())) await pause(250);
+console.log('Bundling the app.');
+await waitForBundle(`http://${LOOPBACK}:${appPort}`);
 printWelcome(server.url, { App: appUrl, Console: `${server.url}/console` });
 await stopped;
