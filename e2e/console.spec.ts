@@ -1,10 +1,12 @@
+import { consoleRoutes } from '@eight-bells/contract/console/routes';
 import { DAY_MS } from '@eight-bells/contract/core/time';
 import { guideRoutes } from '@eight-bells/contract/guides/routes';
 import { storeRoutes } from '@eight-bells/contract/store/routes';
+import { givenCaptain } from '../dev/given/captains';
 import { seedOperator } from '../dev/given/console';
 import { plainJpeg } from '../dev/given/photos';
 import { seedOrder } from '../dev/given/store';
-import { clickLink, openMenuItem, signIn, submitDialog, test } from './support/console';
+import { clickLink, openMenuItem, signIn, test } from './support/console';
 import { expect } from './support/fixtures';
 import { clickButton, fillFields } from './support/forms';
 
@@ -43,11 +45,13 @@ test('a guide is added for a state that has none', async ({ world, consolePage: 
   await clickLink(page, 'Add a guide');
   await page.getByRole('combobox', { name: 'State' }).click();
   await page.getByRole('option', { name: 'Guam' }).click();
+  await clickButton(page.getByRole('region', { name: 'Checklist items' }), 'Add');
   await fillFields(page, {
     Title: 'Guam',
     Summary: 'Federal rules apply.',
     'Distance from shore': '3 nautical miles.',
     Step: 'Ask first.',
+    Item: 'Bring the permit',
     Office: 'Guam EPA',
     Source: '40 CFR 229.1',
   });
@@ -97,10 +101,23 @@ test('a refund retried by double click after a lost response is made once', asyn
   expect(world.gateway.listCharges()).toMatchObject([{ refundedCents: 2000 }]);
 });
 
-test('signing out deletes the session on the server', async ({ world, consolePage: page }) => {
+test('a search is kept when the tab changes', async ({ world, consolePage: page }) => {
+  await givenCaptain(world.ctx, { name: 'Ana Reyes', verification: 'pending' });
+  await givenCaptain(world.ctx, { name: 'Elena Marsh' });
+  await openMenuItem(page, 'Captains');
+  await fillFields(page, { 'Search by name or email': 'marsh' });
+  await expect(page.getByText('Nothing in this list matches.')).toBeVisible();
+  await page.getByRole('tab', { name: 'All' }).click();
+  await expect(page.locator('tbody tr')).toHaveText([/Elena Marsh/]);
+});
+
+test('signing out revokes the token on the server', async ({ world, consolePage: page }) => {
+  const token = await page.evaluate(() => localStorage.getItem('console.token'));
+  const getStatus = async () => (await world.send({ token }, consoleRoutes.countWaiting)).status;
+  expect(await getStatus()).toBe(200);
   await clickButton(page, 'Sign out');
   await expect(page.getByRole('heading', { name: 'Sign in to the console' })).toBeVisible();
-  expect(await world.ctx.db.selectFrom('operatorSessions').selectAll().execute()).toEqual([]);
+  expect(await getStatus()).toBe(401);
 });
 
 test('an expired session returns to the sign-in page', async ({ world, consolePage: page }) => {

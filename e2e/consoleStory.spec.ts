@@ -104,7 +104,7 @@ test('from an empty database to a payout of the fare less a partial refund and t
 
   await test.step('the operator verifies the captain', async () => {
     await consolePage.reload();
-    await clickLink(consolePage, /^1 Captains to review/);
+    await clickLink(consolePage, /^Captains to review.* 1$/);
     await clickLink(consolePage, 'Elena Marsh');
     await expect(consolePage.getByRole('img', { name: 'Photo of the license' })).toBeVisible();
     await expect(

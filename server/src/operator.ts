@@ -28,12 +28,12 @@ async function runCommand([command, emailArgument, ...extraArguments]: string[])
   const email = emailAddress.safeParse(emailArgument).data;
   if ((command !== 'add' && command !== 'remove') || !email || extraArguments.length > 0)
     throw new Error(USAGE);
-  const { DATABASE_URL = '' } = process.env;
-  if (!URL.canParse(DATABASE_URL)) throw new Error('DATABASE_URL must be a postgres:// address.');
+  const databaseUrl = process.env.DATABASE_URL ?? '';
+  if (!URL.canParse(databaseUrl)) throw new Error('DATABASE_URL must be a postgres:// address.');
   const password = command === 'add' ? parsePassword(await readPassword()) : null;
 
   const log = createLog('warn');
-  const pool = openPool(DATABASE_URL, log);
+  const pool = openPool(databaseUrl, log);
   try {
     await migrate(pool, log);
     const ctx = { db: queryBuilderOn(pool), clock: { now: () => new Date() } };

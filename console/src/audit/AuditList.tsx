@@ -1,5 +1,5 @@
 import type { AuditAction, AuditEntry } from '@eight-bells/contract/console/audit';
-import { Box } from '@mui/material';
+import { Typography } from '@mui/material';
 import { Link } from 'react-admin';
 import { formatTimestamp } from '../ui/format';
 import { RecordList } from '../ui/RecordList';
@@ -47,11 +47,19 @@ export function AuditList() {
       columns={{
         When: ({ createdAt }) => formatTimestamp(createdAt),
         Operator: ({ operatorEmail }) => operatorEmail,
-        Action: renderAction,
-        Concerning: ({ userName }) => userName,
-        Details: ({ detail }) => (
-          <Box sx={{ minWidth: 160, maxWidth: 320, overflowWrap: 'anywhere' }}>{detail}</Box>
+        Action: (entry) => (
+          <>
+            {renderAction(entry)}
+            <Typography
+              variant="body2"
+              color="textSecondary"
+              sx={{ maxWidth: 420, overflowWrap: 'anywhere' }}
+            >
+              {entry.detail}
+            </Typography>
+          </>
         ),
+        Concerning: ({ userName }) => userName,
       }}
     />
   );

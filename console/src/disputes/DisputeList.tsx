@@ -15,11 +15,13 @@ export function DisputeList() {
       emptyText="There are no disputes in this list. Problems reported in the app arrive here."
       columns={{
         'Reported by': ({ reporterName }) => <RowLink>{reporterName}</RowLink>,
-        About: ({ subject }) => SUBJECT_LABELS[subject],
-        Report: ({ description }) => (
-          <Typography variant="body2" noWrap sx={{ maxWidth: 280 }}>
-            {description}
-          </Typography>
+        About: ({ subject, description }) => (
+          <>
+            {SUBJECT_LABELS[subject]}
+            <Typography variant="body2" color="textSecondary" noWrap sx={{ maxWidth: { xs: 140, lg: 400 } }}>
+              {description}
+            </Typography>
+          </>
         ),
         Reported: ({ createdAt }) => formatTimestamp(createdAt),
         Status: (dispute) => <DisputeStatus dispute={dispute} />,

@@ -32,6 +32,11 @@ function DisputePage({ dispute }: { dispute: DisputeDetail }) {
           <Details
             values={{
               'Reported by': `${dispute.reporterName}, ${formatTimestamp(dispute.createdAt)}`,
+              Booking: booking && (
+                <Link to={`/bookings/${booking.id}/show`}>
+                  {booking.familyName} on {booking.boatName}
+                </Link>
+              ),
               About: order && <Link to={`/orders/${order.id}/show`}>Order {order.number}</Link>,
             }}
           />

@@ -1,8 +1,7 @@
 import type { ProductDetail } from '@eight-bells/contract/console/records';
 import { formatDollars } from '@eight-bells/contract/core/money';
-import { Button } from '@mui/material';
+import { Button, Stack } from '@mui/material';
 import { LinkBase } from 'react-admin';
-import { Row } from '../ui/Page';
 import { RecordList, RowLink } from '../ui/RecordList';
 import { type Status, StatusChip } from '../ui/StatusChip';
 import { Thumbnail } from '../ui/Thumbnail';
@@ -28,10 +27,10 @@ export function ProductList() {
       emptyText="The store is empty. Add its first product."
       columns={{
         Product: ({ name, photos }) => (
-          <Row>
+          <Stack direction="row" spacing={1.5} sx={{ alignItems: 'center' }}>
             <Thumbnail url={photos[0]} />
             <RowLink>{name}</RowLink>
-          </Row>
+          </Stack>
         ),
         Category: ({ category }) => CATEGORY_LABELS[category],
         Price: ({ priceCents }) => formatDollars(priceCents),

@@ -40,19 +40,17 @@ function QueueLink({ queue, count }: { queue: Queue; count: number }) {
         to={`/${queue.resource}?${WAITING_FILTER}`}
         sx={{ gap: 2, px: 1, py: 1.5 }}
       >
+        <ListItemText primary={queue.label} secondary={count > 0 ? queue.hint : 'Nothing is waiting'} />
         <Typography
           color={count > 0 ? 'primary' : 'textSecondary'}
           sx={{
-            minWidth: 48,
             flexShrink: 0,
-            textAlign: 'center',
             fontSize: '2.125rem',
             fontWeight: count > 0 ? 700 : 400,
           }}
         >
           {count.toLocaleString('en-US')}
         </Typography>
-        <ListItemText primary={queue.label} secondary={count > 0 ? queue.hint : 'Nothing is waiting'} />
         <ChevronRight color="action" />
       </ListItemButton>
     </ListItem>

@@ -20,7 +20,7 @@ export function Section({ title, children }: { title: string; children: ReactNod
 
 /** A description list of `values` by label. Empty values are omitted. */
 export function Details({ values }: { values: Record<string, ReactNode> }) {
-  const entries = Object.entries(values).filter(([, value]) => value);
+  const entries = Object.entries(values).filter(([, value]) => Boolean(value));
   return (
     <Box
       component="dl"

@@ -9,7 +9,13 @@ export const SERVICE_LABELS: Record<ServiceType, string> = {
 
 /** In the operator's time zone. Trip times use the contract's `formatMoment` instead. */
 export function formatTimestamp(instant: string): string {
-  return new Date(instant).toLocaleString('en-US', { dateStyle: 'medium', timeStyle: 'short' });
+  const date = new Date(instant);
+  const parts = [
+    date.toLocaleDateString('en-US', { dateStyle: 'medium' }),
+    date.toLocaleTimeString('en-US', { timeStyle: 'short' }),
+  ];
+  // Non-breaking spaces, so that a narrow cell wraps only between the date and the time.
+  return parts.map((part) => part.replaceAll(' ', '\u00a0')).join(', ');
 }
 
 export function formatContact({ name, email, phone }: Contact): string {

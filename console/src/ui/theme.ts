@@ -49,7 +49,7 @@ function buildTheme(mode: 'light' | 'dark', colors: typeof LIGHT_COLORS): RaThem
       divider: colors.divider,
     },
     shape: { borderRadius: 12 },
-    sidebar: { width: 216, closedWidth: 56 },
+    sidebar: { width: 184, closedWidth: 56 },
     typography: {
       fontFamily: 'system-ui, sans-serif',
       h1: { fontSize: '1.75rem', fontWeight: 700, lineHeight: 1.25 },
@@ -77,6 +77,7 @@ function buildTheme(mode: 'light' | 'dark', colors: typeof LIGHT_COLORS): RaThem
       MuiCard: { defaultProps: { variant: 'outlined' }, styleOverrides: { root: { borderRadius: 16 } } },
       MuiDialog: { styleOverrides: { paper: { borderRadius: 20 } } },
       MuiFormControl: { defaultProps: { variant: 'outlined', margin: 'dense', fullWidth: true } },
+      MuiFormHelperText: { styleOverrides: { root: { marginBottom: 8 } } },
       MuiOutlinedInput: { styleOverrides: { notchedOutline: { borderColor: colors.controlBorder } } },
       MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
       MuiTableCell: {

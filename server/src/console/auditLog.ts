@@ -48,10 +48,9 @@ export const auditHandlers = [
       .selectAll()
       .select(selectUserName('auditLog.userId').as('userName'));
     if (query.q) {
+      const userCondition = await matchUser(ctx, ['auditLog.userId'], query.q);
       const entryText = sql`operator_email || ' ' || action || ' ' || detail`;
-      entries = entries.where((eb) =>
-        eb.or([matchUser('auditLog.userId', query.q), matchText(entryText, query.q)]),
-      );
+      entries = entries.where((eb) => eb.or([userCondition, matchText(entryText, query.q)]));
     }
     const page = await pageByTime(entries, { time: 'createdAt', id: 'id', direction: 'desc' }, query);
     return mapPage(page, (row) => ({ ...row, createdAt: row.createdAt.toISOString() }));

@@ -25,14 +25,10 @@ const selectBookings = (ctx: Context) =>
     .select(selectUserName('bookings.familyId').as('familyName'))
     .select(selectUserName('bookings.captainId').as('captainName'));
 
-function listBookings(ctx: Context, { q, view, ...pageQuery }: QueueQuery) {
+async function listBookings(ctx: Context, { q, view, ...pageQuery }: QueueQuery) {
   let bookings = selectBookings(ctx);
   if (view === 'waiting') bookings = bookings.where(QUEUE_CONDITIONS.bookings);
-  if (q) {
-    bookings = bookings.where((eb) =>
-      eb.or([matchUser('bookings.familyId', q), matchUser('bookings.captainId', q)]),
-    );
-  }
+  if (q) bookings = bookings.where(await matchUser(ctx, ['bookings.familyId', 'bookings.captainId'], q));
   const time = view === 'waiting' ? 'startTime' : 'createdAt';
   return pageByTime(bookings, { time, id: 'id', direction: getSortDirection(view) }, pageQuery);
 }

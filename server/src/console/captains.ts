@@ -26,7 +26,7 @@ async function listCaptains(ctx: Context, { q, view, ...pageQuery }: CaptainsQue
     .where('deletedAt', 'is', null);
   if (view === 'waiting') captains = captains.where(QUEUE_CONDITIONS.captains);
   if (view === 'suspended') captains = captains.where('suspendedAt', 'is not', null);
-  if (q) captains = captains.where(matchUser('captains.userId', q));
+  if (q) captains = captains.where(await matchUser(ctx, ['captains.userId'], q));
 
   const direction = getSortDirection(view);
   const page = await pageByTime(captains, { time: 'submittedAt', id: 'userId', direction }, pageQuery);

@@ -35,7 +35,7 @@ const serializeDispute = (row: DisputeRow & { reporterName: string }) => ({
 async function listDisputes(ctx: Context, { q, view, ...pageQuery }: QueueQuery) {
   let disputes = selectDisputes(ctx);
   if (view === 'waiting') disputes = disputes.where(QUEUE_CONDITIONS.disputes);
-  if (q) disputes = disputes.where(matchUser('disputes.reporterId', q));
+  if (q) disputes = disputes.where(await matchUser(ctx, ['disputes.reporterId'], q));
   const direction = getSortDirection(view);
   return mapPage(
     await pageByTime(disputes, { time: 'createdAt', id: 'id', direction }, pageQuery),

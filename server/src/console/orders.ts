@@ -31,7 +31,7 @@ async function listOrders(ctx: Context, { q, view, ...pageQuery }: OrdersQuery) 
   if (view === 'shipped') orders = orders.where('status', '=', sql.lit('shipped'));
   const orderNumber = ORDER_NUMBER.exec(q)?.[1];
   if (orderNumber) orders = orders.where('number', '=', Number(orderNumber));
-  else if (q) orders = orders.where(matchUser('orders.userId', q));
+  else if (q) orders = orders.where(await matchUser(ctx, ['orders.userId'], q));
 
   const direction = getSortDirection(view);
   const page = await pageByTime(orders, { time: 'createdAt', id: 'id', direction }, pageQuery);

@@ -49,8 +49,10 @@ const selectTransfers = (ctx: Context, table: TransferTable) =>
 
 async function listTransfers(ctx: Context, table: TransferTable, { q, ...pageQuery }: SearchQuery) {
   let transfers = selectTransfers(ctx, table).select(selectUserName('transfers.userId').as('userName'));
-  if (q)
-    transfers = transfers.where((eb) => eb.or([eb('gatewayId', '=', q), matchUser('transfers.userId', q)]));
+  if (q) {
+    const userCondition = await matchUser(ctx, ['transfers.userId'], q);
+    transfers = transfers.where((eb) => eb.or([eb('gatewayId', '=', q), userCondition]));
+  }
   const page = await pageByTime(
     transfers,
     { time: 'startedAt', id: 'id', direction: 'asc', idType: table === 'payments' ? 'text' : 'uuid' },

@@ -79,6 +79,14 @@ test.each(['%', '_', '\\'])('search treats %s as a literal character', async (q)
   expect(await listItems('listCaptains', { q })).toEqual([]);
 });
 
+test('search finds a captain among 600 users with the same name', async () => {
+  await world.ctx.pool.query(
+    "insert into users (name, created_at) select 'Sam Lee', now() from generate_series(1, 600)",
+  );
+  const { id } = await seedPendingCaptain({ name: 'Sam Lee' });
+  expect(await listItems('listCaptains', { q: 'sam lee' })).toMatchObject([{ id }]);
+});
+
 test('the queue is paged oldest first', async () => {
   const first = await seedPendingCaptain({ name: 'Paged One' });
   const second = await seedPendingCaptain({ name: 'Paged Two' });
