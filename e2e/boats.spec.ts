@@ -18,7 +18,7 @@ test('a captain adds a boat across a restart, and search finds it', async ({ wor
   await expect(page.getByText('2 of 12 added')).toBeVisible();
 
   await continueTo(page, 'Boarding and comfort');
-  await page.getByRole('radio', { name: 'Roll-on boarding' }).click();
+  await page.getByRole('radio', { name: 'Wheelchair boarding' }).click();
   await page.getByRole('checkbox', { name: 'Restroom' }).click();
 
   await continueTo(page, 'Services and prices');

@@ -6,7 +6,7 @@ export const search = {
     scattering: 'Ashes are scattered on the water, or lowered in an urn that dissolves.',
     burial: 'The body is laid to rest in deep water, in a shroud or casket.',
   },
-  boarding: { rollOn: 'Roll-on boarding', assisted: 'Assisted boarding', steps: 'Steps to board' },
+  boarding: { rollOn: 'Wheelchair boarding', assisted: 'Assisted boarding', steps: 'Steps to board' },
   boardingMeaning: {
     rollOn: 'A guest can board in a wheelchair and stay in it.',
     assisted: 'The crew helps each guest across. A guest must stand briefly.',
