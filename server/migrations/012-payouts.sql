@@ -16,6 +16,7 @@ create table payouts (
   fee_cents integer not null check (fee_cents >= 0),
   status text not null default 'pending' check (status in ('pending', 'paid', 'failed')),
   gateway_id text unique,
+  retry_count integer not null default 0,
   last_four text,
   gateway_detail text not null default '',
   needs_operator boolean not null default false,

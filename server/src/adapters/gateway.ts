@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import type { PostalAddress } from '@eight-bells/contract/input/address';
 import type { Card } from '@eight-bells/contract/payments/card';
 import type { PaymentFailure } from '@eight-bells/contract/payments/progress';
@@ -51,5 +51,9 @@ export interface Gateway {
 }
 
 /** Hyperswitch requires exactly 30 characters. Commit the id before the request that uses it. */
-export const generateGatewayId = (prefix: 'pay' | 'ref' | 'out'): string =>
+export const generateGatewayId = (prefix: 'pay' | 'ref'): string =>
   `${prefix}_${randomBytes(13).toString('hex')}`;
+
+/** Deterministic, so that a database restored from before a payout was sent cannot send it a second time. */
+export const derivePayoutGatewayId = (payoutId: string, retryCount: number): string =>
+  `out_${hash('sha256', `${payoutId} ${retryCount}`).slice(0, 26)}`;

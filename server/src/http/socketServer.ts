@@ -14,6 +14,7 @@ const RESYNC_DELAY_MS = 2000;
  */
 export function createSocketServer(httpServer: HttpServer, relayPool: Pool, log: Logger): SocketServer {
   let resyncTimer: NodeJS.Timeout | undefined;
+  let listenerAttemptCount = 0;
 
   function resyncLocalClients(): void {
     for (const socket of io.sockets.sockets.values()) socket.conn.close();
@@ -39,12 +40,12 @@ export function createSocketServer(httpServer: HttpServer, relayPool: Pool, log:
   }
 
   async function connectListener() {
+    listenerAttemptCount++;
     const client = await relayPool.connect();
     // The adapter replaces a lost client without releasing it, which would exhaust the pool.
     client.once('end', () => client.release(true));
-    // The same outage may have dropped a commit's response, and that commit's events with it.
-    client.once('end', scheduleClusterResync);
-    resyncLocalClients();
+    // The outage may also have dropped a commit's response, and with it events meant for other servers.
+    if (listenerAttemptCount > 1) scheduleClusterResync();
     return client;
   }
 

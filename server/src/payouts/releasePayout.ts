@@ -1,4 +1,4 @@
-import { generateGatewayId } from '../adapters/gateway';
+import { derivePayoutGatewayId } from '../adapters/gateway';
 import { lockCaptain } from '../captains/lockCaptain';
 import { type Context, transact } from '../core/context';
 import { eachDue, enqueue, type Job } from '../core/jobs';
@@ -21,7 +21,8 @@ const releasePayout = (ctx: Context, { id, captainId }: PayoutRow): Promise<void
     const payout = await findPayout(tx, id);
     if (!payout || payout.sentAt || payout.hold) return;
     const now = tx.clock.now();
-    await updatePayout(tx, payout, { gatewayId: generateGatewayId('out'), sentAt: now, nextCheckAt: now });
+    const gatewayId = derivePayoutGatewayId(id, payout.retryCount);
+    await updatePayout(tx, payout, { gatewayId, sentAt: now, nextCheckAt: now });
     await enqueue(tx, syncPayoutJob, { id });
   });
 
@@ -60,6 +61,7 @@ export async function retryPayout(ctx: Context, id: string, onChange?: ChangeHoo
     await updatePayout(tx, payout, {
       status: 'pending',
       gatewayId: null,
+      retryCount: payout.retryCount + 1,
       sentAt: null,
       lastFour: null,
       needsOperator: false,

@@ -18,6 +18,7 @@ export interface PayoutsTables {
     feeCents: number;
     status: Generated<'pending' | 'paid' | 'failed'>;
     gatewayId: string | null;
+    retryCount: Generated<number>;
     lastFour: string | null;
     sentAt: Date | null;
     paidAt: Date | null;

@@ -40,6 +40,16 @@ describe('release', () => {
     expect(listTransfers(captain)).toMatchObject([{ amount: 81_000, status: 'success' }]);
   });
 
+  test('pays once when the database is restored to before the release', async () => {
+    const { id, captain } = await seedPayout();
+    const { db } = world.ctx;
+    const backup = await db.selectFrom('payouts').selectAll().where('bookingId', '=', id).executeTakeFirst();
+    await world.runSweeps();
+    await db.updateTable('payouts').set(backup).where('bookingId', '=', id).execute();
+    await world.runSweeps();
+    expect(listTransfers(captain)).toHaveLength(1);
+  });
+
   test('pays once when two sweeps run at the same time', async () => {
     const { captain } = await seedPayout();
     await Promise.all([world.runSweeps(), world.runSweeps()]);
