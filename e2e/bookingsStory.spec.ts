@@ -58,7 +58,7 @@ test('relatives in three time zones reach the right slip after the date and the 
     await expect(getVisibleText(family, /^8:40 AM P[SD]T$/)).toBeVisible();
     await pressButton(family, 'Your number for the day');
     await fillFields(family, { 'Phone number': '212.555.0142' });
-    await pressButton(family, 'Give to the captain');
+    await pressButton(family, 'Share with the captain');
     await pressButton(family, 'Remind me on this device');
     await expect.poll(() => listReminderTitles(family)).toHaveLength(2);
   });

@@ -17,6 +17,8 @@ interface NoteSheetProps {
   noteLabel: string;
   required?: boolean;
   confirmLabel: string;
+  /** Adds a button that closes the sheet and discards the note. */
+  cancelLabel?: string;
   danger?: boolean;
   /** The sheet closes when this resolves. If it rejects, the sheet says why and keeps the note. */
   onConfirm: (note: string) => Promise<unknown>;
@@ -35,6 +37,7 @@ function OpenNoteSheet({
   noteLabel,
   required,
   confirmLabel,
+  cancelLabel,
   danger,
   onConfirm,
   onClose,
@@ -58,6 +61,14 @@ function OpenNoteSheet({
         busy={formState.isSubmitting}
         onPress={submit}
       />
+      {cancelLabel ? (
+        <ActionButton
+          kind="secondary"
+          label={cancelLabel}
+          disabled={formState.isSubmitting}
+          onPress={onClose}
+        />
+      ) : null}
     </>
   );
   return (

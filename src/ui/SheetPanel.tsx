@@ -8,7 +8,7 @@ import { useLayout } from '../hooks/useLayout';
 import { t } from '../i18n/t';
 import { moveScreenReaderFocus } from '../lib/screenReader';
 import { themedStyles } from '../theme/themedStyles';
-import { corner, motion, size, space, stroke } from '../theme/tokens';
+import { corner, motion, size, space, stroke, textGrowth } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { SheetScrollView } from './SheetScrollView';
 import { Words } from './Words';
@@ -56,7 +56,14 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
           style={[styles.panel, isTablet ? styles.floating : { paddingBottom: insets.bottom }, slideInStyle]}
         >
           <View style={[styles.header, isTypingAreaShort && styles.hidden]}>
-            <Words ref={titleRef} kind="heading" role="heading" aria-level={2} style={styles.title}>
+            <Words
+              ref={titleRef}
+              kind="heading"
+              role="heading"
+              aria-level={2}
+              maxFontSizeMultiplier={textGrowth.large}
+              style={styles.title}
+            >
               {title}
             </Words>
             <IconButton icon="close" label={t('ui.close')} onPress={onClose} />

@@ -27,6 +27,8 @@ interface StatusPanelProps {
   onDismiss?: () => void;
   /** A panel with a role is announced when it appears or its text changes. */
   role?: 'alert' | 'status';
+  /** Caps the growth of `body`, for a panel in a footer that does not scroll. */
+  maxFontSizeMultiplier?: number;
   children?: ReactNode;
 }
 
@@ -38,6 +40,7 @@ export function StatusPanel({
   action,
   onDismiss,
   role,
+  maxFontSizeMultiplier,
   children,
 }: StatusPanelProps) {
   const { fill, line } = usePalette().tones[tone];
@@ -51,7 +54,7 @@ export function StatusPanel({
             {title}
           </Words>
         ) : null}
-        {body ? <Words>{body}</Words> : null}
+        {body ? <Words maxFontSizeMultiplier={maxFontSizeMultiplier}>{body}</Words> : null}
         {children}
         {action && <ActionButton {...action} kind="secondary" compact style={styles.action} />}
       </View>

@@ -1,4 +1,5 @@
 import type { MeetingPoint } from '../boats/meetingPoint';
+import { formatList } from '../core/list';
 import type { Position } from '../core/wire';
 import type { ChangedField } from './booking';
 
@@ -39,5 +40,5 @@ const CHANGED_FIELD_LABELS: Record<ChangedField, string> = {
 /** "the dock, slip and gate code" */
 export function formatChangedFields(fields: readonly ChangedField[]): string {
   const labels = fields.map((field) => CHANGED_FIELD_LABELS[field]);
-  return `the ${labels.join(', ').replace(/, (?=[^,]*$)/, ' and ')}`;
+  return `the ${formatList(labels)}`;
 }

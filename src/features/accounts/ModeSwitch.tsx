@@ -1,6 +1,7 @@
 import type { User } from '@eight-bells/contract/accounts/user';
 import { type Role, role } from '@eight-bells/contract/core/wire';
 import { useNavigation } from '@react-navigation/native';
+import { useLayout } from '../../hooks/useLayout';
 import { t } from '../../i18n/t';
 import { useModeBadge } from '../../store/badges';
 import { otherMode, switchMode, useIsCaptain, useMode } from '../../store/mode';
@@ -15,6 +16,7 @@ import { Words } from '../../ui/Words';
 /** Who is signed in, and the switch between the app's two modes. */
 export function ModeSwitch({ user }: { user: User }) {
   const navigation = useNavigation();
+  const { largeText } = useLayout();
   const mode = useMode();
   const isCaptain = useIsCaptain();
   const waiting = useModeBadge(otherMode(mode));
@@ -29,7 +31,7 @@ export function ModeSwitch({ user }: { user: User }) {
   return (
     <Stack gap="lg">
       <Row gap="lg">
-        <Avatar name={user.name} large />
+        {!largeText && <Avatar name={user.name} large />}
         <Stack gap="hair" grow>
           <Words kind="heading">{user.name}</Words>
           <Words tone="soft">{t(`profile.mode.in.${mode}`)}</Words>

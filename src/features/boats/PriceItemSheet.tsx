@@ -60,6 +60,7 @@ export function PriceItemSheet({ item, serviceTypes, onSave, onRemove, onClose }
         hint={t('boats.pricing.labelHint')}
       />
       <TextField control={control} name="amountCents" label={t('boats.pricing.amount')} preset="money" />
+      <ChoiceField control={control} name="unit" label={t('boats.pricing.unit')} options={unitOptions} />
       <ChoiceField
         control={control}
         name="serviceType"
@@ -67,7 +68,6 @@ export function PriceItemSheet({ item, serviceTypes, onSave, onRemove, onClose }
         options={serviceOptions}
       />
       <ChoiceField control={control} name="kind" label={t('boats.pricing.kind')} options={kindOptions} />
-      <ChoiceField control={control} name="unit" label={t('boats.pricing.unit')} options={unitOptions} />
       {item && <ActionButton kind="danger" label={t('boats.pricing.remove')} onPress={onRemove} />}
     </Sheet>
   );

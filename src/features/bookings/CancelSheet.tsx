@@ -47,6 +47,7 @@ export function CancelSheet({ booking, onClose }: BookingSheetProps) {
       title={t('bookings.cancel.title')}
       noteLabel={t(`bookings.noteLabel.${role}`)}
       confirmLabel={t('bookings.cancel.confirm')}
+      cancelLabel={t('bookings.cancel.keep')}
       danger
       onConfirm={submitCancellation}
       onClose={onClose}

@@ -1,5 +1,5 @@
 import type { Booking } from '@eight-bells/contract/bookings/booking';
-import { formatMeetingPoint } from '@eight-bells/contract/bookings/format';
+import { formatDockAndSlip } from '@eight-bells/contract/bookings/format';
 import { t } from '../../i18n/t';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
@@ -83,7 +83,7 @@ export function MeetingPointSection({ booking }: { booking: Booking }) {
         <ArrivalRow
           icon="place"
           label={t('bookings.meeting.address')}
-          lines={[formatMeetingPoint(meeting)]}
+          lines={[`${meeting.address}\n${formatDockAndSlip(meeting)}`.trim()]}
           isChanged={hasUnseenChange(booking, 'address', 'dock', 'slip')}
         />
         <LocationMap

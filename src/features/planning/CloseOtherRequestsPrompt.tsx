@@ -1,3 +1,4 @@
+import { formatList } from '@eight-bells/contract/core/list';
 import { planningRoutes } from '@eight-bells/contract/planning/routes';
 import { t } from '../../i18n/t';
 import { describeFailure } from '../../services/failure';
@@ -28,7 +29,7 @@ export function CloseOtherRequestsPrompt({ requestId }: { requestId: string }) {
       tone="info"
       icon="forum"
       title={t('planning.closeOthers.title', { count })}
-      body={t('planning.closeOthers.body', { boats: otherRequests.map(({ boat }) => boat.name).join(', ') })}
+      body={t('planning.closeOthers.body', { boats: formatList(otherRequests.map(({ boat }) => boat.name)) })}
       action={{
         label: t('planning.closeOthers.action', { count }),
         busy: closeOthers.isPending,

@@ -56,7 +56,7 @@ export const bookings = {
     familyPhone: 'Your number for the day',
     familyPhoneMissing: 'Add one so the captain can reach you',
     familyPhoneHint: 'A phone that someone in your group will carry. Only the captain sees it.',
-    sharePhone: 'Give to the captain',
+    sharePhone: 'Share with the captain',
     backup: 'Backup contact',
     backupMissing: 'None yet',
     backupHint:
@@ -151,6 +151,7 @@ export const bookings = {
     alternative:
       'This cannot be undone. If another day would work, you can propose a new date at no charge instead.',
     confirm: 'Yes, cancel the booking',
+    keep: 'No, keep it',
   },
   cancelled: {
     byViewer: 'You canceled the booking.',
