@@ -1,3 +1,4 @@
+import { getOppositeRole } from '@eight-bells/contract/core/roles';
 import { defineRoutes } from '@eight-bells/contract/core/route';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -12,7 +13,7 @@ import { useRead, useReadPages } from '../../src/hooks/useRead';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { useWrite } from '../../src/hooks/useWrite';
 import type { Area } from '../../src/navigation/area';
-import { otherMode, switchMode, useMode } from '../../src/store/mode';
+import { switchMode, useMode } from '../../src/store/mode';
 import { savedStore } from '../../src/store/savedStore';
 import { FormError } from '../../src/ui/FormError';
 import { Loaded } from '../../src/ui/Loaded';
@@ -71,7 +72,7 @@ function Profile() {
   return (
     <>
       <Button title="Sign out" onPress={useSignOut()} />
-      <Button title="Switch" onPress={() => switchMode(otherMode(mode))} />
+      <Button title="Switch" onPress={() => switchMode(getOppositeRole(mode))} />
       <Back />
     </>
   );

@@ -1,6 +1,7 @@
+import { getOppositeRole } from '@eight-bells/contract/core/roles';
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { TabParams } from '../lib/screenParams';
-import { otherMode, useMode } from '../store/mode';
+import { useMode } from '../store/mode';
 import { ModeKeeper } from './ModeKeeper';
 import { TabBar } from './TabBar';
 import { tabsOf } from './tabPlan';
@@ -18,7 +19,7 @@ const drawTabBar = (bar: BottomTabBarProps) => (
 /** Holds the tabs of both modes, so that a link reaches any of them. The bar shows one mode's. */
 export function ModeTabs() {
   const mode = useMode();
-  const tabs = [...tabsOf(mode), ...tabsOf(otherMode(mode))];
+  const tabs = [...tabsOf(mode), ...tabsOf(getOppositeRole(mode))];
   if (tabs.length === 0) return null;
 
   return (

@@ -1,7 +1,8 @@
+import { getOppositeRole } from '@eight-bells/contract/core/roles';
 import { useNavigation } from '@react-navigation/native';
 import { t } from '../i18n/t';
 import { useModeBadge } from '../store/badges';
-import { otherMode, useMode } from '../store/mode';
+import { useMode } from '../store/mode';
 import { useIsSignedIn } from '../store/session';
 import { ActionButton } from '../ui/ActionButton';
 import { IconButton } from '../ui/IconButton';
@@ -10,7 +11,7 @@ import { IconButton } from '../ui/IconButton';
 export function ProfileButton() {
   const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
-  const waiting = useModeBadge(otherMode(useMode()));
+  const waiting = useModeBadge(getOppositeRole(useMode()));
 
   if (!isSignedIn) {
     return (

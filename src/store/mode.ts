@@ -25,5 +25,3 @@ export function switchMode(mode: Role): void {
   useLastMode.setState({ mode });
   void Promise.allSettled([runtime().api.call(accountRoutes.updateMe, { body: { activeMode: mode } })]);
 }
-
-export const otherMode = (mode: Role): Role => (mode === 'family' ? 'captain' : 'family');

@@ -1,5 +1,4 @@
 import { DAY_MS } from '../core/time';
-import type { Role } from '../core/wire';
 import type { Booking, BookingStatus } from './booking';
 
 /** Days after its planned start within which a postponed booking needs a new date. */
@@ -15,10 +14,6 @@ export function listReminderTimes(startMs: number): Date[] {
 /** Whether a booking with `status` discloses phone numbers and the meeting point. */
 export function disclosesDetails(status: BookingStatus): boolean {
   return status === 'confirmed' || status === 'completed';
-}
-
-export function getBookingRole({ captainId }: { captainId: string }, userId: string | undefined): Role {
-  return userId === captainId ? 'captain' : 'family';
 }
 
 export function isPostponed({ weather }: Pick<Booking, 'weather'>): boolean {

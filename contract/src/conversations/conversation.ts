@@ -34,8 +34,6 @@ export const MAX_UNREAD_COUNT = 100;
 export const unreadCounts = z.object({ family: z.int(), captain: z.record(inboxGroup, z.int()) });
 export type UnreadCounts = z.infer<typeof unreadCounts>;
 
-export const getOppositeRole = (value: Role): Role => (value === 'family' ? 'captain' : 'family');
-
 /** A message or offer passes the turn to its recipient. After an event, the request's status decides. */
 export function getTurn(
   request: { status: RequestStatus; familyId: string },

@@ -1,4 +1,4 @@
-import { getBookingRole } from '@eight-bells/contract/bookings/rules';
+import { getParticipantRole } from '@eight-bells/contract/core/roles';
 import type { Role } from '@eight-bells/contract/core/wire';
 import type { Context } from '../core/context';
 import { refuse } from '../core/refusal';
@@ -16,7 +16,7 @@ export async function authorizeParticipant(
     .where('id', '=', bookingId)
     .where((eb) => eb.or({ familyId: userId, captainId: userId }))
     .executeTakeFirst();
-  const role = getBookingRole(booking ?? refuse('not_found'), userId);
+  const role = getParticipantRole(booking ?? refuse('not_found'), userId);
   if (requiredRole === 'any' || requiredRole === role) return role;
   return refuse(requiredRole === 'captain' ? 'captains_only' : 'booking_family_only');
 }

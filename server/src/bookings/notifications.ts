@@ -1,6 +1,6 @@
 import type { Booking, CancellationActor } from '@eight-bells/contract/bookings/booking';
 import type { BookingEvent } from '@eight-bells/contract/bookings/events';
-import { getBookingRole } from '@eight-bells/contract/bookings/rules';
+import { getParticipantRole } from '@eight-bells/contract/core/roles';
 import { type Role, role } from '@eight-bells/contract/core/wire';
 import { alertUser } from '../alerts/alertUser';
 import { appendMessage } from '../conversations/appendMessage';
@@ -72,7 +72,7 @@ export async function resendConfirmations(tx: Context, userId: string): Promise<
     .execute();
   for (const { id } of rows) {
     const booking = await loadBooking(tx, id);
-    const recipient = getBookingRole(booking, userId);
+    const recipient = getParticipantRole(booking, userId);
     const mailOnly = { ...formatConfirmation(booking, recipient), sms: undefined };
     await sendAlert(tx, booking, recipient, mailOnly, { attachCalendar: true, essential: true });
   }

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@eight-bells/contract/core/time';
+import { addToNow } from '../core/clock';
 import type { Context } from '../core/context';
 import type { Sweep } from '../core/jobs';
 import { digest, newToken } from '../core/secrets';
@@ -15,7 +16,7 @@ export const operatorOf = (ctx: Context, token: string): Promise<{ operatorId: s
 
 export async function startOperatorSession(ctx: Context, operatorId: string): Promise<string> {
   const token = newToken();
-  const expiresAt = new Date(ctx.clock.now().getTime() + SESSION_LIFETIME_MS);
+  const expiresAt = addToNow(ctx, SESSION_LIFETIME_MS);
   await ctx.db
     .insertInto('operatorSessions')
     .values({ tokenHash: digest(token), operatorId, expiresAt })

@@ -1,5 +1,5 @@
 import type { Conversation } from '@eight-bells/contract/conversations/conversation';
-import type { Role } from '@eight-bells/contract/core/wire';
+import { getParticipantRole } from '@eight-bells/contract/core/roles';
 import { sql } from 'kysely';
 import type { Context } from '../core/context';
 import { refuse } from '../core/refusal';
@@ -31,7 +31,7 @@ export async function requireParticipant(ctx: Context, userId: string, conversat
     .where(hasParticipant(userId))
     .executeTakeFirst();
   if (!conversation) refuse('not_found');
-  const role: Role = conversation.familyId === userId ? 'family' : 'captain';
+  const role = getParticipantRole(conversation, userId);
   const counterpartId = role === 'family' ? conversation.captainId : conversation.familyId;
   return { ...conversation, role, counterpartId };
 }

@@ -1,11 +1,11 @@
 import {
   type Conversation,
-  getOppositeRole,
   getTurn,
   type InboxGroup,
   MAX_UNREAD_COUNT,
   type UnreadCounts,
 } from '@eight-bells/contract/conversations/conversation';
+import { getOppositeRole, getParticipantRole } from '@eight-bells/contract/core/roles';
 import type { Page, PageQuery, Role } from '@eight-bells/contract/core/wire';
 import { type InferResult, sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
@@ -49,7 +49,7 @@ const selectConversations = (ctx: Context, userId: string) =>
 type ConversationRow = InferResult<ReturnType<typeof selectConversations>>[number];
 
 function serializeConversation(row: ConversationRow, userId: string): Conversation {
-  const role = row.familyId === userId ? 'family' : 'captain';
+  const role = getParticipantRole(row, userId);
   const counterpartRole = getOppositeRole(role);
   const lastMessage = serializeMessage(row, row.timeZone);
   return {

@@ -1,4 +1,4 @@
-import { getOppositeRole } from '@eight-bells/contract/conversations/conversation';
+import { getOppositeRole } from '@eight-bells/contract/core/roles';
 import { MINUTE_MS } from '@eight-bells/contract/core/time';
 import { type Role, role as roleSchema } from '@eight-bells/contract/core/wire';
 import { type Alert, alertUser } from '../alerts/alertUser';

@@ -2,6 +2,7 @@ import { fillPath } from '@eight-bells/contract/core/route';
 import { MINUTE_MS } from '@eight-bells/contract/core/time';
 import { guestRoutes } from '@eight-bells/contract/guests/routes';
 import { readBooking } from '../bookings/readBooking';
+import { addToNow } from '../core/clock';
 import type { Context } from '../core/context';
 import { refuse } from '../core/refusal';
 import { digest, newToken } from '../core/secrets';
@@ -15,7 +16,7 @@ export async function createCalendarLink(ctx: Context, userId: string, bookingId
   const token = newToken();
   const link = {
     tokenHash: digest(token),
-    expiresAt: new Date(ctx.clock.now().getTime() + LINK_LIFETIME_MS),
+    expiresAt: addToNow(ctx, LINK_LIFETIME_MS),
   };
   await ctx.db
     .insertInto('calendarLinks')

@@ -3,13 +3,14 @@ import { DAY_MS, MINUTE_MS } from '@eight-bells/contract/core/time';
 import { HOLD_MINUTES, type PaymentFailure } from '@eight-bells/contract/payments/progress';
 import type { GatewayResult } from '../adapters/gateway';
 import { alertUser } from '../alerts/alertUser';
+import { getAgeMs } from '../core/clock';
 import { type Context, transact } from '../core/context';
 import { alertOperators } from './alertOperators';
 import { buildFailedAlert, buildOverdueAlert, buildReturnedAlert } from './alerts';
 import { createRefund } from './createRefund';
 import { getPurchase } from './getPurchase';
 import { selectPayment, updatePayment } from './paymentRow';
-import { getAgeMs, getNextCheckTime } from './polling';
+import { getNextCheckTime } from './polling';
 import type { Payment } from './tables';
 
 /** One 404 proves nothing, because the charge request may be in flight. They must continue for this long. */

@@ -1,15 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@eight-bells/contract/core/time';
+import { addToNow, getAgeMs } from '../core/clock';
 import type { Context } from '../core/context';
 import { eachDue } from '../core/jobs';
 
 const SWEEP_TIMEOUT_MS = 20_000;
 const BATCH_SIZE = 8;
 export const MAX_ROWS_PER_SWEEP = 500;
-
-export const getAgeMs = (ctx: Context, since: Date): number => ctx.clock.now().getTime() - since.getTime();
-
-export const addToNow = (ctx: Context, delayMs: number): Date =>
-  new Date(ctx.clock.now().getTime() + delayMs);
 
 /** Backs off with age: every sweep for an hour, every 15 minutes for a day, then hourly. */
 export function getNextCheckTime(ctx: Context, startedAt: Date): Date {

@@ -1,13 +1,14 @@
 import { formatDollars } from '@eight-bells/contract/core/money';
 import { HOUR_MS } from '@eight-bells/contract/core/time';
 import { type GatewayResult, generateGatewayId } from '../adapters/gateway';
+import { addToNow } from '../core/clock';
 import { type Context, transact } from '../core/context';
 import type { Job } from '../core/jobs';
 import { announceChange } from '../core/live';
 import { refuse } from '../core/refusal';
 import { alertOperators } from './alertOperators';
 import type { ChangeHook } from './changeHook';
-import { addToNow, getNextCheckTime } from './polling';
+import { getNextCheckTime } from './polling';
 import { requireGateway } from './requireGateway';
 import type { Refund } from './tables';
 

@@ -2,10 +2,9 @@ import { accountRoutes } from '@eight-bells/contract/accounts/routes';
 import type { User } from '@eight-bells/contract/accounts/user';
 import { useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n/t';
-import { describeFailure } from '../../services/failure';
 import { updateUser } from '../../store/session';
 import type { GlyphName } from '../../ui/Glyph';
-import { showNotice } from '../../ui/notice';
+import { showFailureNotice } from '../../ui/notice';
 import { RowGroup } from '../../ui/RowGroup';
 import { SwitchRow } from '../../ui/SwitchRow';
 
@@ -17,19 +16,19 @@ interface AlertSwitchProps {
 }
 
 function AlertSwitch({ user, setting, icon, isReachable }: AlertSwitchProps) {
-  const save = useWrite(accountRoutes.updateMe, {
+  const saveSetting = useWrite(accountRoutes.updateMe, {
     onSuccess: updateUser,
-    onError: (error) => showNotice({ tone: 'danger', text: describeFailure(error) }),
+    onError: showFailureNotice,
   });
-  const wanted = save.isPending ? save.variables.body[setting] : undefined;
+  const pendingValue = saveSetting.isPending ? saveSetting.variables.body[setting] : undefined;
   return (
     <SwitchRow
       icon={icon}
       label={t(`profile.${setting}.label`)}
       detail={t(`profile.${setting}.${isReachable ? 'detail' : 'unreachable'}`)}
       disabled={!isReachable}
-      value={isReachable && (wanted ?? user[setting])}
-      onChange={(isOn) => save.mutate({ body: { [setting]: isOn } })}
+      value={isReachable && (pendingValue ?? user[setting])}
+      onChange={(isOn) => saveSetting.mutate({ body: { [setting]: isOn } })}
     />
   );
 }

@@ -2,9 +2,8 @@ import { CODE_DIGITS, CODE_MINUTES } from '@eight-bells/contract/accounts/creden
 import { useMutation } from '@tanstack/react-query';
 import type { FieldValues } from 'react-hook-form';
 import { t } from '../../i18n/t';
-import { describeFailure } from '../../services/failure';
 import { ActionButton } from '../../ui/ActionButton';
-import { showNotice } from '../../ui/notice';
+import { showFailureNotice, showNotice } from '../../ui/notice';
 import { Stack } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import type { FieldProps } from '../../ui/useField';
@@ -24,7 +23,7 @@ export function CodeField<Values extends FieldValues, Output>({
   const resend = useMutation({
     mutationFn: () => onResend(),
     onSuccess: () => showNotice({ tone: 'success', text: t('accounts.code.resent') }),
-    onError: (error) => showNotice({ tone: 'danger', text: describeFailure(error) }),
+    onError: showFailureNotice,
   });
   return (
     <Stack gap="sm">

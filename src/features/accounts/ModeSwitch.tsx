@@ -1,10 +1,11 @@
 import type { User } from '@eight-bells/contract/accounts/user';
+import { getOppositeRole } from '@eight-bells/contract/core/roles';
 import { type Role, role } from '@eight-bells/contract/core/wire';
 import { useNavigation } from '@react-navigation/native';
 import { useLayout } from '../../hooks/useLayout';
 import { t } from '../../i18n/t';
 import { useModeBadge } from '../../store/badges';
-import { otherMode, switchMode, useIsCaptain, useMode } from '../../store/mode';
+import { switchMode, useIsCaptain, useMode } from '../../store/mode';
 import { Avatar } from '../../ui/Avatar';
 import { ListRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Row';
@@ -19,7 +20,7 @@ export function ModeSwitch({ user }: { user: User }) {
   const { largeText } = useLayout();
   const mode = useMode();
   const isCaptain = useIsCaptain();
-  const waiting = useModeBadge(otherMode(mode));
+  const waiting = useModeBadge(getOppositeRole(mode));
   const onboarding = isCaptain ? 'papers' : 'become';
 
   function open(chosen: Role): void {

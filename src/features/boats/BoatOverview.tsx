@@ -12,6 +12,7 @@ import { RowGroup } from '../../ui/RowGroup';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Stack } from '../../ui/Stack';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { formatService } from '../search/formatters';
 import type { BoatSection } from './boatForm';
 import { OwnBoatCard } from './OwnBoatCard';
 import { useBoatActions } from './useBoatActions';
@@ -26,7 +27,7 @@ function SectionLinks({ boat }: { boat: OwnBoat }) {
       onPress={() => navigation.navigate('EditBoat', { boatId: boat.id, section })}
     />
   );
-  const services = boat.serviceTypes.map((service) => t(`search.service.${service}`));
+  const services = boat.serviceTypes.map(formatService);
   return (
     <>
       <Stack>

@@ -9,6 +9,7 @@ import { ActionButton } from '../../ui/ActionButton';
 import { ChoiceField } from '../../ui/ChoiceField';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
+import { formatService } from '../search/formatters';
 
 const priceItemForm = priceItem.extend({ amountCents: typedDollars.pipe(priceItem.shape.amountCents) });
 
@@ -43,7 +44,7 @@ export function PriceItemSheet({ item, serviceTypes, onSave, onRemove, onClose }
     detail: t(`boats.pricing.kindDetails.${value}`),
   }));
   const serviceOptions = [
-    ...serviceTypes.map((value) => ({ value, label: t(`search.service.${value}`) })),
+    ...serviceTypes.map((value) => ({ value, label: formatService(value) })),
     { value: null, label: t('boats.pricing.everyService') },
   ];
   return (

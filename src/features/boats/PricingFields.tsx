@@ -11,6 +11,7 @@ import { FieldFrame } from '../../ui/FieldFrame';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { useField } from '../../ui/useField';
+import { formatService } from '../search/formatters';
 import { PriceItemSheet } from './PriceItemSheet';
 
 const SERVICE_TYPES: ServiceType[] = ['scattering', 'burial'];
@@ -21,7 +22,7 @@ function PriceItemRow({ item, onPress }: { item: PriceItem; onPress: () => void 
   return (
     <ListRow
       label={item.label}
-      detail={item.serviceType ? `${kind} · ${t(`search.service.${item.serviceType}`)}` : kind}
+      detail={item.serviceType ? `${kind} · ${formatService(item.serviceType)}` : kind}
       value={item.unit === 'perGuest' ? t('boats.pricing.perGuest', { amount }) : amount}
       onPress={onPress}
     />
@@ -58,7 +59,7 @@ export function PricingFields() {
           {SERVICE_TYPES.map((service) => (
             <CheckRow
               key={service}
-              label={t(`search.service.${service}`)}
+              label={formatService(service)}
               value={serviceTypes.includes(service)}
               onChange={(isOffered) => toggleService(service, isOffered)}
             />

@@ -5,13 +5,11 @@ import { t } from '../../i18n/t';
 import { refusalCode } from '../../services/callFailure';
 import { describeFailure } from '../../services/failure';
 import { confirm } from '../../ui/confirm';
-import { showNotice } from '../../ui/notice';
-
-const showFailure = (error: unknown) => showNotice({ tone: 'danger', text: describeFailure(error) });
+import { showFailureNotice, showNotice } from '../../ui/notice';
 
 export function useBoatActions({ id, name, active: isActive }: OwnBoat, onDeleted: () => void) {
   const refreshes = [boatRoutes.list.path];
-  const activation = useWrite(boatRoutes.setActive, { refreshes, onError: showFailure });
+  const activation = useWrite(boatRoutes.setActive, { refreshes, onError: showFailureNotice });
   const deletion = useWrite(boatRoutes.remove, { refreshes });
 
   const setActive = (active: boolean) => activation.mutate({ params: { id }, body: { active } });
@@ -40,7 +38,7 @@ export function useBoatActions({ id, name, active: isActive }: OwnBoat, onDelete
       onDeleted();
     } catch (error) {
       if (refusalCode(error) === 'boat_has_bookings') await offerDeactivation(error);
-      else showFailure(error);
+      else showFailureNotice(error);
     }
   }
 

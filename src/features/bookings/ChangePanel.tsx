@@ -2,8 +2,7 @@ import type { Booking } from '@eight-bells/contract/bookings/booking';
 import { formatChangedFields } from '@eight-bells/contract/bookings/format';
 import { bookingRoutes } from '@eight-bells/contract/bookings/routes';
 import { t } from '../../i18n/t';
-import { describeFailure } from '../../services/failure';
-import { showNotice } from '../../ui/notice';
+import { showFailureNotice } from '../../ui/notice';
 import { StatusPanel } from '../../ui/StatusPanel';
 import { useViewerRole } from '../planning/useViewerRole';
 import { useBookingWrite } from './bookingQueries';
@@ -32,7 +31,7 @@ export function ChangePanel({ booking }: { booking: Booking }) {
   const acknowledgeChange = () =>
     acknowledge.mutate(
       { params: { id }, body: { changedAt: change.changedAt } },
-      { onError: (error) => showNotice({ tone: 'danger', text: describeFailure(error) }) },
+      { onError: showFailureNotice },
     );
   return (
     <StatusPanel

@@ -1,10 +1,10 @@
 import type { Booking } from '@eight-bells/contract/bookings/booking';
 import type { BackupContact } from '@eight-bells/contract/bookings/input';
+import { getOppositeRole } from '@eight-bells/contract/core/roles';
 import { formatPhone } from '@eight-bells/contract/input/contact';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { t } from '../../i18n/t';
-import { otherMode } from '../../store/mode';
 import { space } from '../../theme/tokens';
 import { ListRow } from '../../ui/ListRow';
 import { Readout } from '../../ui/Readout';
@@ -60,7 +60,7 @@ export function ContactSection({ booking }: { booking: Booking }) {
     <Stack>
       <SectionTitle title={t(`bookings.contact.title.${role}`)} />
       <RowGroup>
-        <PrimaryContact {...booking[otherMode(role)]} />
+        <PrimaryContact {...booking[getOppositeRole(role)]} />
         {role === 'family' && backupContact && <BackupContactRow {...backupContact} />}
         {role === 'family' && booking.status === 'confirmed' && (
           <SheetRow

@@ -3,12 +3,12 @@ import { proposalInput } from '@eight-bells/contract/bookings/input';
 import { bookingRoutes } from '@eight-bells/contract/bookings/routes';
 import { isPostponed } from '@eight-bells/contract/bookings/rules';
 import { LIMITS } from '@eight-bells/contract/core/limits';
+import { getOppositeRole } from '@eight-bells/contract/core/roles';
 import { formatMoment, getLocalTime } from '@eight-bells/contract/core/time';
 import { useWatch } from 'react-hook-form';
 import { useRead } from '../../hooks/useRead';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n/t';
-import { otherMode } from '../../store/mode';
 import { DayField } from '../../ui/DayField';
 import { Loaded } from '../../ui/Loaded';
 import { showNotice } from '../../ui/notice';
@@ -40,7 +40,7 @@ export function ProposalForm({ booking }: { booking: Booking }) {
     { enabled: date !== '' },
   );
 
-  const { name } = booking[otherMode(role)];
+  const { name } = booking[getOppositeRole(role)];
   const submitForm = submit(async (body) => {
     await proposeDate.mutateAsync({ params, body });
     showNotice({ tone: 'success', text: t('bookings.propose.sent', { name }) });

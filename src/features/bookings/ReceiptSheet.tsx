@@ -6,8 +6,8 @@ import { Divider } from '../../ui/Divider';
 import { FactRow } from '../../ui/FactRow';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
-import { formatService } from '../planning/formatRequest';
 import { useViewerRole } from '../planning/useViewerRole';
+import { formatService } from '../search/formatters';
 import type { BookingSheetProps } from './sheetProps';
 
 export function ReceiptSheet({ booking, onClose }: BookingSheetProps) {

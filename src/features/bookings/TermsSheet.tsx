@@ -2,17 +2,15 @@ import { formatDuration } from '@eight-bells/contract/core/time';
 import { t } from '../../i18n/t';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/Stack';
-import { Words } from '../../ui/Words';
 import { formatTrip } from '../planning/formatRequest';
 import { IconLine } from '../planning/IconLine';
-import { splitInclusions } from '../planning/offerChanges';
+import { InclusionList } from '../planning/InclusionList';
 import { RequestNotes } from './RequestNotes';
 import type { BookingSheetProps } from './sheetProps';
 
 /** The accepted offer's terms. It omits the offer's date, which a new date may have replaced. */
 export function TermsSheet({ booking, onClose }: BookingSheetProps) {
   const { boat, serviceType, groupSize } = booking;
-  const inclusions = splitInclusions(booking.inclusions);
   return (
     <Sheet title={t('bookings.rows.terms')} onClose={onClose}>
       <Stack gap="xs">
@@ -23,14 +21,7 @@ export function TermsSheet({ booking, onClose }: BookingSheetProps) {
         <IconLine icon="people-outline" text={formatTrip({ serviceType, groupSize })} />
         <IconLine icon="schedule" text={formatDuration(booking.durationMin)} />
       </Stack>
-      {inclusions.length > 0 && (
-        <Stack gap="xs">
-          <Words kind="label">{t('planning.field.inclusions')}</Words>
-          {inclusions.map((item) => (
-            <IconLine key={item} icon="check" text={item} />
-          ))}
-        </Stack>
-      )}
+      <InclusionList inclusions={booking.inclusions} />
       <RequestNotes booking={booking} />
     </Sheet>
   );

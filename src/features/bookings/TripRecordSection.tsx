@@ -8,8 +8,8 @@ import { SectionTitle } from '../../ui/SectionTitle';
 import { Stack } from '../../ui/Stack';
 import { TextLink } from '../../ui/TextLink';
 import { Words } from '../../ui/Words';
-import { formatService } from '../planning/formatRequest';
 import { useViewerRole } from '../planning/useViewerRole';
+import { formatService } from '../search/formatters';
 import { LocationMap } from './LocationMap';
 
 const MAP_MILES_ACROSS = 20;

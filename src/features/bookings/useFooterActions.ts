@@ -1,7 +1,7 @@
 import type { Booking } from '@eight-bells/contract/bookings/booking';
+import { getOppositeRole } from '@eight-bells/contract/core/roles';
 import { useNavigation } from '@react-navigation/native';
 import { t } from '../../i18n/t';
-import { otherMode } from '../../store/mode';
 import type { Action } from '../../ui/ActionButton';
 import { useViewerRole } from '../planning/useViewerRole';
 import { getBookingPhase } from './bookingPhase';
@@ -14,7 +14,7 @@ export function useFooterActions(booking: Booking, nowMs: number): Action[] {
   const role = useViewerRole(booking);
   const phase = getBookingPhase(booking, nowMs);
   const { id: bookingId, meeting } = booking;
-  const { phone } = booking[otherMode(role)];
+  const { phone } = booking[getOppositeRole(role)];
   const hasStarted = (phase === 'tripDay' || phase === 'afterTrip') && nowMs >= Date.parse(booking.startTime);
 
   if (phase === 'postponed' && !booking.proposal) {

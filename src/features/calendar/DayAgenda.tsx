@@ -9,6 +9,7 @@ import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';
 import { Words } from '../../ui/Words';
+import { formatGuests, formatService } from '../search/formatters';
 import { getDayMark } from './dayMarks';
 
 interface DayHandlers {
@@ -27,8 +28,8 @@ function DayHeading({ day, today }: { day: CalendarDay; today: string }) {
 }
 
 function BookingSummary({ booking }: { booking: CalendarBooking }) {
-  const service = t(`search.service.${booking.serviceType}`);
-  const guests = t('search.guests', { count: booking.groupSize });
+  const service = formatService(booking.serviceType);
+  const guests = formatGuests(booking.groupSize);
   return (
     <>
       <Words>{`${formatTime(booking.startTime, booking.startTimeZone)} · ${booking.familyName}`}</Words>

@@ -4,11 +4,10 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { t } from '../../i18n/t';
 import { CallFailure } from '../../services/callFailure';
-import { describeFailure } from '../../services/failure';
 import { refreshPaths } from '../../services/reads';
 import { runtime } from '../../services/runtime';
 import { confirm } from '../../ui/confirm';
-import { showNotice } from '../../ui/notice';
+import { showFailureNotice } from '../../ui/notice';
 
 const confirmWithdrawal = (date: string, count: number) =>
   confirm({
@@ -45,7 +44,7 @@ export function useDayBlocking() {
     try {
       await sendRequest(date);
     } catch (error) {
-      showNotice({ tone: 'danger', text: describeFailure(error) });
+      showFailureNotice(error);
     }
     await refreshPaths([calendarRoutes.month.path]);
     setPendingDates((dates) => dates.filter((pendingDate) => pendingDate !== date));

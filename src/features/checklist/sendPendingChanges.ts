@@ -6,7 +6,7 @@ import { CallFailure } from '../../services/callFailure';
 import { describeFailure } from '../../services/failure';
 import { refreshPaths } from '../../services/reads';
 import { runtime } from '../../services/runtime';
-import { showNotice } from '../../ui/notice';
+import { showFailureNotice, showNotice } from '../../ui/notice';
 import { dequeueChanges, type PendingChange, usePendingChanges } from './pendingChanges';
 import { getChecklistOptions } from './useChecklist';
 
@@ -23,7 +23,7 @@ function discardRefusedChanges(batch: PendingChange[], failure: CallFailure): vo
     return;
   }
   // `not_found` means that the booking was cancelled, which makes its checklist irrelevant.
-  if (failure.code !== 'not_found') showNotice({ tone: 'danger', text: describeFailure(failure) });
+  if (failure.code !== 'not_found') showFailureNotice(failure);
   dequeueChanges(batch);
 }
 

@@ -8,12 +8,11 @@ import { size, space } from '../../theme/tokens';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
 import { CountBubble } from '../../ui/CountBubble';
-import { Picture } from '../../ui/Picture';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';
 import { Words } from '../../ui/Words';
-import { usePhotoSource } from '../photos/usePhotoSource';
+import { Thumbnail } from '../photos/Thumbnail';
 import { formatTrip } from '../planning/formatRequest';
 import { useDraft } from './drafts';
 import { formatLastActivity, formatPreview } from './formatMessage';
@@ -69,7 +68,6 @@ interface ConversationCardProps {
 export function ConversationCard({ conversation, nowMs, selected, onPress }: ConversationCardProps) {
   const { role, counterpartName, boat, request, unreadCount } = conversation;
   const { largeText } = useLayout();
-  const boatPhoto = usePhotoSource(boat.photo, 'thumb');
   const preview = usePreview(conversation);
   const tag = getStatusTag(conversation);
   const time = formatLastActivity(conversation, nowMs);
@@ -92,9 +90,7 @@ export function ConversationCard({ conversation, nowMs, selected, onPress }: Con
   return (
     <Card label={label} selected={selected} onPress={onPress}>
       <Row gap="md" align="flex-start">
-        {!largeText && role === 'family' && (
-          <Picture rounded shape={1} source={boatPhoto} style={styles.photo} />
-        )}
+        {!largeText && role === 'family' && <Thumbnail photoUrl={boat.photo} width={size.touch} />}
         {!largeText && role === 'captain' && <Avatar name={counterpartName} />}
         <Stack gap="xs" grow>
           <Stack gap="none">
@@ -127,4 +123,4 @@ export function ConversationCard({ conversation, nowMs, selected, onPress }: Con
   );
 }
 
-const styles = StyleSheet.create({ photo: { width: size.touch }, footer: { marginTop: space.xs } });
+const styles = StyleSheet.create({ footer: { marginTop: space.xs } });

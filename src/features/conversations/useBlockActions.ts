@@ -2,13 +2,12 @@ import type { Conversation } from '@eight-bells/contract/conversations/conversat
 import { conversationRoutes } from '@eight-bells/contract/conversations/routes';
 import { useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n/t';
-import { describeFailure } from '../../services/failure';
 import { confirm } from '../../ui/confirm';
-import { showNotice } from '../../ui/notice';
+import { showFailureNotice } from '../../ui/notice';
 
 const WRITE_OPTIONS = {
   refreshes: ['/conversations', '/requests'],
-  onError: (error: Error) => showNotice({ tone: 'danger', text: describeFailure(error) }),
+  onError: showFailureNotice,
 };
 
 export function useBlockActions({ id, counterpartName: name }: Conversation) {

@@ -5,7 +5,7 @@ import { openURL } from 'expo-linking';
 import { t } from '../../i18n/t';
 import { runtime } from '../../services/runtime';
 import { ListRow } from '../../ui/ListRow';
-import { showFailure } from './showFailure';
+import { showFailureNotice } from '../../ui/notice';
 
 /** Opens the file in the browser, which hands it to the calendar app. A share sheet does not list that app. */
 async function openCalendarFile(bookingId: string): Promise<void> {
@@ -15,7 +15,7 @@ async function openCalendarFile(bookingId: string): Promise<void> {
 
 /** A single row, for a `RowGroup`. */
 export function AddToCalendar({ booking }: { booking: Booking }) {
-  const { mutate, isPending } = useMutation({ mutationFn: openCalendarFile, onError: showFailure });
+  const { mutate, isPending } = useMutation({ mutationFn: openCalendarFile, onError: showFailureNotice });
   return (
     <ListRow
       icon="event"

@@ -10,13 +10,12 @@ import { ActionButton } from '../../ui/ActionButton';
 import { confirm } from '../../ui/confirm';
 import { FormError } from '../../ui/FormError';
 import { ListRow } from '../../ui/ListRow';
-import { showNotice } from '../../ui/notice';
+import { showFailureNotice, showNotice } from '../../ui/notice';
 import { RowGroup } from '../../ui/RowGroup';
 import { Sheet } from '../../ui/Sheet';
 import { Words } from '../../ui/Words';
 import { copyText } from '../bookings/copyText';
 import { formatInvitationMessage } from './guestMessages';
-import { showFailure } from './showFailure';
 
 interface GuestLinkSheetProps {
   booking: Booking;
@@ -32,7 +31,7 @@ export function GuestLinkSheet({ booking, url, onClose }: GuestLinkSheetProps) {
   const { queryKey } = readOptions(guestRoutes.readLink, input);
 
   function shareLink(linkUrl: string) {
-    sharing.shareText(formatInvitationMessage(booking, linkUrl)).catch(showFailure);
+    sharing.shareText(formatInvitationMessage(booking, linkUrl)).catch(showFailureNotice);
   }
 
   const creation = useWrite(guestRoutes.createLink, {

@@ -3,10 +3,10 @@ import { useDevice } from '../../hooks/useDevice';
 import { t } from '../../i18n/t';
 import { ActionButton } from '../../ui/ActionButton';
 import { Card } from '../../ui/Card';
+import { showFailureNotice } from '../../ui/notice';
 import { Sheet } from '../../ui/Sheet';
 import { Words } from '../../ui/Words';
 import { formatUpdateMessage, type UpdateStatus } from './guestMessages';
-import { showFailure } from './showFailure';
 import { useGuestUrl } from './useGuestUrl';
 
 interface TellGuestsSheetProps {
@@ -25,7 +25,7 @@ export function TellGuestsSheet({ booking, status, onDone, onClose }: TellGuests
       <ActionButton
         icon="share"
         label={t('guests.tell.send')}
-        onPress={() => sharing.shareText(message).catch(showFailure)}
+        onPress={() => sharing.shareText(message).catch(showFailureNotice)}
       />
       <ActionButton kind="quiet" label={t('guests.tell.done')} onPress={onDone} />
     </>

@@ -1,25 +1,21 @@
 import { formatDollars } from '@eight-bells/contract/core/money';
 import type { Offer } from '@eight-bells/contract/planning/offer';
-import { StyleSheet } from 'react-native';
 import { t } from '../../i18n/t';
-import { size } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { FactRow } from '../../ui/FactRow';
-import { Picture } from '../../ui/Picture';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
-import { usePhotoSource } from '../photos/usePhotoSource';
+import { Thumbnail } from '../photos/Thumbnail';
 import { OfferTerms } from '../planning/OfferTerms';
 
 export function OfferSummary({ offer }: { offer: Offer }) {
   const { boat, captain } = offer;
-  const photoSource = usePhotoSource(boat.photo, 'thumb');
   return (
     <Card>
       <Row gap="md">
-        <Picture source={photoSource} shape={1} rounded style={styles.photo} />
+        <Thumbnail photoUrl={boat.photo} />
         <Stack gap="hair" grow>
           <Words kind="section">{boat.name}</Words>
           <Words kind="detail" tone="soft">
@@ -37,5 +33,3 @@ export function OfferSummary({ offer }: { offer: Offer }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ photo: { width: size.medallion } });

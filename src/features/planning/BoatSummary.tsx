@@ -1,14 +1,11 @@
 import type { PlannedBoat } from '@eight-bells/contract/planning/boat';
-import { StyleSheet } from 'react-native';
 import { t } from '../../i18n/t';
-import { size } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { Glyph } from '../../ui/Glyph';
-import { Picture } from '../../ui/Picture';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
-import { usePhotoSource } from '../photos/usePhotoSource';
+import { Thumbnail } from '../photos/Thumbnail';
 
 interface BoatSummaryProps {
   boat: Pick<PlannedBoat, 'name' | 'photo' | 'capacity'>;
@@ -17,11 +14,10 @@ interface BoatSummaryProps {
 }
 
 export function BoatSummary({ boat, captainName, onPress }: BoatSummaryProps) {
-  const photo = usePhotoSource(boat.photo, 'thumb');
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <Picture source={photo} shape={1} rounded style={styles.photo} />
+        <Thumbnail photoUrl={boat.photo} />
         <Stack gap="none" grow>
           <Words kind="section">{boat.name}</Words>
           <Words kind="detail" tone="soft">
@@ -36,5 +32,3 @@ export function BoatSummary({ boat, captainName, onPress }: BoatSummaryProps) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ photo: { width: size.medallion } });

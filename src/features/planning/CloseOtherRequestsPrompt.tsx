@@ -1,8 +1,7 @@
 import { formatList } from '@eight-bells/contract/core/list';
 import { planningRoutes } from '@eight-bells/contract/planning/routes';
 import { t } from '../../i18n/t';
-import { describeFailure } from '../../services/failure';
-import { showNotice } from '../../ui/notice';
+import { showFailureNotice, showNotice } from '../../ui/notice';
 import { StatusPanel } from '../../ui/StatusPanel';
 import { useOpenRequests } from './useOpenRequests';
 import { usePlanningWrite } from './usePlanningWrite';
@@ -20,7 +19,7 @@ export function CloseOtherRequestsPrompt({ requestId }: { requestId: string }) {
       if (closedCount === 0) showNotice({ tone: 'info', text: t('planning.closeOthers.held') });
       else showNotice({ tone: 'success', text: t('planning.closeOthers.done', { count: closedCount }) });
     } catch (error) {
-      showNotice({ tone: 'danger', text: describeFailure(error) });
+      showFailureNotice(error);
     }
   }
 

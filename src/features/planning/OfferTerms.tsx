@@ -2,14 +2,12 @@ import { formatDay, formatDuration, formatTime } from '@eight-bells/contract/cor
 import type { Offer } from '@eight-bells/contract/planning/offer';
 import { t } from '../../i18n/t';
 import { Stack } from '../../ui/Stack';
-import { Words } from '../../ui/Words';
-import { formatGuests, formatService } from './formatRequest';
+import { formatGuests, formatService } from '../search/formatters';
 import { IconLine } from './IconLine';
-import { splitInclusions } from './offerChanges';
+import { InclusionList } from './InclusionList';
 
 /** An offer's date, time, group and inclusions. The caller renders the price. */
 export function OfferTerms({ offer }: { offer: Offer }) {
-  const inclusions = splitInclusions(offer.inclusions);
   const schedule = t('planning.offer.timeAndDuration', {
     time: formatTime(offer.startTime, offer.startTimeZone),
     duration: formatDuration(offer.durationMin),
@@ -32,14 +30,7 @@ export function OfferTerms({ offer }: { offer: Offer }) {
         <IconLine icon="schedule" text={schedule} />
         <IconLine icon="people-outline" text={service} />
       </Stack>
-      {inclusions.length > 0 && (
-        <Stack gap="xs">
-          <Words kind="label">{t('planning.field.inclusions')}</Words>
-          {inclusions.map((item) => (
-            <IconLine key={item} icon="check" text={item} />
-          ))}
-        </Stack>
-      )}
+      <InclusionList inclusions={offer.inclusions} />
     </Stack>
   );
 }

@@ -16,8 +16,8 @@ import { Stack } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { Words } from '../../ui/Words';
+import { formatService } from '../search/formatters';
 import { BoatDayField } from './BoatDayField';
-import { formatService } from './formatRequest';
 import { IconLine } from './IconLine';
 import { buildRequestSchema, type RequestFormValues } from './requestFormValues';
 

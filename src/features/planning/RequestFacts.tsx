@@ -3,7 +3,8 @@ import type { TripRequest } from '@eight-bells/contract/planning/request';
 import { t } from '../../i18n/t';
 import { FactRow } from '../../ui/FactRow';
 import { Stack } from '../../ui/Stack';
-import { formatGuests, formatService, getTripDate } from './formatRequest';
+import { formatGuests, formatService } from '../search/formatters';
+import { getTripDate } from './formatRequest';
 import { IconLine } from './IconLine';
 
 const NOTE_FIELDS = [

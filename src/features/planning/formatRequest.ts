@@ -1,11 +1,8 @@
 import { dayOf, formatDay } from '@eight-bells/contract/core/time';
-import type { Role, ServiceType } from '@eight-bells/contract/core/wire';
+import type { Role } from '@eight-bells/contract/core/wire';
 import type { RequestSummary, TripBasics, TripRequest } from '@eight-bells/contract/planning/request';
 import { t } from '../../i18n/t';
-
-export const formatGuests = (count: number): string => t('search.guests', { count });
-
-export const formatService = (serviceType: ServiceType): string => t(`search.service.${serviceType}`);
+import { formatGuests, formatService } from '../search/formatters';
 
 /** Joins the fields that are present, for example "Ash scattering · Sat, Mar 6 · 6 guests". */
 export function formatTrip({ serviceType, date, groupSize }: Partial<TripBasics>): string {

@@ -1,5 +1,10 @@
+import type { ServiceType } from '@eight-bells/contract/core/wire';
 import { MOST_COUNTED } from '@eight-bells/contract/search/query';
 import { t } from '../../i18n/t';
+
+export const formatGuests = (count: number): string => t('search.guests', { count });
+
+export const formatService = (serviceType: ServiceType): string => t(`search.service.${serviceType}`);
 
 export function formatDistance(miles: number): string {
   if (miles < 1) return t('search.card.underOneMile');

@@ -3,12 +3,12 @@ import type { OrderItem } from '@eight-bells/contract/store/order';
 import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
-import { ItemThumbnail } from './ItemThumbnail';
+import { Thumbnail } from '../photos/Thumbnail';
 
 export function ItemRow({ item, detail }: { item: OrderItem; detail: string }) {
   return (
     <Row accessible gap="md">
-      <ItemThumbnail item={item} />
+      <Thumbnail photoUrl={item.photoUrl} />
       <Stack gap="hair" grow>
         <Words kind="strong">{item.name}</Words>
         <Row wrap spread align="baseline">

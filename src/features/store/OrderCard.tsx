@@ -7,7 +7,7 @@ import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';
 import { Words } from '../../ui/Words';
-import { ItemThumbnail } from './ItemThumbnail';
+import { Thumbnail } from '../photos/Thumbnail';
 import { ORDER_STATUS_STYLES } from './orderStatusStyles';
 
 interface OrderCardProps {
@@ -24,7 +24,7 @@ export function OrderCard({ order, ...cardProps }: OrderCardProps) {
         <Tag {...ORDER_STATUS_STYLES[order.status]} label={t(`store.order.status.${order.status}`)} />
       </Row>
       <Row gap="md">
-        <ItemThumbnail item={order.items[0]} />
+        <Thumbnail photoUrl={order.items[0]?.photoUrl} />
         <Stack gap="hair" grow>
           <Words numberOfLines={3}>{order.items.map(({ name }) => name).join(', ')}</Words>
           <Words kind="detail" tone="soft">

@@ -12,7 +12,7 @@ import { Tag } from '../../../ui/Tag';
 import { Words } from '../../../ui/Words';
 import { PlaceMap } from '../../map/PlaceMap';
 import { usePhotoSources } from '../../photos/usePhotoSource';
-import { formatReplyTime } from '../formatters';
+import { formatReplyTime, formatService } from '../formatters';
 
 interface SectionProps {
   boat: BoatDetail;
@@ -54,7 +54,7 @@ export function BoatOverview({ boat }: SectionProps) {
       <Row wrap>
         <Tag icon="people-outline" label={t('search.capacity', { count: boat.capacity })} />
         {boat.serviceTypes.map((service) => (
-          <Tag key={service} tone="info" label={t(`search.service.${service}`)} />
+          <Tag key={service} tone="info" label={formatService(service)} />
         ))}
       </Row>
       {boat.description ? <Words selectable>{boat.description}</Words> : null}

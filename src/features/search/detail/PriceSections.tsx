@@ -13,6 +13,7 @@ import { Segments } from '../../../ui/Segments';
 import { Stack } from '../../../ui/Stack';
 import { Stepper } from '../../../ui/Stepper';
 import { Words } from '../../../ui/Words';
+import { formatService } from '../formatters';
 import { getPartyPrice, type Party } from '../party';
 
 const PRICE_KINDS = ['package', 'required', 'extra'] as const;
@@ -37,7 +38,7 @@ export function PriceEstimate({ boat, party, onChange }: PriceEstimateProps) {
         {boat.serviceTypes.length > 1 && (
           <Segments
             label={t('search.filter.name.type')}
-            options={boat.serviceTypes.map((value) => ({ value, label: t(`search.service.${value}`) }))}
+            options={boat.serviceTypes.map((value) => ({ value, label: formatService(value) }))}
             value={party.serviceType}
             onChange={(serviceType) => onChange({ serviceType })}
           />
@@ -76,8 +77,7 @@ export function PriceEstimate({ boat, party, onChange }: PriceEstimateProps) {
 
 function PriceRow({ item, hasSeveralServices }: { item: PriceItem; hasSeveralServices: boolean }) {
   const price = formatDollars(item.amountCents);
-  const service =
-    hasSeveralServices && item.serviceType ? t(`search.service.${item.serviceType}`).toLowerCase() : '';
+  const service = hasSeveralServices && item.serviceType ? formatService(item.serviceType).toLowerCase() : '';
   const isServiceEvident = item.label.toLowerCase().includes(service);
   return (
     <FactRow

@@ -16,6 +16,7 @@ import { MonthGrid } from '../../../ui/MonthGrid';
 import { Sheet } from '../../../ui/Sheet';
 import { TextField } from '../../../ui/TextField';
 import { Words } from '../../../ui/Words';
+import { formatService } from '../formatters';
 
 interface FilterSheetProps {
   filters: BoatFilters;
@@ -88,7 +89,7 @@ export function DateSheet({ filters, removeButton, onApply, onClose }: FilterShe
 export function ServiceSheet({ filters, removeButton, onApply, onClose }: FilterSheetProps) {
   const options = (['scattering', 'burial'] as const).map((value) => ({
     value,
-    label: t(`search.service.${value}`),
+    label: formatService(value),
     detail: t(`search.serviceMeaning.${value}`),
   }));
   return (

@@ -3,6 +3,7 @@ import { formatDay } from '@eight-bells/contract/core/time';
 import type { BoatFilters, FilterName } from '@eight-bells/contract/search/query';
 import { t } from '../../../i18n/t';
 import type { GlyphName } from '../../../ui/Glyph';
+import { formatGuests, formatService } from '../formatters';
 
 export const FILTER_ICONS: Record<FilterName, GlyphName> = {
   guests: 'people-outline',
@@ -16,10 +17,10 @@ export const FILTER_ICONS: Record<FilterName, GlyphName> = {
 export function formatFilters(filters: BoatFilters): Record<FilterName, string | undefined> {
   const { guests, date, wheelchair, type, maxPrice } = filters;
   return {
-    guests: guests === undefined ? undefined : t('search.guests', { count: guests }),
+    guests: guests === undefined ? undefined : formatGuests(guests),
     date: date && formatDay(date, 'short'),
     wheelchair: wheelchair ? t('search.filter.name.wheelchair') : undefined,
-    type: type && t(`search.service.${type}`),
+    type: type && formatService(type),
     maxPrice:
       maxPrice === undefined ? undefined : t('search.filter.maxPrice', { price: formatDollars(maxPrice) }),
   };
