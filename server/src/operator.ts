@@ -3,7 +3,7 @@ import { newPassword, SHORTEST_PASSWORD } from '@eight-bells/contract/accounts/c
 import { emailAddress } from '@eight-bells/contract/input/contact';
 import promptPassword from '@inquirer/password';
 import { addOperator, removeOperator } from './console/operators';
-import { openPool, queryBuilderOn } from './core/database';
+import { openPool, createQueryBuilder } from './core/database';
 import { createLog } from './core/log';
 import { migrate } from './core/migrate';
 
@@ -36,7 +36,7 @@ async function runCommand([command, emailArgument, ...extraArguments]: string[])
   const pool = openPool(databaseUrl, log);
   try {
     await migrate(pool, log);
-    const ctx = { db: queryBuilderOn(pool), clock: { now: () => new Date() } };
+    const ctx = { db: createQueryBuilder(pool), clock: { now: () => new Date() } };
     if (password === null) await removeOperator(ctx, email);
     else await addOperator(ctx, { email, password });
     return `${command === 'add' ? 'Added' : 'Removed'} operator ${email}.`;

@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { AREAS } from './areas';
 import type { Context, Services } from './core/context';
-import { closePool, queryBuilderOn } from './core/database';
+import { closePool, createQueryBuilder } from './core/database';
 import { migrate } from './core/migrate';
 import { startWorkers } from './core/worker';
 import { createHttp } from './http/createHttp';
@@ -35,7 +35,7 @@ export async function startServer(services: Services, options: ServerOptions): P
   const http = await createHttp(services.log, trustedProxies);
   const ctx: Context = {
     ...services,
-    db: queryBuilderOn(services.pool),
+    db: createQueryBuilder(services.pool),
     io: createSocketServer(http.server, services.relayPool, services.log),
     afterCommit: (effect) => effect(),
     backgroundTasks: new Set(),

@@ -68,7 +68,7 @@ function nameOf(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-export function queryBuilderOn(pool: pg.Pool): Kysely<Tables> {
+export function createQueryBuilder(pool: pg.Pool): Kysely<Tables> {
   const connect = async () => {
     const client = await pool.connect();
     let hasStalePlan = false;

@@ -4,7 +4,7 @@ import { type Migration, Migrator, sql } from 'kysely';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { shippedPath } from '../paths';
-import { queryBuilderOn } from './database';
+import { createQueryBuilder } from './database';
 import { workerLogger } from './log';
 
 const MIGRATION_LOCK = 8_000_001;
@@ -25,7 +25,7 @@ export async function migrate(pool: Pool, log: Logger): Promise<void> {
   try {
     await turn.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await runMigrations({ pgPool: pool, logger: workerLogger(log) });
-    const migrator = new Migrator({ db: queryBuilderOn(pool), provider: { getMigrations } });
+    const migrator = new Migrator({ db: createQueryBuilder(pool), provider: { getMigrations } });
     const { error, results = [] } = await migrator.migrateToLatest();
     if (error) {
       const failed = results.find(({ status }) => status === 'Error')?.migrationName ?? '';

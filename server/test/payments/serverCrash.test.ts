@@ -4,7 +4,7 @@ import { seedCompletedBooking, seedPayoutAccount } from '../../../dev/given/payo
 import { seedOffer } from '../../../dev/given/planning';
 import { cancelBooking } from '../../src/bookings/cancelBooking';
 import { transact } from '../../src/core/context';
-import { openPool, queryBuilderOn } from '../../src/core/database';
+import { openPool, createQueryBuilder } from '../../src/core/database';
 import { paymentsArea } from '../../src/payments/area';
 import { openOfferPayment } from '../../src/payments/offerPurchase';
 import { payoutsArea } from '../../src/payouts/area';
@@ -74,7 +74,7 @@ async function crashServer() {
   const server = await world.startProcess();
   // This context has no worker, so the jobs that it enqueues run in `server`.
   const pool = openPool(world.databaseUrl, world.ctx.log);
-  const ctx = { ...world.ctx, pool, db: queryBuilderOn(pool), io: { to: () => ({ emit: () => true }) } };
+  const ctx = { ...world.ctx, pool, db: createQueryBuilder(pool), io: { to: () => ({ emit: () => true }) } };
 
   const offers = await startAndPause('createCharge', () => startCheckout(ctx, server));
   const refunds = await startAndPause('createRefund', () => startRefund(ctx, refundableBookings.pop()));

@@ -8,7 +8,7 @@ import { apiCaller } from '../../../dev/world/apiCaller';
 import { runSweeps } from '../../../dev/world/jobQueue';
 import { lockCaptain } from '../../src/captains/lockCaptain';
 import { transact } from '../../src/core/context';
-import { openPool, queryBuilderOn } from '../../src/core/database';
+import { openPool, createQueryBuilder } from '../../src/core/database';
 import { MESSAGING_SERVICES } from '../../src/core/jobs';
 import { createRealServices } from '../../src/realServices';
 import { startServer } from '../../src/server';
@@ -64,7 +64,7 @@ test('a lost relay listener is released from its pool', async () => {
 
 test('the row locks of a partitioned server are released', async () => {
   const captain = await givenCaptain(world.ctx);
-  const db = queryBuilderOn(openTestPool(proxy.url, { timeoutMs: 1000 }));
+  const db = createQueryBuilder(openTestPool(proxy.url, { timeoutMs: 1000 }));
   const transaction = transact({ ...world.ctx, db }, async (tx) => {
     await lockCaptain(tx, captain.id);
     proxy.startOutage('silent');
@@ -78,7 +78,7 @@ test('the row locks of a partitioned server are released', async () => {
 });
 
 test('a prepared statement recovers after another server adds a column', async () => {
-  const db = queryBuilderOn(openTestPool(world.databaseUrl, { maxConnections: 1 }));
+  const db = createQueryBuilder(openTestPool(world.databaseUrl, { maxConnections: 1 }));
   const query = db.selectFrom('photos').selectAll().where('purpose', '=', 'product');
   await query.execute();
 

@@ -1,6 +1,6 @@
 import { afterAll } from 'vitest';
 import { startFaultProxy } from '../../../dev/world/faultProxy';
-import { openPool, queryBuilderOn } from '../../src/core/database';
+import { openPool, createQueryBuilder } from '../../src/core/database';
 
 export const OUTAGE_MODES = ['refused', 'silent'];
 export const WAIT_OPTIONS = { timeout: 40_000, interval: 50 };
@@ -22,7 +22,7 @@ export async function openSeedContext(world) {
   await world.stopServer();
   const pool = openPool(world.databaseUrl, world.ctx.log);
   afterAll(() => pool.end());
-  return { ...world.ctx, pool, db: queryBuilderOn(pool), io: { to: () => ({ emit: () => true }) } };
+  return { ...world.ctx, pool, db: createQueryBuilder(pool), io: { to: () => ({ emit: () => true }) } };
 }
 
 export async function listJobs({ pool }, taskName) {
