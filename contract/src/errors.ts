@@ -9,12 +9,10 @@ import { conversationErrors } from './conversations/errors';
 import { coreErrors } from './core/errors';
 import { disputeErrors } from './disputes/errors';
 import { guestErrors } from './guests/errors';
-import { guideErrors } from './guides/errors';
 import { paymentErrors } from './payments/errors';
 import { payoutErrors } from './payouts/errors';
 import { photoErrors } from './photos/errors';
 import { planningErrors } from './planning/errors';
-import { searchErrors } from './search/errors';
 import { storeErrors } from './store/errors';
 
 export const ERRORS = {
@@ -29,12 +27,10 @@ export const ERRORS = {
   ...conversationErrors,
   ...disputeErrors,
   ...guestErrors,
-  ...guideErrors,
   ...paymentErrors,
   ...payoutErrors,
   ...photoErrors,
   ...planningErrors,
-  ...searchErrors,
   ...storeErrors,
 };
 

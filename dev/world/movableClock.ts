@@ -7,5 +7,3 @@ export function movableClock(start?: string) {
     moveTo: (instant: string | Date) => void (offsetMs = new Date(instant).getTime() - Date.now()),
   };
 }
-
-export type MovableClock = ReturnType<typeof movableClock>;

@@ -3,7 +3,7 @@ import { io, type Socket } from 'socket.io-client';
 
 const RETRY_MS = 2000;
 
-export type LiveSocket = Socket<ServerEvents, ClientEvents>;
+type LiveSocket = Socket<ServerEvents, ClientEvents>;
 
 interface LiveSettings {
   baseUrl: string;

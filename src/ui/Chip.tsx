@@ -1,4 +1,3 @@
-import { t } from '../i18n/t';
 import { themedStyles } from '../theme/themedStyles';
 import { corner, size, space, stroke } from '../theme/tokens';
 import { Glyph, type GlyphName } from './Glyph';
@@ -10,27 +9,22 @@ interface ChipProps {
   onPress: () => unknown;
   icon?: GlyphName;
   selected?: boolean;
-  /** A choice in force, which a press lifts. */
-  removable?: boolean;
-  'aria-label'?: string;
 }
 
-export function Chip({ label, icon, selected, removable, ...tappable }: ChipProps) {
+export function Chip({ label, icon, selected, ...tappable }: ChipProps) {
   const styles = useStyles();
-  const inForce = selected || removable;
-  const glyph = icon ?? (selected && !removable && 'check');
+  const glyph = icon ?? (selected && 'check');
   return (
     <Tappable
-      aria-label={removable ? t('ui.remove', { label }) : label}
+      aria-label={label}
       selected={selected}
-      style={[styles.chip, inForce && styles.inForce]}
+      style={[styles.chip, selected && styles.selected]}
       {...tappable}
     >
       {glyph && <Glyph name={glyph} tone="accent" size={size.iconSmall} />}
-      <Words kind="label" tone={inForce ? 'accent' : 'plain'}>
+      <Words kind="label" tone={selected ? 'accent' : 'plain'}>
         {label}
       </Words>
-      {removable && <Glyph name="close" tone="accent" size={size.iconSmall} />}
     </Tappable>
   );
 }
@@ -49,5 +43,5 @@ const useStyles = themedStyles(({ accent, card, tones }) => ({
     borderColor: tones.neutral.line,
     backgroundColor: card,
   },
-  inForce: { borderColor: accent, backgroundColor: tones.info.fill },
+  selected: { borderColor: accent, backgroundColor: tones.info.fill },
 }));

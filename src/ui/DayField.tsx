@@ -9,8 +9,7 @@ import { SheetField } from './SheetField';
 import { type FieldProps, useField } from './useField';
 
 interface DayFieldOptions extends Omit<MonthGridProps, 'selected' | 'onPick'> {
-  placeholder?: string;
-  /** Shown under the calendar, such as why some days cannot be had. */
+  /** Shown under the calendar, such as why some days are unavailable. */
   legend?: ReactNode;
 }
 
@@ -21,9 +20,8 @@ export function DayField<Values extends FieldValues, Output>({
   label,
   hint,
   optional,
-  placeholder = t('ui.day.choose'),
   legend,
-  ...grid
+  ...gridProps
 }: FieldProps<Values, Output> & DayFieldOptions) {
   const { value, onChange, attach, error } = useField(control, name);
   const day = typeof value === 'string' && value ? value : undefined;
@@ -36,19 +34,19 @@ export function DayField<Values extends FieldValues, Output>({
       error={error}
       icon="event"
       shown={day && formatDay(day)}
-      placeholder={placeholder}
+      placeholder={t('ui.day.choose')}
     >
       {(close) => {
-        const pick = (picked: string) => {
-          onChange(picked);
+        const selectDate = (date: string) => {
+          onChange(date);
           close();
         };
-        const clear = optional && day && (
-          <ActionButton kind="secondary" label={t('ui.field.clear')} onPress={() => pick('')} />
+        const clearButton = optional && day && (
+          <ActionButton kind="secondary" label={t('ui.field.clear')} onPress={() => selectDate('')} />
         );
         return (
-          <Sheet title={label} onClose={close} footer={clear}>
-            <MonthGrid {...grid} selected={day} onPick={pick} steady />
+          <Sheet title={label} onClose={close} footer={clearButton}>
+            <MonthGrid {...gridProps} selected={day} onPick={selectDate} steady />
             {legend}
           </Sheet>
         );

@@ -15,7 +15,6 @@ interface NoteSheetProps {
   title: string;
   body?: string;
   noteLabel: string;
-  required?: boolean;
   confirmLabel: string;
   /** Adds a button that closes the sheet and discards the note. */
   cancelLabel?: string;
@@ -35,7 +34,6 @@ function OpenNoteSheet({
   title,
   body,
   noteLabel,
-  required,
   confirmLabel,
   cancelLabel,
   danger,
@@ -45,10 +43,10 @@ function OpenNoteSheet({
 }: NoteSheetProps) {
   const [failure, setFailure] = useState<unknown>();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(z.object({ note: required ? note.min(1) : note })),
+    resolver: zodResolver(z.object({ note })),
     defaultValues: { note: '' },
   });
-  const submit = handleSubmit((values) => {
+  const submitNote = handleSubmit((values) => {
     setFailure(undefined);
     return onConfirm(values.note).then(() => onClose(), setFailure);
   });
@@ -59,7 +57,7 @@ function OpenNoteSheet({
         kind={danger ? 'danger' : 'primary'}
         label={confirmLabel}
         busy={formState.isSubmitting}
-        onPress={submit}
+        onPress={submitNote}
       />
       {cancelLabel ? (
         <ActionButton
@@ -79,7 +77,7 @@ function OpenNoteSheet({
         control={control}
         name="note"
         label={noteLabel}
-        optional={!required}
+        optional
         preset="multiline"
         limit={LIMITS.noteLength}
       />

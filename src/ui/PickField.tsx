@@ -10,28 +10,27 @@ export function PickField<Values extends FieldValues, Output>({
   control,
   name,
   options,
-  placeholder = t('ui.field.choose'),
-  ...wording
-}: FieldProps<Values, Output> & { options: readonly Choice<unknown>[]; placeholder?: string }) {
+  ...labelProps
+}: FieldProps<Values, Output> & { options: readonly Choice<unknown>[] }) {
   const { value, onChange, attach, error } = useField(control, name);
-  const shown = options.find((option) => option.value === value)?.label;
+  const selectedLabel = options.find((option) => option.value === value)?.label;
   return (
     <SheetField
-      {...wording}
+      {...labelProps}
       ref={attach}
       error={error}
       icon="expand-more"
-      shown={shown}
-      placeholder={placeholder}
+      shown={selectedLabel}
+      placeholder={t('ui.field.choose')}
     >
       {(close) => (
-        <Sheet title={wording.label} onClose={close}>
+        <Sheet title={labelProps.label} onClose={close}>
           <ChoiceGroup
-            label={wording.label}
+            label={labelProps.label}
             options={options}
             value={value}
-            onChange={(picked) => {
-              onChange(picked);
+            onChange={(nextValue) => {
+              onChange(nextValue);
               close();
             }}
           />

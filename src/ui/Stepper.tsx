@@ -12,14 +12,12 @@ interface StepperProps {
   onChange: (value: number) => void;
   min?: number;
   max?: number;
-  /** Words the number, such as "Any" for 0. */
-  format?: (value: number) => string;
 }
 
-export function Stepper({ label, value, onChange, min = 0, max = Infinity, format = String }: StepperProps) {
-  const moveTo = (next: number) => {
-    onChange(next);
-    AccessibilityInfo.announceForAccessibility(t('ui.field.named', { label, value: format(next) }));
+export function Stepper({ label, value, onChange, min = 0, max = Infinity }: StepperProps) {
+  const setValue = (nextValue: number) => {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(t('ui.field.named', { label, value: nextValue }));
   };
   return (
     <Row role="group" aria-label={label} gap="xs">
@@ -28,17 +26,17 @@ export function Stepper({ label, value, onChange, min = 0, max = Infinity, forma
         icon="remove"
         label={t('ui.fewer', { label })}
         disabled={value <= min}
-        onPress={() => moveTo(value - 1)}
+        onPress={() => setValue(value - 1)}
       />
       <Words kind="section" centered style={styles.figure}>
-        {format(value)}
+        {value}
       </Words>
       <IconButton
         kind="outlined"
         icon="add"
         label={t('ui.more', { label })}
         disabled={value >= max}
-        onPress={() => moveTo(value + 1)}
+        onPress={() => setValue(value + 1)}
       />
     </Row>
   );

@@ -59,7 +59,6 @@ const tripRecord = z.object({
   timeZone: zoneLabel.nullable(),
   epaFiler: role.nullable().describe('Who files the EPA report'),
 });
-export type TripRecord = z.infer<typeof tripRecord>;
 
 const participant = z.object({ name: z.string(), phone: z.string().nullable() });
 

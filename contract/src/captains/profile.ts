@@ -20,7 +20,7 @@ export type Papers = z.infer<typeof papers>;
 export const credentials = papers.extend({ phone: phoneNumber.optional() });
 export type Credentials = z.infer<typeof credentials>;
 
-export const verification = z.enum(['pending', 'verified', 'rejected', 'expired']);
+const verification = z.enum(['pending', 'verified', 'rejected', 'expired']);
 export type Verification = z.infer<typeof verification>;
 
 export const captainProfile = papers.extend({

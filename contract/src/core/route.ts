@@ -28,7 +28,7 @@ export interface Route {
   idempotent?: true;
 }
 
-export type RoutePart = 'params' | 'query' | 'body';
+type RoutePart = 'params' | 'query' | 'body';
 
 /** What a caller sends. */
 export type RouteInput<R extends Route> = { [Part in RoutePart & keyof R]: z.input<R[Part]> };

@@ -20,7 +20,7 @@ const numeric = <Schema extends z.ZodType<number, number>>(schema: Schema) =>
 
 export const placeText = unlessBlank(z.string().max(PLACE_TEXT_LENGTH));
 
-export const boatFilters = z.object({
+const boatFilters = z.object({
   guests: numeric(z.int32().min(1)),
   type: unlessBlank(serviceType),
   maxPrice: numeric(z.int().min(0)).describe('In cents. Compared with the starting price for this party'),

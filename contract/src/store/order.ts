@@ -21,7 +21,7 @@ export type ShippingAddress = z.infer<typeof shippingAddress>;
 export const shipment = z.object({ carrier: line(40).default(''), trackingNumber: line(60).min(1) });
 export type Shipment = z.infer<typeof shipment>;
 
-export const orderStatus = z.enum(['paid', 'shipped', 'delivered', 'refunded']);
+const orderStatus = z.enum(['paid', 'shipped', 'delivered', 'refunded']);
 export type OrderStatus = z.infer<typeof orderStatus>;
 
 const orderItem = z.object({

@@ -3,7 +3,7 @@ import type { BoatLook } from '../../pictures/looks';
 
 type Meeting = Omit<BoatInput['meeting'], 'photoUrl'>;
 
-export interface SampleBoat extends Omit<BoatInput, 'photos' | 'meeting'> {
+interface SampleBoat extends Omit<BoatInput, 'photos' | 'meeting'> {
   look: BoatLook;
   meeting: Meeting;
 }

@@ -29,11 +29,6 @@ export const endRequestAsUser = (ctx: Context, requestId: string, actor: Actor, 
     await endRequest(tx, request, reason, { senderId: actor.userId, note });
   });
 
-export async function closeRequest(tx: Context, requestId: string, reason: RequestEnding): Promise<void> {
-  const request = await lockRequest(tx, requestId);
-  if (isOpenRequest(request) || request.status === 'booked') await endRequest(tx, request, reason);
-}
-
 type RequestFilter = { boatId: string } | { familyId: string; captainId?: string } | { captainId: string };
 
 const listOpenRequestIds = (ctx: Context, filter: RequestFilter) =>

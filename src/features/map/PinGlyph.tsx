@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../theme/themedStyles';
 import { corner, size, space, stroke } from '../../theme/tokens';
-import { Glyph, type GlyphName } from '../../ui/Glyph';
+import { Glyph } from '../../ui/Glyph';
 
 /** Android draws a pin as a bitmap of its layout box, so nothing here reaches outside that box. */
-export function PinGlyph({ icon = 'anchor' }: { icon?: GlyphName }) {
+export function PinGlyph() {
   const styles = useStyles();
   return (
     <View style={styles.pin}>
       <View style={styles.head}>
-        <Glyph name={icon} tone="onAccent" size={size.iconSmall} />
+        <Glyph name="anchor" tone="onAccent" size={size.iconSmall} />
       </View>
       <View style={styles.point} />
     </View>

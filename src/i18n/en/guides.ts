@@ -1,5 +1,3 @@
-import type { guideErrors } from '@eight-bells/contract/guides/errors';
-
 export const guides = {
   guide: 'Guide',
   introduction: 'Choose the state that the boat leaves from.',
@@ -26,5 +24,3 @@ export const guides = {
   disclaimer:
     'This is general guidance, not legal advice, and no lawyer has reviewed it. Rules change, and there may be some that we did not find. Please confirm your plan with the offices above.',
 } as const;
-
-export const guideErrorWords = {} satisfies Record<keyof typeof guideErrors, string>;

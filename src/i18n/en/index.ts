@@ -9,14 +9,14 @@ import { conversations, conversationErrorWords } from './conversations';
 import { device } from './device';
 import { disputes, disputeErrorWords } from './disputes';
 import { guests, guestErrorWords } from './guests';
-import { guides, guideErrorWords } from './guides';
+import { guides } from './guides';
 import { map } from './map';
 import { payments, paymentErrorWords } from './payments';
 import { payouts, payoutErrorWords } from './payouts';
 import { photos, photoErrorWords } from './photos';
 import { planning, planningErrorWords } from './planning';
 import { profile } from './profile';
-import { search, searchErrorWords } from './search';
+import { search } from './search';
 import { shell } from './shell';
 import { store, storeErrorWords } from './store';
 import { ui } from './ui';
@@ -58,11 +58,9 @@ export const errorWords = {
   ...conversationErrorWords,
   ...disputeErrorWords,
   ...guestErrorWords,
-  ...guideErrorWords,
   ...paymentErrorWords,
   ...payoutErrorWords,
   ...photoErrorWords,
   ...planningErrorWords,
-  ...searchErrorWords,
   ...storeErrorWords,
 };

@@ -1,5 +1,3 @@
-import type { searchErrors } from '@eight-bells/contract/search/errors';
-
 export const search = {
   service: { scattering: 'Ash scattering', burial: 'Full-body burial' },
   serviceMeaning: {
@@ -169,5 +167,3 @@ export const search = {
     },
   },
 } as const;
-
-export const searchErrorWords = {} satisfies Record<keyof typeof searchErrors, string>;

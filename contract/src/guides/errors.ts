@@ -1,3 +1,0 @@
-import type { ErrorTable } from '../core/errors';
-
-export const guideErrors = {} as const satisfies ErrorTable;

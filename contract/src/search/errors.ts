@@ -1,3 +1,0 @@
-import type { ErrorTable } from '../core/errors';
-
-export const searchErrors = {} as const satisfies ErrorTable;
