@@ -48,10 +48,10 @@ create function matching_boats(search boat_search, origin cube)
 returns table (
   id uuid, captain_id uuid, name text, photos text[], capacity integer, departure_name text,
   lat float8, lng float8, city text, state text, service_types text[], boarding text,
-  price integer, chord float8, dock_lat float8, dock_lng float8
+  prices jsonb, active boolean, price integer, chord float8, dock_lat float8, dock_lng float8
 ) language sql stable as $$
   select id, captain_id, name, photos, capacity, departure_name, lat, lng, city, state, service_types, boarding,
-    price, spot <-> origin,
+    prices, active, price, spot <-> origin,
     -- A dock is a position rounded to 3 decimals, half up as in the app. round() would round half to even.
     floor(lat * 1000 + 0.5) / 1000, floor(lng * 1000 + 0.5) / 1000
   from boats, lateral (
@@ -88,7 +88,8 @@ begin
   return (
     select coalesce(json_agg(nearest order by chord, id), '[]') from (
       select id, captain_id as "captainId", name, photos, capacity, departure_name as "departureName",
-        lat, lng, city, state, service_types as "serviceTypes", boarding, price as "startingPriceCents", chord
+        lat, lng, city, state, service_types as "serviceTypes", boarding, prices, active,
+        price as "startingPriceCents", chord
       from matching_boats(search, search.origin)
       where (after_id is null or (chord, id) > (after_chord, after_id))
         and (docks is null or docks @> point(dock_lng, dock_lat))

@@ -37,7 +37,7 @@ export const guideContent = z.object({
       z.object({
         kind: sourceKind,
         title: line(200).min(1),
-        url: z.httpUrl().max(500).nullable().default(null),
+        url: line(500).pipe(z.httpUrl()).nullable().default(null),
       }),
     )
     .min(1)

@@ -5,13 +5,15 @@ import { problem } from '../core/problem';
 // PostgreSQL stores neither NUL nor half a surrogate pair. Tabs and line breaks are ordinary typing.
 const UNSTORABLE = /[\0-\x08\x0e-\x1f\x7f\ud800-\udfff]/u;
 
+const isStorable = (text: string) => !UNSTORABLE.test(text);
+
 /** Counts code points, so that an emoji is one character in the app, the server and PostgreSQL. */
 export const countCharacters = (text: string): number => Array.from(text).length;
 
 const bounded = (text: z.ZodString, max: number) =>
   text
     .trim()
-    .refine((value) => !UNSTORABLE.test(value), problem('control_characters'))
+    .refine(isStorable, problem('control_characters'))
     .refine((value) => value.length <= max || countCharacters(value) <= max, problem('too_long', max))
     .meta({ maxLength: max });
 
@@ -42,6 +44,7 @@ export const typed = <Value>(read: (text: string) => Value | undefined, refusal:
     .trim()
     .min(1)
     .max(254)
+    .refine(isStorable, problem('control_characters'))
     .transform((text, context) => {
       const value = read(text);
       if (value !== undefined) return value;

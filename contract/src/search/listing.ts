@@ -21,7 +21,7 @@ const publicBoat = z.object({
   startingPriceCents: z.number(),
 });
 
-export const boatCard = publicBoat.extend({
+const boatCard = publicBoat.extend({
   /** Null where the search named no place. */
   distanceMiles: z.number().nullable(),
 });
@@ -29,6 +29,9 @@ export type BoatCard = z.infer<typeof boatCard>;
 
 export const pricedBoat = publicBoat.extend({ prices: z.array(priceItem.extend({ label: z.string() })) });
 export type PricedBoat = z.infer<typeof pricedBoat>;
+
+export const searchResult = pricedBoat.extend({ ...boatCard.shape, active: z.boolean() });
+export type SearchResult = z.infer<typeof searchResult>;
 
 export const boatDetail = pricedBoat.extend({
   description: z.string(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineRoutes } from '../core/route';
 import { idParams, latitude, longitude, pageOf } from '../core/wire';
-import { alternatives, boatCard, boatDetail, dockPin, pricedBoat } from './listing';
+import { alternatives, boatDetail, dockPin, pricedBoat, searchResult } from './listing';
 import { city, coastCities, place } from './place';
 import { boatListQuery, placeText, searchQuery, shortlistQuery } from './query';
 
@@ -38,7 +38,7 @@ export const searchRoutes = defineRoutes({
     summary: 'Boats within 50 miles of a city or position, nearest first',
     access: 'public',
     query: boatListQuery,
-    response: pageOf(boatCard).extend({ place: place.nullable().describe('What `city` was read as') }),
+    response: pageOf(searchResult).extend({ place: place.nullable().describe('What `city` was read as') }),
   },
   pins: {
     method: 'GET',

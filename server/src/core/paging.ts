@@ -16,7 +16,7 @@ export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => (st
   return { items, nextCursor: last ? Buffer.from(keyOf(last).join(' ')).toString('base64url') : null };
 }
 
-const cursorTime = z.iso.datetime().refine((time) => time >= '1900');
+const cursorTime = z.iso.datetime({ precision: 6 }).refine((time) => time >= '1900');
 
 const CURSOR_SCHEMAS = {
   uuid: z.tuple([cursorTime, z.guid()]),

@@ -28,6 +28,15 @@ function badRequest(error: FastifyError): Refusal | undefined {
 const sendRefusal = (reply: FastifyReply, refusal: Refusal) =>
   void reply.code(refusal.status).send(refusal.reply);
 
+/** Many HTTP clients set `Content-Type: application/json` on calls with no body, which Fastify refuses by default. */
+function acceptEmptyJsonBodies(http: FastifyInstance): void {
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') done(null, undefined);
+    else void parseJson(request, body, done);
+  });
+}
+
 export async function createHttp(log: Logger, trustedProxies: string[]): Promise<FastifyInstance> {
   const http = fastify({
     bodyLimit: LIMITS.bodyKilobytes * 1024,
@@ -37,6 +46,7 @@ export async function createHttp(log: Logger, trustedProxies: string[]): Promise
     frameworkErrors: (_error, _request, reply) => sendRefusal(reply, new Refusal('malformed_request')),
   });
   http.decorateRequest(CALLER, null);
+  acceptEmptyJsonBodies(http);
   http.setValidatorCompiler(validatorCompiler);
   // Parsing drops every field that the contract does not name, so a wide row cannot leak.
   http.setSerializerCompiler<z.ZodType>(

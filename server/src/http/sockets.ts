@@ -4,7 +4,7 @@ import type { EventHandler } from '../core/area';
 import type { Context, Viewer } from '../core/context';
 import { convertToRefusal } from '../core/fault';
 import { sessionRoom, userRoom } from '../core/live';
-import { invalidFields, refuse } from '../core/refusal';
+import { invalidFields, Refusal, refuse } from '../core/refusal';
 
 async function answerEvent(ctx: Context, viewer: Viewer, { name, answer }: EventHandler, sent: unknown) {
   try {
@@ -25,6 +25,14 @@ async function admitSocket(ctx: Context, token: unknown): Promise<Viewer> {
   return (typeof token === 'string' && (await viewerOf(ctx, token))) || refuse('signed_out');
 }
 
+/** Bounds the memory that one socket's unprocessed events can hold. */
+export const MAX_PENDING_EVENTS = 600;
+
+function getAcknowledgement(args: unknown[]): ((reply: unknown) => void) | undefined {
+  const lastArgument = args.at(-1);
+  return typeof lastArgument === 'function' ? (lastArgument as (reply: unknown) => void) : undefined;
+}
+
 export function mountEvents(ctx: Context, handlers: readonly EventHandler[]): void {
   ctx.io.use((socket, next) => {
     admitSocket(ctx, socket.handshake.auth.token).then(
@@ -40,14 +48,21 @@ export function mountEvents(ctx: Context, handlers: readonly EventHandler[]): vo
     const { viewer } = socket.data;
     void socket.join([userRoom(viewer.userId), sessionRoom(viewer.sessionId)]);
 
-    // One at a time, so that messages sent without waiting keep their order.
-    let turn = Promise.resolve();
+    // Events are processed serially, so that messages sent without awaiting acknowledgement keep their order.
+    let queue = Promise.resolve();
+    let pendingCount = 0;
     for (const handler of handlers) {
-      socket.on(handler.name, (...sent: unknown[]) => {
-        turn = turn.then(async () => {
-          const reply = await answerEvent(ctx, viewer, handler, sent[0]);
-          const acknowledge = sent.at(-1);
-          if (typeof acknowledge === 'function') (acknowledge as (reply: unknown) => void)(reply);
+      socket.on(handler.name, (...args: unknown[]) => {
+        const acknowledge = getAcknowledgement(args);
+        if (pendingCount >= MAX_PENDING_EVENTS) {
+          acknowledge?.(new Refusal('rate_limited', { limit: 1 }).reply);
+          return;
+        }
+        pendingCount += 1;
+        queue = queue.then(async () => {
+          const reply = await answerEvent(ctx, viewer, handler, args[0]);
+          pendingCount -= 1;
+          acknowledge?.(reply);
         });
       });
     }

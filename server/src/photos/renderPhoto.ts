@@ -1,5 +1,5 @@
 import { LIMITS } from '@eight-bells/contract/core/limits';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { refuse } from '../core/refusal';
 
 const FULL_EDGE = 2000;
@@ -28,15 +28,20 @@ async function thumbnailOf(picture: Sharp): Promise<Buffer> {
   return thumb;
 }
 
+/** Refuses, from the header alone, an image whose decoding would need too much memory. */
+function validateMetadata({ format, width, height, depth, isProgressive }: Metadata): void {
+  if (!FORMATS.has(format)) unreadable();
+  const isBuffered = isProgressive || format === 'webp';
+  const bytesPerSample = depth === 'ushort' ? 2 : 1;
+  const maxMegapixels = isBuffered ? LIMITS.bufferedPhotoMegapixels / bytesPerSample : LIMITS.photoMegapixels;
+  const maxEdgePixels = LIMITS.photoEdgePixels / bytesPerSample;
+  if (width * height > maxMegapixels * 1e6) refuse('photo_too_many_pixels', { limit: maxMegapixels });
+  if (Math.max(width, height) > maxEdgePixels) refuse('photo_edge_too_long', { limit: maxEdgePixels });
+}
+
 /** Decodes an upload into two upright JPEGs. Encoding afresh leaves out its location and other metadata. */
 export async function renderPhoto(upload: Buffer | string) {
-  const { format, width, height } = await sharp(upload, { limitInputPixels: false })
-    .metadata()
-    .catch(unreadable);
-  if (!FORMATS.has(format)) unreadable();
-  if (width * height > LIMITS.photoMegapixels * 1e6) {
-    refuse('photo_too_many_pixels', { limit: LIMITS.photoMegapixels });
-  }
+  validateMetadata(await sharp(upload, { limitInputPixels: false }).metadata().catch(unreadable));
   const { data: full, info } = await sharp(upload, { autoOrient: true, failOn: 'error' })
     .resize(within(FULL_EDGE))
     .flatten({ background: 'white' })

@@ -1,5 +1,5 @@
 import { chordToMiles } from '@eight-bells/contract/search/distance';
-import type { BoatCard, DockPin } from '@eight-bells/contract/search/listing';
+import type { SearchResult, DockPin } from '@eight-bells/contract/search/listing';
 import type { BoatListQuery, DockBounds, SearchQuery } from '@eight-bells/contract/search/query';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -13,7 +13,7 @@ import {
   UNBOUNDED_AREA,
 } from './boatSearch';
 
-type BoatRow = Omit<BoatCard, 'distanceMiles'> & { chord: number };
+type BoatRow = Omit<SearchResult, 'distanceMiles'> & { chord: number };
 
 // Sent through the pool, because compiling it with Kysely on each request is a measurable share of the route's time.
 const NEAREST_BOATS_SQL =
@@ -44,7 +44,7 @@ export async function searchBoats(ctx: Context, query: BoatListQuery) {
   const area = await resolveSearchArea(ctx, query);
   const rows = area ? await selectNearestBoats(ctx, area, query) : [];
   const { items, nextCursor } = toPage(rows, query.limit, ({ chord, id }) => [chord, id]);
-  const addDistance = (boat: BoatRow): BoatCard =>
+  const addDistance = (boat: BoatRow): SearchResult =>
     Object.assign(boat, {
       distanceMiles: area === UNBOUNDED_AREA ? null : roundMiles(chordToMiles(boat.chord)),
     });

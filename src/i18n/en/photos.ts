@@ -24,6 +24,8 @@ export const photoErrorWords = {
   photo_too_large: 'This photo is too large. The limit is %{limit} MB. Please choose a smaller one.',
   photo_too_many_pixels:
     'This photo is too large. The limit is %{limit} megapixels. Please choose a smaller one.',
+  photo_edge_too_long:
+    'This photo is too wide or too tall. The limit is %{limit} pixels. Please choose a smaller one.',
   photo_unreadable: photos.unreadable,
   photo_unknown: 'We could not find this photo. Please add it again.',
 } satisfies Record<keyof typeof photoErrors, string>;
