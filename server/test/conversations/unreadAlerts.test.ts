@@ -93,6 +93,16 @@ test('reading starts a new batch', async () => {
   expect(listAlerts(family.email)).toHaveLength(2);
 });
 
+test('reading cancels the 6-hour delay that an earlier message was given', async () => {
+  const { family, readAll, sendAnother } = await seedUnread();
+  await advanceMinutes(5);
+  await sendAnother();
+  await readAll();
+  await sendAnother();
+  await advanceMinutes(5);
+  expect(listAlerts(family.email)).toHaveLength(2);
+});
+
 test('an unread offer sends no alert beyond its own', async () => {
   const { family } = await seedOffer(ctx);
   await advanceMinutes(5);
