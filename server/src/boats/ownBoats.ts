@@ -8,6 +8,7 @@ import { announceChange } from '../core/live';
 import { mapPage, pageByTime } from '../core/paging';
 import { refuse } from '../core/refusal';
 import type { Tables } from '../tables';
+import { announceListingChange } from './announceListingChange';
 import { namedZone } from './departureZone';
 
 export const boatsOf = (ctx: Context, captainId: string) =>
@@ -44,6 +45,7 @@ export async function changeBoat(
 ): Promise<void> {
   await tx.db.updateTable('boats').set(change).where('id', '=', id).execute();
   announceBoats(tx, captainId);
+  await announceListingChange(tx, captainId);
 }
 
 export const setBoatActive = (ctx: Context, captainId: string, boatId: string, active: boolean) =>

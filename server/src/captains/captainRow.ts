@@ -1,4 +1,5 @@
 import type { Updateable } from 'kysely';
+import { announceListingChange } from '../boats/announceListingChange';
 import type { Context } from '../core/context';
 import { announceChange } from '../core/live';
 import { refuse } from '../core/refusal';
@@ -25,4 +26,5 @@ export async function requireLockedCaptain(tx: Context, captainId: string) {
 export async function changeCaptain(tx: Context, captainId: string, change: Updateable<Tables['captains']>) {
   await tx.db.updateTable('captains').set(change).where('userId', '=', captainId).execute();
   announceChange(tx, [captainId], ['/captain/profile', '/captain/boats']);
+  await announceListingChange(tx, captainId);
 }
