@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { boatRoutes } from '@eight-bells/contract/boats/routes';
 import { bookingRoutes } from '@eight-bells/contract/bookings/routes';
+import { conversationRoutes } from '@eight-bells/contract/conversations/routes';
 import { DAY_MS } from '@eight-bells/contract/core/time';
 import { planningRoutes } from '@eight-bells/contract/planning/routes';
 import { searchRoutes } from '@eight-bells/contract/search/routes';
@@ -189,5 +190,37 @@ describe('deletion', () => {
     await deleteBoat(boat);
     const booking = await world.call(family, bookingRoutes.readBooking, { params: { id } });
     expect(booking).toMatchObject({ status: 'completed', boat: { name: boat.name } });
+  });
+});
+
+describe('moving a boat', () => {
+  const readOfferStatus = async ({ id, family }) =>
+    (await world.call(family, planningRoutes.readOffer, { params: { id } })).status;
+
+  test('to another harbor withdraws its open offers', async () => {
+    const offer = await seedOffer(ctx);
+    await updateBoat(offer.boat, buildHarborChanges(HARBORS.miami));
+    expect(await readOfferStatus(offer)).toBe('withdrawn');
+  });
+
+  test('within its harbor leaves its offers open', async () => {
+    const offer = await seedOffer(ctx);
+    await updateBoat(offer.boat, { lat: offer.boat.lat + 0.01 });
+    expect(await readOfferStatus(offer)).toBe('open');
+  });
+
+  test('to another harbor is refused while a payment is open', async () => {
+    const offer = await seedHeldOffer();
+    await expect(updateBoat(offer.boat, buildHarborChanges(HARBORS.miami))).rejects.toMatchObject({
+      code: 'offer_held',
+    });
+  });
+
+  test("to another time zone changes the zone of an open request's conversation", async () => {
+    const { boat, family, conversationId } = await seedOffer(ctx);
+    await updateBoat(boat, buildHarborChanges(HARBORS.honolulu));
+    const params = { id: conversationId };
+    const conversation = await world.call(family, conversationRoutes.getConversation, { params });
+    expect(conversation.lastMessageAtZone).toBe('HST');
   });
 });
