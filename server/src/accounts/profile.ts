@@ -2,14 +2,15 @@ import type { accountRoutes } from '@eight-bells/contract/accounts/routes';
 import type { z } from 'zod';
 import { type Context, transact, type Viewer } from '../core/context';
 import { refuse } from '../core/refusal';
+import { updateContactDetails } from './updateContactDetails';
 import { lockAccount, selectUsers, updateUser, type UserRow } from './users';
 
-/** Keeps a number to be called on. It signs nobody in and gets no texts until a code has proved it. */
+/** Saves `phone` unproved: it cannot sign in or receive SMS alerts. The caller holds the captain's lock. */
 export async function recordPhone(tx: Context, userId: string, phone: string): Promise<void> {
   const user = await selectUsers(tx).where('id', '=', userId).forNoKeyUpdate().executeTakeFirstOrThrow();
   if (user.phone === phone) return;
   if (user.phoneProved) refuse('phone_needs_code', { field: 'phone' });
-  await updateUser(tx, userId, { phone });
+  await updateContactDetails(tx, user, { phone });
 }
 
 export const updateProfile = (

@@ -7,7 +7,8 @@ import { mailFormerAddress, phoneProved } from './alerts';
 import { redeemCode } from './codes';
 import { requireCurrentPassword } from './passwordChange';
 import { mailCode, textCode } from './sendCode';
-import { lockAccount, readUser, updateUser, type UserRow } from './users';
+import { updateContactDetails } from './updateContactDetails';
+import { lockAccount, readUser, type UserRow } from './users';
 
 // That another account has an address or number is said only to someone who has just proved it theirs.
 
@@ -22,7 +23,7 @@ export async function requestEmailCode(
 }
 
 export async function saveProvedEmail(tx: Context, previousUser: UserRow, email: string): Promise<UserRow> {
-  const user = await updateUser(tx, previousUser.id, { email, emailProved: true });
+  const user = await updateContactDetails(tx, previousUser, { email, emailProved: true });
   const previousProvedEmail = previousUser.emailProved ? previousUser.email : null;
   if (previousProvedEmail === email) return user;
 
@@ -50,7 +51,7 @@ export const provePhone = (
   { phone, code }: { phone: string; code: string },
 ): Promise<UserRow> =>
   redeemCode(ctx, { purpose: 'provePhone', to: phone, userId: viewer.userId }, code, async (tx) => {
-    const { id, emailProved } = await lockAccount(tx, viewer);
-    if (emailProved) await alertUser(tx, id, phoneProved(phone));
-    return updateUser(tx, id, { phone, phoneProved: true });
+    const user = await lockAccount(tx, viewer);
+    if (user.emailProved) await alertUser(tx, user.id, phoneProved(phone));
+    return updateContactDetails(tx, user, { phone, phoneProved: true });
   });

@@ -1,5 +1,6 @@
 import type { User } from '@eight-bells/contract/accounts/user';
 import type { Selectable, Updateable } from 'kysely';
+import { lockCaptain } from '../captains/lockCaptain';
 import type { Context, Viewer } from '../core/context';
 import { violates } from '../core/database';
 import { announceChange } from '../core/live';
@@ -59,6 +60,8 @@ export const readUser = (ctx: Context, userId: string): Promise<UserRow> =>
  * admitted just before a password reset cannot attach anything just after it.
  */
 export async function lockAccount(tx: Context, { userId, sessionId }: Viewer): Promise<UserRow> {
+  // The lock order is captain, then user.
+  await lockCaptain(tx, userId);
   const user = await selectUsers(tx).where('id', '=', userId).forNoKeyUpdate().executeTakeFirstOrThrow();
   const session = await tx.db
     .selectFrom('sessions')

@@ -1,6 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type BoatListing, boatListing } from '@eight-bells/contract/boats/listing';
-import { type Contacts, hideContactDetails } from '@eight-bells/contract/planning/hideContactDetails';
+import {
+  type Contacts,
+  HIDDEN_CONTACT,
+  hideContactDetails,
+} from '@eight-bells/contract/planning/hideContactDetails';
 import { invalidFields } from '../core/refusal';
 
 type PublicText = Pick<BoatListing, 'name' | 'description' | 'departureName' | 'seating' | 'prices'>;
@@ -25,4 +29,11 @@ export function hideListingContacts(listing: BoatListing, contacts: Contacts): B
   throw invalidFields(
     result.error.issues.map(({ path, message }) => ({ field: path.join('.'), problem: message })),
   );
+}
+
+/** For a listing that cannot be refused. If the placeholder would exceed a limit, an ellipsis replaces it. */
+export function hideSavedListingContacts(listing: BoatListing, contacts: Contacts): PublicText {
+  const publicText = mapPublicText(listing, (text) => hideContactDetails(text, contacts));
+  if (boatListing.safeParse({ ...listing, ...publicText }).success) return publicText;
+  return mapPublicText(publicText, (text) => text.replaceAll(HIDDEN_CONTACT, '…'));
 }
