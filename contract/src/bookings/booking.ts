@@ -26,6 +26,7 @@ export const changedField = z.enum([
   'stepFreeRoute',
   'photo',
   'whatToBring',
+  'captainPhone',
 ]);
 export type ChangedField = z.infer<typeof changedField>;
 

@@ -35,6 +35,7 @@ const CHANGED_FIELD_LABELS: Record<ChangedField, string> = {
   stepFreeRoute: 'step-free route',
   photo: 'dock photo',
   whatToBring: 'list of what to bring',
+  captainPhone: 'phone number to call',
 };
 
 /** "the dock, slip and gate code" */

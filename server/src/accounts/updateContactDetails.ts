@@ -1,4 +1,5 @@
 import { redactListings } from '../boats/redactListings';
+import { publishCaptainPhoneChange } from '../bookings/contacts';
 import type { Context } from '../core/context';
 import { updateUser, type UserRow } from './users';
 
@@ -15,5 +16,6 @@ export async function updateContactDetails(
 
   const hasNewPhone = user.phone !== previousUser.phone;
   if (hasNewPhone || user.email !== previousUser.email) await redactListings(tx, user.id);
+  if (hasNewPhone) await publishCaptainPhoneChange(tx, user.id);
   return user;
 }

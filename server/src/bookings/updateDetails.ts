@@ -5,7 +5,7 @@ import type { DetailsInput } from '@eight-bells/contract/bookings/input';
 import { validateMeetingPoint } from '../boats/validateMeetingPoint';
 import { type Context, transact } from '../core/context';
 import { refuse } from '../core/refusal';
-import { lockConfirmedBooking, updateBookingRow } from './bookingRow';
+import { type BookingRow, lockConfirmedBooking, updateBookingRow } from './bookingRow';
 import { publishBookingEvent } from './notifications';
 
 interface Details {
@@ -13,7 +13,7 @@ interface Details {
   whatToBring: string[];
 }
 
-function getFieldValues({ meeting, whatToBring }: Details): Record<ChangedField, unknown> {
+function getFieldValues({ meeting, whatToBring }: Details): Partial<Record<ChangedField, unknown>> {
   const { lat, lng, arriveEarlyMin, photoUrl, ...textFields } = meeting;
   return { ...textFields, pin: [lat, lng], arriveBy: arriveEarlyMin, photo: photoUrl, whatToBring };
 }
@@ -22,6 +22,22 @@ function listChangedFields(previous: Details, next: Details): ChangedField[] {
   const previousValues = getFieldValues(previous);
   const nextValues = getFieldValues(next);
   return changedField.options.filter((field) => !isDeepStrictEqual(previousValues[field], nextValues[field]));
+}
+
+/** Marks `fields` as changed until the family acknowledges them, and alerts the family. */
+export async function publishDetailChange(
+  tx: Context,
+  row: BookingRow,
+  fields: ChangedField[],
+): Promise<void> {
+  const unacknowledged = new Set([...fields, ...(row.changeAcknowledged ? [] : row.changedFields)]);
+  await updateBookingRow(tx, row, {
+    changedFields: changedField.options.filter((field) => unacknowledged.has(field)),
+    changedAt: tx.clock.now(),
+    changeAcknowledged: false,
+    revision: row.revision + 1,
+  });
+  await publishBookingEvent(tx, row.id, { actor: 'captain', event: { kind: 'bookingChanged', fields } });
 }
 
 /** Changes this booking only. Input equal to the current details does nothing, so a retry sends no second alert. */
@@ -33,16 +49,8 @@ export function updateDetails(ctx: Context, bookingId: string, input: DetailsInp
     if (fields.length === 0) return;
     await validateMeetingPoint(tx, row.captainId, row.meeting, meeting);
 
-    const unacknowledged = new Set([...fields, ...(row.changeAcknowledged ? [] : row.changedFields)]);
-    await updateBookingRow(tx, row, {
-      meeting: JSON.stringify(meeting),
-      whatToBring,
-      changedFields: changedField.options.filter((field) => unacknowledged.has(field)),
-      changedAt: tx.clock.now(),
-      changeAcknowledged: false,
-      revision: row.revision + 1,
-    });
-    await publishBookingEvent(tx, bookingId, { actor: 'captain', event: { kind: 'bookingChanged', fields } });
+    await updateBookingRow(tx, row, { meeting: JSON.stringify(meeting), whatToBring });
+    await publishDetailChange(tx, row, fields);
   });
 }
 
