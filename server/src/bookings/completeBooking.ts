@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { TripRecordInput } from '@eight-bells/contract/bookings/input';
 import { HOUR_MS, shiftDay } from '@eight-bells/contract/core/time';
 import { milesBetween } from '@eight-bells/contract/search/distance';
@@ -5,7 +6,7 @@ import { type Context, transact } from '../core/context';
 import { fromWallClock } from '../core/harborTime';
 import { refuse } from '../core/refusal';
 import { type BookingRow, lockBooking, updateBookingRow } from './bookingRow';
-import { publishBookingEvent } from './notifications';
+import { publishBookingEvent, resendTripRecord } from './notifications';
 import { getPayoutReleaseTime } from './schedule';
 
 /** Farther than a one-day trip can reach, so a position beyond it is a typing error. */
@@ -34,6 +35,12 @@ async function saveTripRecord(
     serviceTime,
     epaFiler,
   });
+
+  const hasChanged = !isDeepStrictEqual(
+    [position, serviceTime, epaFiler],
+    [row.servicePosition, row.serviceTime, row.epaFiler],
+  );
+  if (row.status === 'completed' && hasChanged) await resendTripRecord(tx, row.id);
 }
 
 /**

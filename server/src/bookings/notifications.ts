@@ -78,6 +78,13 @@ export async function resendConfirmations(tx: Context, userId: string): Promise<
   }
 }
 
+/** Mails the family a trip record that the captain added or corrected after completion. */
+export async function resendTripRecord(tx: Context, bookingId: string): Promise<void> {
+  const booking = await loadBooking(tx, bookingId);
+  const text = formatEventAlert(booking, { kind: 'bookingCompleted' }, 'family');
+  await sendAlert(tx, booking, 'family', text, { attachCalendar: false, essential: true });
+}
+
 /** Sends the due reminder and schedules the next. After downtime it sends one, and none once the trip has started. */
 export async function sendReminders(tx: Context, bookingId: string): Promise<void> {
   const booking = await loadBooking(tx, bookingId);

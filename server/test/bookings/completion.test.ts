@@ -5,7 +5,8 @@ import { closeDispute } from '../../src/disputes/closeDispute';
 import { openDispute } from '../../src/disputes/openDispute';
 import { setUpBookingTests } from './support';
 
-const { world, callAs, readAs, postpone, setHoursFromStart, listPayouts } = await setUpBookingTests();
+const { world, callAs, readAs, postpone, setHoursFromStart, listPayouts, listMail } =
+  await setUpBookingTests();
 
 const POSITION = { lat: 32.625, lng: -117.33 };
 
@@ -40,6 +41,22 @@ describe('completion by the captain', () => {
     const { completedAt } = await callAs('captain', booking, 'completeBooking');
     const [payout] = await listPayouts(booking);
     expect(Date.parse(payout.releaseAt) - Date.parse(completedAt)).toBe(3 * DAY_MS);
+  });
+
+  test('after an automatic completion mails the family the record', async () => {
+    const booking = await seedBooking(world.ctx);
+    await getStatusAfterSweep(booking, 30);
+    await callAs('captain', booking, 'completeBooking', { epaFiler: 'family' });
+    const mail = await listMail(booking.family, /record of your trip/);
+    expect(mail.at(-1).text).toContain('You file it');
+  });
+
+  test('repeated with the same record mails the family once', async () => {
+    const booking = await seedStartedBooking();
+    const record = { position: POSITION, localTime: '10:05', epaFiler: 'family' };
+    await callAs('captain', booking, 'completeBooking', record);
+    await callAs('captain', booking, 'completeBooking', record);
+    expect(await listMail(booking.family, /record of your trip/)).toHaveLength(1);
   });
 
   test('repeated later replaces the record and keeps the completion time', async () => {
