@@ -13,6 +13,7 @@ export const accountErrors = {
   password_needs_email: [409, 'Add an email address before setting a password.'],
   account_has_bookings: [409, 'Cancel the upcoming bookings before deleting this account.'],
   account_has_trips: [409, 'Complete or cancel the bookings on your boats before deleting this account.'],
+  account_has_held_payout: [409, 'A suspension holds a payout, so this account cannot be deleted yet.'],
   account_has_open_payment: [409, 'A payment is being settled, so this account cannot be deleted yet.'],
   texts_unavailable: [503, 'Codes by text message, and so phone sign-in, are unavailable.'],
   code_not_sent: [503, 'The code could not be sent.'],

@@ -9,6 +9,7 @@ import { refuse } from '../core/refusal';
 import { eraseDisputeDescriptions } from '../disputes/eraseDisputeDescriptions';
 import { deleteUnusedPayoutAccount } from '../payouts/payoutAccount';
 import { deleteCalendarLinks } from '../guests/calendarLinks';
+import { holdReason, selectPayouts } from '../payouts/payoutRows';
 import { deleteGuestLinks } from '../guests/guestLinks';
 import { deletePhotosOf } from '../photos/photos';
 import { deletePlanningData } from '../planning/deletePlanningData';
@@ -64,6 +65,7 @@ export const deleteAccount = (ctx: Context, viewer: Viewer): Promise<void> =>
     await lockAccount(tx, viewer);
 
     await refuseWhileCommitted(tx, userId);
+    await requireNoSuspendedPayout(tx, userId);
     for (const forget of FORGET) await forget(tx, userId);
 
     const others = dealings.map(({ familyId, captainId }) => (familyId === userId ? captainId : familyId));
@@ -91,4 +93,14 @@ async function refuseWhileCommitted({ db }: Context, userId: string): Promise<vo
     .where('captainId', '=', userId)
     .where('kind', '=', 'held');
   if (await paying.unionAll(beingPaid).executeTakeFirst()) refuse('account_has_open_payment');
+}
+
+/** A deleted captain cannot be reinstated, so a payout that a suspension holds would never be released. */
+async function requireNoSuspendedPayout(tx: Context, userId: string): Promise<void> {
+  const heldPayout = await selectPayouts(tx)
+    .where('payouts.captainId', '=', userId)
+    .where('payouts.paidAt', 'is', null)
+    .where(holdReason, '=', 'suspended')
+    .executeTakeFirst();
+  if (heldPayout) refuse('account_has_held_payout');
 }

@@ -84,6 +84,8 @@ export const accountErrorWords = {
   password_needs_email: 'Please add an email address first. A password is used with it.',
   account_has_bookings: 'You have an upcoming booking. Please cancel it first, or wait until after the trip.',
   account_has_trips: 'A family has an upcoming booking with you. Please complete or cancel it first.',
+  account_has_held_payout:
+    'A payout is on hold while your listings are suspended. Please ask Eight Bells support to settle it first.',
   account_has_open_payment: 'A payment is still being checked. Please try again once it has been settled.',
   texts_unavailable: 'Codes by text message are unavailable right now. Please use your email address.',
   code_not_sent: 'We could not send the code. Please check what you entered, or try again in a few minutes.',
