@@ -3,7 +3,7 @@ import { paymentRoutes } from '@eight-bells/contract/payments/routes';
 import { storeRoutes } from '@eight-bells/contract/store/routes';
 import { screen } from '@testing-library/react-native';
 import { TEST_CARDS } from '../../dev/standIns/gateway/testNumbers';
-import { page } from '../support/fakeServer';
+import { NO_ANSWER, page, refusal } from '../support/fakeServer';
 import { fillFields, pressControl } from '../support/userActions';
 import { FAMILY } from '../support/people';
 import { renderApp } from '../support/renderApp';
@@ -58,7 +58,7 @@ async function renderCartWithUrn() {
   return app;
 }
 
-test('checkout submits the price that the cart showed', async () => {
+async function renderFilledCheckout() {
   const app = await renderCartWithUrn();
   await pressControl('Check out');
   await fillFields({
@@ -72,12 +72,48 @@ test('checkout submits the price that the cart showed', async () => {
     'Name on card': FAMILY.name,
     'Billing ZIP code': '92103',
   });
+  return app;
+}
+
+test('checkout submits the price that the cart showed', async () => {
+  const app = await renderFilledCheckout();
   await pressControl('Confirm and pay $219');
 
   expect(screen.getByRole('heading', { name: 'Order confirmed' })).toBeTruthy();
   expect(app.server.callsTo(storeRoutes.createOrder)).toMatchObject([
     { body: { items: [{ productId: URN.id, qty: 1, priceCents: 21_900 }] } },
   ]);
+});
+
+describe('an edited retry of an order whose response was lost', () => {
+  async function submitEditedRetry() {
+    const app = await renderFilledCheckout();
+    app.server.reply(storeRoutes.createOrder, NO_ANSWER);
+    app.server.reply(paymentRoutes.readProgress, NO_ANSWER);
+    await pressControl('Confirm and pay $219');
+    await app.wait(15_000);
+    app.server.reply(storeRoutes.createOrder, refusal('idempotency_key_reused'));
+    await fillFields({ 'Street address': '419 Alder Street' });
+    await pressControl('Confirm and pay $219');
+    return app;
+  }
+
+  test('shows the first payment as being checked', async () => {
+    await submitEditedRetry();
+    expect(screen.getByText('Checking with your bank')).toBeTruthy();
+  });
+
+  test('shows the first order once its outcome can be read', async () => {
+    const app = await submitEditedRetry();
+    app.server.reply(paymentRoutes.readProgress, ({ query }) => ({
+      acceptsCards: true,
+      attempt: query.idempotencyKey
+        ? { id: 'pay_1', status: 'paid', failure: null, purchaseId: ORDER.id }
+        : null,
+    }));
+    await app.socket.receive('changed', { paths: ['/payments'] });
+    expect(screen.getByRole('heading', { name: 'Order confirmed' })).toBeTruthy();
+  });
 });
 
 test('the quantity stepper stops at the available stock', async () => {

@@ -35,10 +35,13 @@ export function replaceCartItem(replacement: OrderItem): void {
   updateItems((item) => (item.productId === replacement.productId ? replacement : item));
 }
 
-export function markCartSubmitted(): void {
+/** Returns a function that restores the quantities of the previous checkout. */
+export function markCartSubmitted(): () => void {
+  const { submittedQuantities } = useCart.getState();
   useCart.setState(({ items }) => ({
     submittedQuantities: Object.fromEntries(items.map(({ productId, qty }) => [productId, qty])),
   }));
+  return () => void useCart.setState({ submittedQuantities });
 }
 
 export function removeSubmittedItems(): void {

@@ -27,24 +27,33 @@ function subjectOf(route: Route, { params, body }: CallParts): string {
   return JSON.stringify([route.method, fillPath(route, params), named]);
 }
 
+/** A payment's key outlives `idempotency_key_reused`, because it is needed to read the earlier attempt. */
+function isKeySpent(error: unknown, { body }: CallParts): boolean {
+  if (!(error instanceof CallFailure && error.isDefinite)) return false;
+  const isPayment = Object.keys(body ?? {}).includes('card');
+  return !(isPayment && error.code === 'idempotency_key_reused');
+}
+
 /** Calls with one `Idempotency-Key` until the outcome is definite, and with a new one after that. */
 export async function callOnce<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteReply<R>> {
-  const subject = subjectOf(route, input as object);
-  const keys = useOpenKeys.getState().keys.filter(({ takenAt }) => Date.now() - takenAt < RETRY_WINDOW_MS);
-  const open = keys.find((key) => key.subject === subject) ?? {
-    subject,
-    key: randomUUID(),
-    takenAt: Date.now(),
-  };
-  const close = () => useOpenKeys.setState((state) => ({ keys: state.keys.filter((key) => key !== open) }));
-  if (!keys.includes(open)) await useOpenKeys.setState({ keys: [...keys, open] });
+  const parts: CallParts = input as object;
+  const subject = subjectOf(route, parts);
+  const { keys } = useOpenKeys.getState();
+  const pendingEntry = keys.find(
+    (entry) => entry.subject === subject && Date.now() - entry.takenAt < RETRY_WINDOW_MS,
+  );
+  const key = pendingEntry?.key ?? randomUUID();
+  if (!pendingEntry) {
+    const otherEntries = keys.filter((entry) => entry.subject !== subject);
+    await useOpenKeys.setState({ keys: [...otherEntries, { subject, key, takenAt: Date.now() }] });
+  }
 
   try {
-    const reply = await runtime().api.call(route, input, { idempotencyKey: open.key });
-    close();
-    return reply;
+    const response = await runtime().api.call(route, input, { idempotencyKey: key });
+    discardKey(key);
+    return response;
   } catch (error) {
-    if (error instanceof CallFailure && error.isDefinite) close();
+    if (isKeySpent(error, parts)) discardKey(key);
     throw error;
   }
 }

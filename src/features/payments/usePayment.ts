@@ -33,7 +33,9 @@ export function usePayment<R extends PaymentRoute>(route: R, { offerId, onPaid }
   const isChecking =
     attempt?.status === 'checking' ||
     attempt?.status === 'overdue' ||
-    refusalCode(error) === 'payment_checking';
+    refusalCode(error) === 'payment_checking' ||
+    // An earlier attempt with a different body is open or paid.
+    refusalCode(error) === 'idempotency_key_reused';
   const purchaseId = (write.data as { id: string } | undefined)?.id ?? attempt?.purchaseId;
 
   const { refetch } = progress;

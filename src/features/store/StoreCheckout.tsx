@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n/t';
-import { CallFailure } from '../../services/callFailure';
+import { CallFailure, refusalCode } from '../../services/callFailure';
 import { markCartSubmitted, useCartItems } from '../../store/cart';
 import { useUser } from '../../store/session';
 import { NotLoaded } from '../../ui/NotLoaded';
@@ -45,12 +45,13 @@ export function StoreCheckout({ onPaid }: { onPaid: (orderId: string) => void })
   const mayBeCharged = payment.isSubmitting || (payment.error !== null && !isDefiniteFailure(payment.error));
 
   const submitOrder = submit(async (fields) => {
-    markCartSubmitted();
+    const restorePreviousSubmission = markCartSubmitted();
     const orderItems = items.map(({ productId, qty, priceCents }) => ({ productId, qty, priceCents }));
     try {
       await payment.submitPayment({ body: { ...fields, items: orderItems } });
     } catch (error) {
-      if (isDefiniteFailure(error)) void refetchProducts();
+      if (refusalCode(error) === 'idempotency_key_reused') restorePreviousSubmission();
+      else if (isDefiniteFailure(error)) void refetchProducts();
       throw error;
     }
   });
