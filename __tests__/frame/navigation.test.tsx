@@ -98,6 +98,11 @@ describe('modes', () => {
     expect(told).toEqual(['family', 'captain', 'family', 'captain']);
   });
 
+  test('the root link restores the last mode', async () => {
+    await open({ signedInAs: CAPTAIN, link: '/' });
+    expect(sees('My requests')).toBe(true);
+  });
+
   test('a captain’s link takes a family to Find', async () => {
     await open({ signedInAs: FAMILY, link: '/payouts' });
     expect(openTab()).toBe('Find');

@@ -13,7 +13,7 @@ interface PlannedTab {
 }
 
 const PLAN: PlannedTab[] = [
-  { name: 'Find', mode: 'family', icon: 'search', path: '' },
+  { name: 'Find', mode: 'family', icon: 'search', path: 'find' },
   { name: 'Messages', mode: 'family', icon: 'chat-bubble-outline', path: 'messages', invitation: 'messages' },
   { name: 'Bookings', mode: 'family', icon: 'event-available', path: 'bookings', invitation: 'bookings' },
   { name: 'Guides', mode: 'family', icon: 'menu-book', path: 'guides' },
