@@ -1,5 +1,6 @@
 import type { CaptainProfile } from '@eight-bells/contract/captains/profile';
 import { useNavigation } from '@react-navigation/native';
+import { ProvePhonePrompt } from '../../features/accounts/ProvePhonePrompt';
 import { describeCaptainStatus } from '../../features/captains/captainStatus';
 import { PapersSummary } from '../../features/captains/PapersSummary';
 import { useCaptainProfile } from '../../features/captains/useCaptainProfile';
@@ -32,6 +33,7 @@ function StatusDetails({ profile }: { profile: CaptainProfile }) {
   return (
     <>
       <StatusPanel role="status" {...describeCaptainStatus(profile).panelProps} />
+      <ProvePhonePrompt />
       <RowGroup>
         <ListRow
           icon="directions-boat"

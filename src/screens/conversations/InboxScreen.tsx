@@ -1,5 +1,6 @@
 import { type InboxGroup, inboxGroup } from '@eight-bells/contract/conversations/conversation';
 import { useState } from 'react';
+import { ProvePhonePrompt } from '../../features/accounts/ProvePhonePrompt';
 import { CaptainStatusPanel } from '../../features/captains/CaptainStatusPanel';
 import { ConversationBrowser } from '../../features/conversations/ConversationBrowser';
 import { useUnreadCounts } from '../../features/conversations/useUnreadCounts';
@@ -26,7 +27,12 @@ export function InboxScreen() {
           onChange={setGroup}
         />
       }
-      header={<CaptainStatusPanel />}
+      header={
+        <>
+          <CaptainStatusPanel />
+          <ProvePhonePrompt />
+        </>
+      }
       emptyState={{
         icon: 'inbox',
         title: t(`conversations.inbox.${group}.emptyTitle`),
