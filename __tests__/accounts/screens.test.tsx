@@ -1,7 +1,8 @@
 import { accountRoutes } from '@eight-bells/contract/accounts/routes';
+import { payoutRoutes } from '@eight-bells/contract/payouts/routes';
 import { screen } from '@testing-library/react-native';
 import { refusal } from '../support/fakeServer';
-import { FAMILY, sessionOf } from '../support/people';
+import { CAPTAIN, FAMILY, sessionOf } from '../support/people';
 import { renderApp } from '../support/renderApp';
 import { fillFields, pressControl } from '../support/userActions';
 
@@ -65,4 +66,14 @@ test('a deletion blocked by a booking links to Bookings', async () => {
   await pressControl('Yes, delete it');
   await app.wait(1000);
   expect(screen.getByRole('button', { name: 'See my bookings' })).toBeTruthy();
+});
+
+test('deletion warns a captain who is owed a payout and has no bank account', async () => {
+  const summary = { balanceCents: 81_000, expectedCents: 0, failedCount: 0, account: null };
+  await renderApp({
+    signedInAs: CAPTAIN,
+    link: '/profile/delete',
+    replies: [[payoutRoutes.readSummary, summary]],
+  });
+  expect(await screen.findByText('We still owe you $810')).toBeTruthy();
 });

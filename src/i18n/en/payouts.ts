@@ -37,6 +37,10 @@ export const payouts = {
     },
     past: { title: 'No past payouts', body: 'Each payout moves here once it is paid.' },
   },
+  beforeDeletion: {
+    title: 'We still owe you %{amount}',
+    body: 'We need correct bank details to send it, and you cannot give them once your account is deleted.',
+  },
   noAccount: {
     title: 'Where should we send your payouts?',
     body: 'Anything you earn is kept for you until you add a checking account.',

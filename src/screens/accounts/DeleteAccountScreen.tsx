@@ -1,5 +1,6 @@
 import { accountRoutes } from '@eight-bells/contract/accounts/routes';
 import { DeletionFacts } from '../../features/accounts/DeletionFacts';
+import { UnsendablePayoutWarning } from '../../features/payouts/UnsendablePayoutWarning';
 import { useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../lib/screenParams';
@@ -60,6 +61,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       }
     >
       <Words>{t('profile.deletion.intro')}</Words>
+      <UnsendablePayoutWarning />
       <DeletionFacts />
     </Page>
   );
