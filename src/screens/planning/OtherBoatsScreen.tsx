@@ -1,3 +1,4 @@
+import { todayBeside } from '@eight-bells/contract/core/time';
 import type { TripRequest } from '@eight-bells/contract/planning/request';
 import type { BoatCard } from '@eight-bells/contract/search/listing';
 import { searchRoutes } from '@eight-bells/contract/search/routes';
@@ -6,10 +7,12 @@ import { useState } from 'react';
 import { formatTrip } from '../../features/planning/formatRequest';
 import { useOpenRequests } from '../../features/planning/useOpenRequests';
 import { useRequest } from '../../features/planning/useRequest';
+import { useUnavailableCaptainIds } from '../../features/planning/useUnavailableCaptainIds';
 import { BoatResultCard } from '../../features/search/BoatResultCard';
 import { useReadPages } from '../../hooks/useRead';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../lib/screenParams';
+import { serverNow } from '../../services/serverClock';
 import { ActionButton } from '../../ui/ActionButton';
 import { BlankState } from '../../ui/BlankState';
 import { Chip } from '../../ui/Chip';
@@ -30,6 +33,7 @@ interface BoatResultsProps {
 function BoatResults({ request, filters }: BoatResultsProps) {
   const navigation = useNavigation();
   const { requests: openRequests } = useOpenRequests();
+  const unavailableCaptainIds = useUnavailableCaptainIds(request.date);
   const { lat, lng } = request.boat;
   const query = useReadPages(searchRoutes.boats, {
     query: { lat, lng, guests: request.groupSize, type: request.serviceType, ...filters },
@@ -43,6 +47,7 @@ function BoatResults({ request, filters }: BoatResultsProps) {
   const excludedCaptainIds = [
     request.familyId,
     request.captainId,
+    ...unavailableCaptainIds,
     ...openRequests.map(({ captainId }) => captainId),
   ];
   const newBoats = query.items.filter(({ captainId }) => !excludedCaptainIds.includes(captainId));
@@ -100,7 +105,9 @@ function BoatResults({ request, filters }: BoatResultsProps) {
 }
 
 function OtherBoats({ request }: { request: TripRequest }) {
-  const [filtersByDate, setFiltersByDate] = useState(request.reason !== 'datePassed');
+  const [filtersByDate, setFiltersByDate] = useState(
+    () => request.date > todayBeside(request.createdAt, serverNow()),
+  );
   const [filtersByBoarding, setFiltersByBoarding] = useState(false);
   const filters = {
     date: filtersByDate ? request.date : undefined,
