@@ -20,6 +20,7 @@ import { Words } from '../../ui/Words';
 import { formatService } from '../search/formatters';
 import { formatRequestStatus, formatTrip, getTripDate } from './formatRequest';
 import { RequestSheet } from './RequestSheet';
+import { useCurrentRequest } from './useOfferStatus';
 import { useOpenOffers } from './useOpenOffers';
 import { useRequest } from './useRequest';
 import { useViewerRole } from './useViewerRole';
@@ -88,7 +89,8 @@ function OtherBoatsRow({ request: { id, reason, unansweredSince } }: { request: 
   );
 }
 
-function RequestStrip({ request }: { request: TripRequest }) {
+function RequestStrip({ request: cachedRequest }: { request: TripRequest }) {
+  const request = useCurrentRequest(cachedRequest);
   const styles = useStyles();
   const viewerRole = useViewerRole(request);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
