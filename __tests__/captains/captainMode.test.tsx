@@ -106,6 +106,17 @@ describe('editing a boat', () => {
     expect(await screen.findByDisplayValue('Kestrel')).toBeOnTheScreen();
   });
 
+  test('a half-typed price survives a restart', async () => {
+    const link = `/captain/boats/${BOAT.id}/pricing`;
+    const app = await renderAsCaptain(link);
+    await pressButton('Add a price');
+    await typeText('What it is for', 'Sunset trip');
+    await app.restart({ link });
+    await app.wait(SHEET_DISMISSAL_MS);
+    await pressButton('Add a price');
+    expect(screen.getByDisplayValue('Sunset trip')).toBeOnTheScreen();
+  });
+
   test('a discarded edit does not return', async () => {
     const app = await renderAsCaptain(BASICS_LINK);
     await typeText('Boat name', 'Kestrel');

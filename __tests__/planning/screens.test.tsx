@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { page, refusal } from '../support/fakeServer';
 import { CAPTAIN, FAMILY } from '../support/people';
 import { renderApp, settle } from '../support/renderApp';
+import { fillFields } from '../support/userActions';
 import { BOAT, BOAT_DAYS, OFFER, REQUEST } from './fixtures';
 
 const LISTED_BOAT = {
@@ -82,4 +83,44 @@ test('the comparison omits a cached offer that has expired', async () => {
     replies: [[planningRoutes.openOffers, page([OFFER, expiredOffer])]],
   });
   expect(screen.getByLabelText(/Price:/)).toHaveAccessibleName('Evening Star, Price: $900.50');
+});
+
+describe('a draft of the request form', () => {
+  const link = `/boats/${OTHER_BOAT.id}/request`;
+
+  async function renderDraft() {
+    const app = await renderScreen(link, { replies: [[planningRoutes.createRequest, REQUEST]] });
+    await fillFields({ Wishes: 'Two hymns' });
+    return app;
+  }
+
+  test('survives a restart', async () => {
+    const app = await renderDraft();
+    await app.restart({ link });
+    expect(screen.getByLabelText('Wishes')).toHaveDisplayValue('Two hymns');
+  });
+
+  test('is cleared by sending', async () => {
+    const app = await renderDraft();
+    await pressButton('Send request');
+    await app.restart({ link });
+    expect(screen.getByLabelText('Wishes')).toHaveDisplayValue(REQUEST.wishes);
+  });
+
+  test('can be discarded after a restart', async () => {
+    const app = await renderDraft();
+    await app.restart({ link });
+    await pressButton('Back');
+    await pressButton('Discard');
+    await app.restart({ link });
+    expect(screen.getByLabelText('Wishes')).toHaveDisplayValue(REQUEST.wishes);
+  });
+});
+
+test('a draft of the offer form survives a restart', async () => {
+  const link = `/requests/${REQUEST.id}/offer`;
+  const app = await renderScreen(link, { user: CAPTAIN });
+  await pressButton('Lunch, $120');
+  await app.restart({ link });
+  expect(screen.getByDisplayValue('1030')).toBeOnTheScreen();
 });

@@ -26,7 +26,7 @@ import { WhatToBringFields } from './WhatToBringFields';
 
 type SectionValues = BoatFormValues[BoatSection];
 
-const SECTION_FIELDS: Record<BoatSection, ComponentType<{ departurePin?: Position }>> = {
+const SECTION_FIELDS: Record<BoatSection, ComponentType<{ draftKey: string; departurePin?: Position }>> = {
   basics: BasicsFields,
   photos: BoatPhotosField,
   comfort: ComfortFields,
@@ -101,7 +101,7 @@ export function BoatEditor({ title, draftKey, sections, initialValues, saveLabel
       {section === 'meeting' && hasChangedHarbor && (
         <StatusPanel tone="caution" body={t('boats.meeting.harborChanged')} />
       )}
-      <SectionFields departurePin={getPin(values.departure)} />
+      <SectionFields draftKey={draftKey} departurePin={getPin(values.departure)} />
     </FormStepPage>
   );
 }

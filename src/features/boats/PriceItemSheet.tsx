@@ -3,6 +3,7 @@ import { formatDollars } from '@eight-bells/contract/core/money';
 import type { ServiceType } from '@eight-bells/contract/core/wire';
 import { typedDollars } from '@eight-bells/contract/input/amount';
 import type { z } from 'zod';
+import { useFormDraft } from '../../hooks/useFormDraft';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n/t';
 import { ActionButton } from '../../ui/ActionButton';
@@ -14,6 +15,7 @@ import { formatService } from '../search/formatters';
 const priceItemForm = priceItem.extend({ amountCents: typedDollars.pipe(priceItem.shape.amountCents) });
 
 interface PriceItemSheetProps {
+  boatDraftKey: string;
   /** Undefined for a new item. */
   item: PriceItem | undefined;
   serviceTypes: ServiceType[];
@@ -32,8 +34,33 @@ function buildDefaultValues(
   return { label: '', amountCents: '', unit: 'flat', kind: 'package', serviceType };
 }
 
-export function PriceItemSheet({ item, serviceTypes, onSave, onRemove, onClose }: PriceItemSheetProps) {
-  const { control, submit, formState } = useSchemaForm(priceItemForm, buildDefaultValues(item, serviceTypes));
+export function PriceItemSheet({
+  boatDraftKey,
+  item,
+  serviceTypes,
+  onSave,
+  onRemove,
+  onClose,
+}: PriceItemSheetProps) {
+  const form = useSchemaForm(priceItemForm, buildDefaultValues(item, serviceTypes));
+  const { control, submit, formState } = form;
+  const clearDraft = useFormDraft(`price/${boatDraftKey}/${item?.label ?? ''}`, form);
+
+  function handleSave(savedItem: PriceItem): void {
+    clearDraft();
+    onSave(savedItem);
+  }
+
+  function handleRemove(): void {
+    clearDraft();
+    onRemove();
+  }
+
+  function handleClose(): void {
+    clearDraft();
+    onClose();
+  }
+
   const unitOptions = priceItem.shape.unit.options.map((value) => ({
     value,
     label: t(`boats.pricing.units.${value}`),
@@ -51,8 +78,8 @@ export function PriceItemSheet({ item, serviceTypes, onSave, onRemove, onClose }
     <Sheet
       title={t(item ? 'boats.pricing.edit' : 'boats.pricing.add')}
       dirty={formState.isDirty}
-      onClose={onClose}
-      footer={<ActionButton label={t('boats.pricing.save')} onPress={submit(onSave)} />}
+      onClose={handleClose}
+      footer={<ActionButton label={t('boats.pricing.save')} onPress={submit(handleSave)} />}
     >
       <TextField
         control={control}
@@ -69,7 +96,7 @@ export function PriceItemSheet({ item, serviceTypes, onSave, onRemove, onClose }
         options={serviceOptions}
       />
       <ChoiceField control={control} name="kind" label={t('boats.pricing.kind')} options={kindOptions} />
-      {item && <ActionButton kind="danger" label={t('boats.pricing.remove')} onPress={onRemove} />}
+      {item && <ActionButton kind="danger" label={t('boats.pricing.remove')} onPress={handleRemove} />}
     </Sheet>
   );
 }

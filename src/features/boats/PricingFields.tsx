@@ -29,7 +29,7 @@ function PriceItemRow({ item, onPress }: { item: PriceItem; onPress: () => void 
   );
 }
 
-export function PricingFields() {
+export function PricingFields({ draftKey }: { draftKey: string }) {
   const { control, clearErrors } = useFormContext<{ serviceTypes: ServiceType[]; prices: PriceItem[] }>();
   const [serviceTypes, prices] = useWatch({ control, name: ['serviceTypes', 'prices'] });
   const {
@@ -91,6 +91,7 @@ export function PricingFields() {
       )}
       {editedIndex !== undefined && (
         <PriceItemSheet
+          boatDraftKey={draftKey}
           item={prices[editedIndex]}
           serviceTypes={serviceTypes}
           onSave={(item) => replacePriceItem(editedIndex, [item])}

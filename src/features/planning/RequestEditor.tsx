@@ -4,6 +4,7 @@ import type { ServiceType } from '@eight-bells/contract/core/wire';
 import type { RequestFields } from '@eight-bells/contract/planning/request';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useFormDraft } from '../../hooks/useFormDraft';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n/t';
 import { ActionButton } from '../../ui/ActionButton';
@@ -24,22 +25,23 @@ import { buildRequestSchema, type RequestFormValues } from './requestFormValues'
 interface RequestEditorProps {
   title: string;
   submitLabel: string;
+  draftKey: string;
   boat: { id: string; capacity: number; serviceTypes: ServiceType[] };
   defaultValues: RequestFormValues;
   /** A prefilled date that was dropped because the boat is not available on it. */
   unavailableDate?: string;
-  /** Call `allowLeaving` before navigating away. A thrown error is shown in the form. */
-  onSubmit: (fields: RequestFields, allowLeaving: () => void) => Promise<void>;
+  /** Call `markSaved` before navigating away. A thrown error is shown in the form. */
+  onSubmit: (fields: RequestFields, markSaved: () => void) => Promise<void>;
   /** Rendered above the fields. */
   children: ReactNode;
 }
 
 export function RequestEditor(props: RequestEditorProps) {
-  const { title, submitLabel, boat, defaultValues, unavailableDate, onSubmit, children } = props;
-  const { control, submit, formState } = useSchemaForm(buildRequestSchema(boat.capacity), defaultValues, {
-    mode: 'onChange',
-  });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const { title, submitLabel, draftKey, boat, defaultValues, unavailableDate, onSubmit, children } = props;
+  const form = useSchemaForm(buildRequestSchema(boat.capacity), defaultValues, { mode: 'onChange' });
+  const { control, submit, formState } = form;
+  const clearDraft = useFormDraft(draftKey, form);
+  const allowLeaving = useLeaveGuard(formState.isDirty, clearDraft);
   const date = useWatch({ control, name: 'date' });
   const hasGroupSizeError = formState.errors.groupSize !== undefined;
 
@@ -52,6 +54,11 @@ export function RequestEditor(props: RequestEditorProps) {
     label: formatService(value),
     detail: t(`search.serviceMeaning.${value}`),
   }));
+  function markSaved(): void {
+    clearDraft();
+    allowLeaving();
+  }
+
   const footer = (
     <>
       <FormError error={formState.errors.root} />
@@ -64,7 +71,7 @@ export function RequestEditor(props: RequestEditorProps) {
         label={submitLabel}
         busy={formState.isSubmitting}
         disabled={hasGroupSizeError}
-        onPress={submit((fields) => onSubmit(fields, allowLeaving))}
+        onPress={submit((fields) => onSubmit(fields, markSaved))}
       />
     </>
   );

@@ -33,10 +33,10 @@ function ChangeRequestForm({ request }: { request: TripRequest }) {
   const navigation = useNavigation();
   const changeRequest = usePlanningWrite(planningRoutes.changeRequest);
 
-  async function saveChanges(fields: RequestFields, allowLeaving: () => void) {
+  async function saveChanges(fields: RequestFields, markSaved: () => void) {
     if (!(await confirmChange(request, fields))) return;
     await changeRequest.mutateAsync({ params: { id: request.id }, body: fields });
-    allowLeaving();
+    markSaved();
     navigation.goBack();
   }
 
@@ -44,6 +44,7 @@ function ChangeRequestForm({ request }: { request: TripRequest }) {
     <RequestEditor
       title={t('planning.form.changeTitle')}
       submitLabel={t('planning.form.save')}
+      draftKey={`request/${request.id}/${request.revision}`}
       boat={request.boat}
       defaultValues={{ ...requestFields.parse(request), groupSize: String(request.groupSize) }}
       onSubmit={saveChanges}

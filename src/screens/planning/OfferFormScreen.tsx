@@ -10,6 +10,7 @@ import { OfferScheduleFields } from '../../features/planning/OfferScheduleFields
 import { OpenRequestGate } from '../../features/planning/OpenRequestGate';
 import { RequestFacts } from '../../features/planning/RequestFacts';
 import { usePlanningWrite } from '../../features/planning/usePlanningWrite';
+import { useFormDraft } from '../../hooks/useFormDraft';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../lib/screenParams';
@@ -23,21 +24,24 @@ function OfferForm({ request }: { request: TripRequest }) {
   const navigation = useNavigation();
   const sendOffer = usePlanningWrite(planningRoutes.sendOffer);
   const form = useSchemaForm(offerFormSchema, buildOfferDefaults(request));
-  // Reading `dirtyFields` subscribes to it, which `keepDirtyValues` requires.
-  const allowLeaving = useLeaveGuard(Object.keys(form.formState.dirtyFields).length > 0);
   const [reviewedRevision, setReviewedRevision] = useState(request.revision);
+  const clearDraft = useFormDraft(`offer/${request.id}/${reviewedRevision}`, form);
+  // Reading `dirtyFields` subscribes to it, which `keepDirtyValues` requires.
+  const allowLeaving = useLeaveGuard(Object.keys(form.formState.dirtyFields).length > 0, clearDraft);
   const [isRevision] = useState(request.status === 'offered');
 
   const submitOffer = form.submit(async (terms) => {
     await sendOffer.mutateAsync({
       body: { ...terms, requestId: request.id, requestRevision: reviewedRevision },
     });
+    clearDraft();
     allowLeaving();
     navigation.goBack();
   });
 
   function applyRequestChange() {
     form.reset(buildOfferDefaults(request), { keepDirtyValues: true });
+    clearDraft();
     setReviewedRevision(request.revision);
   }
 

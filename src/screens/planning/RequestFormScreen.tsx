@@ -44,9 +44,9 @@ function NewRequestForm({
   }));
   const { sourceBoatName, existingConversationId } = initial;
 
-  async function sendRequest(fields: RequestFields, allowLeaving: () => void) {
+  async function sendRequest(fields: RequestFields, markSaved: () => void) {
     const { conversationId } = await createRequest.mutateAsync({ body: { ...fields, boatId: boat.id } });
-    allowLeaving();
+    markSaved();
     navigation.replace('Conversation', { conversationId });
   }
 
@@ -55,6 +55,7 @@ function NewRequestForm({
     <RequestEditor
       title={t('planning.form.title')}
       submitLabel={t('planning.form.send')}
+      draftKey={`newRequest/${boat.id}`}
       boat={boat}
       defaultValues={initial.values}
       unavailableDate={initial.unavailableDate}
