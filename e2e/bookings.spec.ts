@@ -5,6 +5,7 @@ import { seedBooking } from '../dev/given/payments';
 import { getVisibleText, pressButton } from './support/bookings';
 import { expect, test } from './support/fixtures';
 import { fillFields } from './support/forms';
+import { goOffline } from './support/network';
 
 const setHoursFromStart = (world, booking, hours) =>
   world.clock.moveTo(new Date(new Date(booking.startTime).getTime() + hours * HOUR_MS));
@@ -98,4 +99,30 @@ test('9:00 AM in November, booked in October in Miami and Honolulu, is 9:00 AM o
     await pressButton(page, /^Back$/);
     await pressButton(page, /^Back$/);
   }
+});
+
+test('declining to cancel closes the sheet and refunds nothing', async ({ world, openApp }) => {
+  const booking = await seedBooking(world.ctx);
+  const page = await openApp({ as: booking.family, path: `/bookings/${booking.id}` });
+  await pressButton(page, 'Cancel booking');
+  await pressButton(page, 'No, keep it');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(world.gateway.listCharges()).toMatchObject([{ refundedCents: 0 }]);
+});
+
+test('a booking listed after a retry opens offline', async ({ world, openApp, appUrl }) => {
+  const { family } = await seedBooking(world.ctx);
+  const page = await openApp({ as: family, path: '/favicon.ico' });
+  await page.route(`${world.url}/bookings?*`, (route) =>
+    route.fulfill({ status: 500, json: { error: { code: 'server_fault', message: 'Failed.' } } }),
+  );
+  await page.goto(`${appUrl}/bookings`);
+  await expect(page.getByText('This did not load')).toBeVisible();
+  await page.unrouteAll();
+  // The sync requests the checklist after it has cached the booking.
+  await Promise.all([page.waitForRequest(/\/checklist$/), pressButton(page, 'Try again')]);
+
+  await goOffline(page);
+  await page.getByRole('button', { name: /Evening Star/ }).click();
+  await expect(getVisibleText(page, 'Arrive by')).toBeVisible();
 });

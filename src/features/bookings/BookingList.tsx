@@ -6,6 +6,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useNow } from '../../hooks/useNow';
 import { usePanes } from '../../hooks/usePanes';
 import { t } from '../../i18n/t';
+import { refreshPaths } from '../../services/reads';
 import { BlankState } from '../../ui/BlankState';
 import { Page } from '../../ui/Page';
 import { PagedList } from '../../ui/PagedList';
@@ -14,6 +15,9 @@ import { TwoPanes } from '../../ui/TwoPanes';
 import { BookingCard } from './BookingCard';
 import { BookingDetail } from './BookingDetail';
 import { useBookingList } from './bookingQueries';
+
+/** Also repeats `BookingSync`, so that every booking that the list shows is saved for offline use. */
+const refreshBookings = () => refreshPaths(['/bookings']);
 
 export function BookingList({ role }: { role: Role }) {
   const navigation = useNavigation();
@@ -43,7 +47,7 @@ export function BookingList({ role }: { role: Role }) {
       onPress: () => navigation.navigate('Tabs', { screen: 'Find' }),
     };
     return (
-      <Page title={title} width="wide" onRefresh={lists.upcoming.refetch}>
+      <Page title={title} width="wide" onRefresh={refreshBookings}>
         <BlankState
           icon="event-available"
           title={t('bookings.list.empty')}
@@ -61,7 +65,7 @@ export function BookingList({ role }: { role: Role }) {
   const list = (
     <Page title={title} scroll={false}>
       <PagedList
-        query={lists[period]}
+        query={{ ...lists[period], refetch: refreshBookings }}
         header={<Segments label={title} options={periodOptions} value={period} onChange={selectPeriod} />}
         renderItem={(booking) => (
           <BookingCard
