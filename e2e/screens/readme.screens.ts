@@ -5,13 +5,17 @@ import { startSession } from '@eight-bells/server/accounts/sessions';
 import sharp from 'sharp';
 import { PROJECT_ROOT } from '../../dev/run/programs';
 import { sampleFamily } from '../../dev/sample/accounts';
+import { loadSample } from '../../dev/sample/loadSample';
 import { expect, test } from '../support/fixtures';
 import { sampleLogin } from '../support/sampleLogin';
-import { getBoatCard, getButton, getMapPins, setGuestsFilter } from '../support/search';
+import { getBoatCard, getButton, getMapPins } from '../support/search';
 import { waitUntilIdle } from './capture';
 
 const OUTPUT_DIRECTORY = join(PROJECT_ROOT, 'screenshots', 'readme');
-const CONTEXT_OPTIONS = { deviceScaleFactor: 2 };
+const PHONE = { viewport: { width: 430, height: 932 }, deviceScaleFactor: 2 };
+
+// Sample times are relative to the clock, so it is set to early afternoon in San Diego.
+test.use({ sample: false, worldOptions: { now: '2027-05-07T13:00:00-07:00' } });
 
 async function saveScreenshot(page, name) {
   await page.evaluate(() => document.activeElement.blur());
@@ -22,45 +26,53 @@ async function saveScreenshot(page, name) {
     .toFile(join(OUTPUT_DIRECTORY, `${name}.webp`));
 }
 
-async function openResults(world, openApp, size) {
-  const page = await openApp({ as: await sampleLogin(world, 'family'), size, context: CONTEXT_OPTIONS });
+async function showResults(page) {
   await getButton(page, /^San Diego, CA/).click();
-  await setGuestsFilter(page, 6);
-  await expect(getBoatCard(page, 'Evening Star')).toContainText('for 6 guests');
-  return page;
+  await expect(getBoatCard(page, 'Evening Star')).toBeVisible();
 }
 
-test('search results on a phone', async ({ world, openApp }) => {
-  await saveScreenshot(await openResults(world, openApp, 'phone'), 'search');
-});
-
-test('the list and map on a tablet', async ({ world, openApp }) => {
-  const page = await openResults(world, openApp, 'tabletWide');
-  await expect(getMapPins(page).first()).toBeVisible();
-  await saveScreenshot(page, 'tablet');
-});
-
-test('a conversation with an offer', async ({ world, openApp }) => {
+test("the README's screenshots", async ({ world, openApp }) => {
+  await loadSample(world.ctx, world.gateway);
   const family = await sampleLogin(world, 'family');
-  const page = await openApp({ as: family, path: '/messages', context: CONTEXT_OPTIONS });
-  await getButton(page, /Offer to review/)
-    .first()
-    .click();
-  await expect(getButton(page, 'Accept')).toBeVisible();
-  await saveScreenshot(page, 'conversation');
-});
 
-test('Booking Detail on the day', async ({ world, openApp }) => {
-  const { id } = await sampleFamily(world.ctx, 'brooks');
-  const family = { token: await startSession(world.ctx, id) };
-  const page = await openApp({ as: family, path: '/bookings', context: CONTEXT_OPTIONS });
-  await getButton(page, /Going ahead/).click();
-  await expect(getButton(page, 'Directions')).toBeVisible();
-  await saveScreenshot(page, 'booking');
-});
+  await test.step('the start view in the dark theme', async () => {
+    const page = await openApp({ context: { ...PHONE, colorScheme: 'dark' } });
+    await expect(page.getByText('Pacific coast')).toBeVisible();
+    await saveScreenshot(page, 'find-dark');
+  });
 
-test('the start view in the dark theme', async ({ openApp }) => {
-  const page = await openApp({ context: { ...CONTEXT_OPTIONS, colorScheme: 'dark' } });
-  await expect(page.getByText('Pacific coast')).toBeVisible();
-  await saveScreenshot(page, 'find-dark');
+  await test.step('search results on a phone', async () => {
+    const page = await openApp({ as: family, context: PHONE });
+    await showResults(page);
+    await saveScreenshot(page, 'search');
+  });
+
+  await test.step('the list and map on a tablet', async () => {
+    const page = await openApp({ as: family, size: 'tabletWide', context: { deviceScaleFactor: 2 } });
+    await showResults(page);
+    await expect(getMapPins(page).first()).toBeVisible();
+    await saveScreenshot(page, 'tablet');
+  });
+
+  await test.step('a conversation with an offer', async () => {
+    const page = await openApp({ as: family, path: '/messages', context: PHONE });
+    await getButton(page, /Offer to review/)
+      .first()
+      .click();
+    await expect(getButton(page, 'Accept')).toBeVisible();
+    await waitUntilIdle(page);
+    await page.getByText('Revised offer').hover();
+    await page.mouse.wheel(0, 1000);
+    await expect(getButton(page, 'Accept')).toBeInViewport();
+    await saveScreenshot(page, 'conversation');
+  });
+
+  await test.step('Booking Detail on the day', async () => {
+    const { id } = await sampleFamily(world.ctx, 'brooks');
+    const token = await startSession(world.ctx, id);
+    const page = await openApp({ as: { token }, path: '/bookings', context: PHONE });
+    await getButton(page, /Going ahead/).click();
+    await expect(getButton(page, 'Directions')).toBeVisible();
+    await saveScreenshot(page, 'booking');
+  });
 });
