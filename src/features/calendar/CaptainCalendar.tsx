@@ -49,7 +49,7 @@ export function CaptainCalendar({ today }: { today: string }) {
           onMonthChange={(firstDay) => setMonth(monthOf(firstDay))}
         />
         <Words kind="detail" tone="soft">
-          {t('calendar.hint')}
+          {t(hasLoadFailed ? 'calendar.notLoadedHint' : 'calendar.hint')}
         </Words>
       </Stack>
       <Stack grow={twoPanes}>

@@ -37,7 +37,7 @@ export function BookingChecklist({ booking }: { booking: Booking }) {
   const part = getCurrentPart(booking, useNow().getTime());
   return (
     <Stack>
-      <SectionTitle title={t('checklist.title')} />
+      <SectionTitle title={t(part === 'after' ? 'checklist.afterTripTitle' : 'checklist.title')} />
       {items ? (
         <PartPreview bookingId={booking.id} part={part} items={items} />
       ) : (

@@ -6,7 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { t } from '../../i18n/t';
 import { useUser } from '../../store/session';
-import { size, space } from '../../theme/tokens';
+import { size, space, textGrowth } from '../../theme/tokens';
 import { useIsInFront } from '../../ui/layers';
 import { NotLoaded } from '../../ui/NotLoaded';
 import { Page } from '../../ui/Page';
@@ -33,6 +33,7 @@ function RestrictionPanel({ conversation }: { conversation: Conversation }) {
     <StatusPanel
       tone="neutral"
       icon="block"
+      maxFontSizeMultiplier={textGrowth.large}
       body={t('conversations.restriction.blocked', { name })}
       action={{ label: t('conversations.restriction.unblock'), busy: isUnblocking, onPress: removeBlock }}
     />

@@ -15,12 +15,12 @@ import { useRequestPrefill } from './searchStore';
 import { ShortlistButton } from './ShortlistButton';
 import type { ShortlistEntry } from './shortlistStore';
 
-function ListedBoatCard({ boat }: { boat: PricedBoat }) {
+function ListedBoatCard({ boat, compact }: { boat: PricedBoat; compact: boolean }) {
   const prefill = useRequestPrefill();
   const party = resolveParty(boat, prefill);
   return (
     <LinkedBoatCard
-      compact
+      compact={compact}
       boat={{ ...boat, startingPriceCents: getPartyPrice(boat, party), distanceMiles: null }}
       guests={prefill.guests === undefined ? undefined : party.guests}
     />
@@ -43,7 +43,13 @@ function UnavailableBoatCard({ entry, status }: { entry: ShortlistEntry; status:
   );
 }
 
-export function ShortlistCards({ entries }: { entries: ShortlistEntry[] }) {
+export function ShortlistCards({
+  entries,
+  compact = false,
+}: {
+  entries: ShortlistEntry[];
+  compact?: boolean;
+}) {
   const { twoPanes } = useLayout();
   const ids = entries.map(({ id }) => id).join(',');
   const query = useRead(searchRoutes.shortlist, { query: { ids } }, { keepPrevious: true });
@@ -57,7 +63,7 @@ export function ShortlistCards({ entries }: { entries: ShortlistEntry[] }) {
     <Columns count={twoPanes ? 2 : 1}>
       {entries.map((entry) => {
         const boat = query.data?.items.find(({ id }) => id === entry.id);
-        if (boat) return <ListedBoatCard key={entry.id} boat={boat} />;
+        if (boat) return <ListedBoatCard key={entry.id} boat={boat} compact={compact} />;
         return <UnavailableBoatCard key={entry.id} entry={entry} status={describeMissingBoat()} />;
       })}
     </Columns>

@@ -53,7 +53,7 @@ export function StartView({ onSelect }: { onSelect: (place: Place) => void }) {
       {shortlist.length > 0 && (
         <Stack>
           <SectionTitle title={t('search.shortlist.title')} />
-          <ShortlistCards entries={shortlist.slice(0, SHORTLIST_PREVIEW_SIZE)} />
+          <ShortlistCards compact entries={shortlist.slice(0, SHORTLIST_PREVIEW_SIZE)} />
           {shortlist.length > SHORTLIST_PREVIEW_SIZE && (
             <TextLink
               label={t('search.shortlist.showAll', { count: shortlist.length })}

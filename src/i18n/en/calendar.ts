@@ -3,6 +3,7 @@ import type { calendarErrors } from '@eight-bells/contract/calendar/errors';
 export const calendar = {
   title: 'Calendar',
   hint: 'Tap a day to block it, and again to open it. A blocked day is closed on all your boats.',
+  notLoadedHint: 'This month did not load, so its days are crossed out for now.',
   status: { blocked: 'Blocked', held: 'Being paid for', booked: 'Booked' },
   today: 'Today',
   openOffers: { one: '1 open offer', other: '%{count} open offers' },

@@ -2,6 +2,7 @@ import type { checklistErrors } from '@eight-bells/contract/checklist/errors';
 
 export const checklist = {
   title: 'What to bring',
+  afterTripTitle: 'What is left to do',
   parts: { before: 'Before you travel', day: 'On the day', after: 'Afterward' },
   progress: '%{checked} of %{total} done',
   partDone: 'Everything in this part is done.',

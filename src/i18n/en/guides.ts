@@ -1,6 +1,6 @@
 export const guides = {
   guide: 'Guide',
-  introduction: 'Choose the state that the boat leaves from.',
+  introduction: 'Permits and rules depend on the state that the boat leaves from.',
   search: 'Find a state',
   stateGuides: 'Coastal and Great Lakes states',
   generalDetail: 'Also for other states, DC and the territories',

@@ -210,7 +210,7 @@ export const planning = {
     title: 'Compare offers',
     short: 'Compare',
     prompt: 'Compare your %{count} offers',
-    promptDetail: 'See price, time and boat side by side.',
+    promptDetail: 'See them side by side',
     scrollHint: 'Swipe sideways to see all %{count} offers.',
     when: 'When',
     departure: 'Departure point',

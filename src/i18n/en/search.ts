@@ -67,7 +67,7 @@ export const search = {
     guestsHint: 'Count everyone who will be aboard, yourself and children too.',
     largerGroup: 'More than %{count} guests',
     dateTitle: 'Which day?',
-    dateHint: 'You will see only boats that are free that day.',
+    dateHint: 'You will see only boats that are available that day.',
     serviceTitle: 'Which service?',
     priceTitle: 'What is your budget?',
     priceLabel: 'Maximum price',

@@ -11,7 +11,8 @@ import { updateFilters, useFilters } from '../searchStore';
 import { FILTER_ICONS, formatFilters } from './filterLabels';
 import { DateSheet, GuestsSheet, PriceSheet, ServiceSheet } from './FilterSheets';
 
-const CHIP_ORDER: FilterName[] = ['guests', 'date', 'type', 'wheelchair', 'maxPrice'];
+/** The widest chip is last, so that a phone's edge cuts through it and shows that the row scrolls. */
+const CHIP_ORDER: FilterName[] = ['guests', 'date', 'type', 'maxPrice', 'wheelchair'];
 const SHEETS = { guests: GuestsSheet, date: DateSheet, type: ServiceSheet, maxPrice: PriceSheet };
 
 function FilterSheet({ name, onClose }: { name: keyof typeof SHEETS; onClose: () => void }) {
