@@ -24,6 +24,16 @@ export const size = {
   gridTile: 240,
   page: 1200,
   sidePane: 380,
+  /** The heights of a map inside a page, and of one on which the user sets a pin. */
+  inlineMap: 200,
+  pickerMap: 300,
+  /** The minimum width of a table's column: two fit a 360-point phone, and part of a third stays visible. */
+  tableColumn: 148,
+  tablePhoto: 180,
+  /** The width of the photo in a horizontal card. */
+  sidePhoto: 112,
+  /** Below this width, the button beside the search input wraps to its own line. */
+  searchInput: 186,
 } as const;
 
 export const breakpoint = { tablet: 600, twoPanes: 760, typingAreaHeight: 280 } as const;

@@ -1,11 +1,10 @@
 import type { Position } from '@eight-bells/contract/core/wire';
 import { useMemo } from 'react';
 import { t } from '../../i18n/t';
+import { size } from '../../theme/tokens';
 import { FramedMap } from './FramedMap';
 import { PinGlyph } from './PinGlyph';
 import { regionAround } from './regions';
-
-const HEIGHT = 200;
 
 interface PlaceMapProps {
   position: Position;
@@ -14,14 +13,14 @@ interface PlaceMapProps {
   milesAcross?: number;
 }
 
-/** A small still map of a departure point or a meeting point. */
+/** A small non-interactive map of a departure point or a meeting point. */
 export function PlaceMap({ position: { lat, lng }, label, milesAcross = 9 }: PlaceMapProps) {
   const pins = useMemo(() => [{ id: 'place', lat, lng, label, content: <PinGlyph /> }], [lat, lng, label]);
   return (
     <FramedMap
       key={`${lat},${lng}`}
       still
-      height={HEIGHT}
+      height={size.inlineMap}
       label={t('map.showing', { place: label })}
       initialRegion={regionAround({ lat, lng }, milesAcross)}
       pins={pins}

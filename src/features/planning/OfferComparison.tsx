@@ -7,7 +7,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { t, wordProblem } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
-import { space, stroke } from '../../theme/tokens';
+import { size, space, stroke } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
 import { Card } from '../../ui/Card';
 import { Picture } from '../../ui/Picture';
@@ -18,10 +18,6 @@ import { Words } from '../../ui/Words';
 import { usePhotoSource } from '../photos/usePhotoSource';
 import { IconLine } from './IconLine';
 import { splitInclusions } from './offerChanges';
-
-/** Two columns fit a 360-point phone, and part of a third stays visible. */
-const MIN_COLUMN_WIDTH = 148;
-const MAX_PHOTO_WIDTH = 180;
 
 interface ComparedField {
   label: string;
@@ -172,7 +168,7 @@ export function OfferComparison({ offers }: { offers: Offer[] }) {
   const { gutter } = useLayout();
   const { fontScale } = useWindowDimensions();
   const [availableWidth, setAvailableWidth] = useState(0);
-  const tableWidth = Math.max(availableWidth, offers.length * MIN_COLUMN_WIDTH * fontScale);
+  const tableWidth = Math.max(availableWidth, offers.length * size.tableColumn * fontScale);
   const amounts = offers.map(({ amountCents }) => amountCents);
   const lowestCents = new Set(amounts).size > 1 ? Math.min(...amounts) : null;
   return (
@@ -215,5 +211,5 @@ const useStyles = themedStyles(({ line }) => ({
   cell: { flex: 1, padding: space.md },
   cellBorder: { borderLeftWidth: stroke.thin, borderColor: line },
   actionSummary: { flexGrow: 1 },
-  photo: { width: '100%', maxWidth: MAX_PHOTO_WIDTH },
+  photo: { width: '100%', maxWidth: size.tablePhoto },
 }));

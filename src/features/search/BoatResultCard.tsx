@@ -15,7 +15,6 @@ import { usePhotoSource } from '../photos/usePhotoSource';
 import { formatDistance } from './formatters';
 
 const PHOTO_ASPECT_RATIO = 16 / 9;
-const COMPACT_PHOTO_WIDTH = 112;
 
 export interface BoatResultCardProps {
   boat: BoatCard;
@@ -97,7 +96,7 @@ export function BoatResultCard({ boat, guests, compact, selected, actions, onPre
 
 const styles = StyleSheet.create({
   horizontal: { flexDirection: 'row' },
-  sidePhoto: { width: COMPACT_PHOTO_WIDTH },
+  sidePhoto: { width: size.sidePhoto },
   bannerPhoto: { height: size.touch + 2 * space.sm },
   body: { padding: space.lg },
   compactBody: { padding: space.md },

@@ -17,8 +17,6 @@ import { setMapVisible, useSearchStore } from './searchStore';
 import type { NearMe } from './useNearMe';
 import type { PlaceInput } from './usePlaceInput';
 
-const MIN_INPUT_WIDTH = 186;
-
 function TrailingButton({ isIconOnly, busy, ...action }: Action & { icon: GlyphName; isIconOnly: boolean }) {
   if (isIconOnly) return <IconButton {...action} kind="outlined" disabled={busy} style={styles.iconButton} />;
   return <ActionButton {...action} kind="secondary" busy={busy} />;
@@ -91,6 +89,6 @@ export function SearchBar({ input, nearMe }: { input: PlaceInput; nearMe: NearMe
 }
 
 const styles = StyleSheet.create({
-  input: { flexGrow: 1, flexBasis: MIN_INPUT_WIDTH },
+  input: { flexGrow: 1, flexBasis: size.searchInput },
   iconButton: { width: size.control, height: size.control },
 });
