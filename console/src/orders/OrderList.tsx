@@ -15,7 +15,6 @@ export function OrderList() {
       columns={{
         Order: ({ number }) => <RowLink>Order&nbsp;{number}</RowLink>,
         Buyer: ({ buyerName }) => buyerName,
-        Items: ({ items }) => items.map(({ name }) => name).join(', '),
         Paid: ({ totalCents }) => formatDollars(totalCents),
         Ordered: ({ createdAt }) => formatTimestamp(createdAt),
         Status: ({ status }) => <StatusChip {...ORDER_STATUSES[status]} />,

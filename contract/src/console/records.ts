@@ -58,7 +58,7 @@ export const productDetail = product
 export type ProductDetail = z.infer<typeof productDetail>;
 
 export const orderSummary = order
-  .pick({ id: true, number: true, items: true, totalCents: true, status: true, createdAt: true })
+  .pick({ id: true, number: true, totalCents: true, status: true, createdAt: true })
   .extend({ buyerName: z.string() });
 export type OrderSummary = z.infer<typeof orderSummary>;
 

@@ -23,7 +23,7 @@ const ORDER_NUMBER = /^(?:order )?#? ?(\d{1,9})$/i;
 async function listOrders(ctx: Context, { q, view, ...pageQuery }: OrdersQuery) {
   let orders = ctx.db
     .selectFrom('orders')
-    .select(['id', 'number', 'items', 'totalCents', 'status', 'createdAt'])
+    .select(['id', 'number', 'totalCents', 'status', 'createdAt'])
     .select(selectUserName('orders.userId').as('buyerName'))
     .where('paymentId', 'is not', null)
     .$narrowType<{ status: OrderStatus }>();
