@@ -3,10 +3,11 @@ import { calendarRoutes } from '@eight-bells/contract/calendar/routes';
 import { captainRoutes } from '@eight-bells/contract/captains/routes';
 import { photoRoutes } from '@eight-bells/contract/photos/routes';
 import { cleanup, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { describeCaptainStatus } from '../../src/features/captains/captainStatus';
 import { NO_ANSWER, page, refusal } from '../support/fakeServer';
 import { CAPTAIN, FAMILY } from '../support/people';
-import { renderApp } from '../support/renderApp';
+import { renderApp, settle } from '../support/renderApp';
 import { BOAT, MONTH, pressButton, PROFILE, typeText } from './fixtures';
 
 const SHEET_DISMISSAL_MS = 1000;
@@ -71,6 +72,18 @@ describe('onboarding', () => {
     await pressButton('Take a photo');
     await app.wait(SHEET_DISMISSAL_MS);
     return app;
+  }
+
+  if (Platform.OS === 'android') {
+    test('the Back button returns to the previous step', async () => {
+      const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+      await renderApp({ signedInAs: FAMILY, link: '/captain/onboarding' });
+      await typeText('Phone number', '619 555 0142');
+      await pressButton('Continue');
+      const [, handleBackPress] = addEventListener.mock.lastCall;
+      await settle(handleBackPress);
+      expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('619 555 0142');
+    });
   }
 
   test('a denied camera permission offers Settings', async () => {

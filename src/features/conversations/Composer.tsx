@@ -1,7 +1,7 @@
 import type { Conversation } from '@eight-bells/contract/conversations/conversation';
 import { messageText } from '@eight-bells/contract/conversations/message';
 import { useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { t, wordProblem } from '../../i18n/t';
 import { corner, size, space, textGrowth } from '../../theme/tokens';
 import { FieldError } from '../../ui/FieldError';
@@ -77,11 +77,6 @@ export function Composer({ conversation }: { conversation: Conversation }) {
     updateDraft(id, EMPTY_DRAFT);
   }
 
-  function openChooser(): void {
-    Keyboard.dismiss();
-    setIsChooserOpen(true);
-  }
-
   return (
     <Stack gap="sm">
       {photoNames.length > 0 && (
@@ -102,7 +97,7 @@ export function Composer({ conversation }: { conversation: Conversation }) {
           icon="add-a-photo"
           label={t('photos.add', { count: 1 })}
           disabled={photoNames.length >= MAX_ATTACHMENTS}
-          onPress={openChooser}
+          onPress={() => setIsChooserOpen(true)}
         />
         <TextBox
           multiline

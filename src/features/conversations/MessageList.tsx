@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo, type ViewToken }
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 import { t } from '../../i18n/t';
 import { describeFailure } from '../../services/failure';
@@ -48,6 +49,7 @@ const getRowSeq = (row: ThreadRow | undefined) => (row && 'message' in row ? row
 
 export function MessageList({ conversation, thread }: { conversation: Conversation; thread: Thread }) {
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const isMotionReduced = useReducedMotion();
   const userId = useUser()?.id;
   const entries = useOutbox(
     useShallow((state) => state.entries.filter(({ conversationId }) => conversationId === conversation.id)),
@@ -61,11 +63,7 @@ export function MessageList({ conversation, thread }: { conversation: Conversati
     [thread, entries, userId, firstUnreadSeq],
   );
   const [initialUnreadIndex] = useState(() => rows.findIndex(({ type }) => type === 'unread'));
-  const { isAtEnd, handleScroll, handleContentSizeChange } = useFollowEnd(
-    listRef,
-    rows,
-    initialUnreadIndex < 0,
-  );
+  const { isAtEnd, scrollHandlers } = useFollowEnd(listRef, rows, initialUnreadIndex < 0);
   const hasOlder = hasOlderMessages(thread);
 
   const renderRow = useCallback(
@@ -99,8 +97,7 @@ export function MessageList({ conversation, thread }: { conversation: Conversati
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         initialScrollIndex={initialUnreadIndex >= 0 ? initialUnreadIndex : undefined}
         onViewableItemsChanged={handleViewableItemsChanged}
-        onScroll={handleScroll}
-        onContentSizeChange={handleContentSizeChange}
+        {...scrollHandlers}
         onStartReached={handleStartReached}
         onStartReachedThreshold={1}
         keyboardDismissMode="on-drag"
@@ -121,7 +118,7 @@ export function MessageList({ conversation, thread }: { conversation: Conversati
           icon="arrow-downward"
           label={t('conversations.showLatest')}
           count={unseenCount}
-          onPress={() => listRef.current?.scrollToEnd()}
+          onPress={() => listRef.current?.scrollToEnd({ animated: !isMotionReduced })}
           style={styles.latestButton}
         />
       )}

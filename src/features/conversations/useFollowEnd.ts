@@ -1,8 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import type { ThreadRow } from './threadRows';
-import { useIsScreenVisible } from './useThreadPresence';
 
 /** Within this fraction of the list's height from the end, the list follows new content. */
 export const END_THRESHOLD = 0.2;
@@ -21,6 +21,7 @@ export function useFollowEnd(
   const isVisible = useIsScreenVisible();
   const [isAtEnd, setIsAtEnd] = useState(true);
   const isFollowing = useRef(startsAtEnd);
+  const isDragging = useRef(false);
   const lastOffset = useRef(0);
   const lastRow = rows.at(-1);
   const ownKey = lastRow && isOwnRow(lastRow) ? lastRow.key : undefined;
@@ -44,8 +45,21 @@ export function useFollowEnd(
   }
 
   function handleContentSizeChange(): void {
-    if (isFollowing.current) listRef.current?.scrollToEnd({ animated: false });
+    // Rows are measured as a drag reveals them, which changes the content size.
+    if (!isFollowing.current || isDragging.current) return;
+    // FlashList's own `scrollToEnd` is deferred, and throws if the list unmounts first.
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
-  return { isAtEnd, handleScroll, handleContentSizeChange };
+  const scrollHandlers = {
+    onScroll: handleScroll,
+    onContentSizeChange: handleContentSizeChange,
+    onScrollBeginDrag: () => {
+      isDragging.current = true;
+    },
+    onScrollEndDrag: () => {
+      isDragging.current = false;
+    },
+  };
+  return { isAtEnd, scrollHandlers };
 }

@@ -1,7 +1,6 @@
 import type { Conversation } from '@eight-bells/contract/conversations/conversation';
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { runtime } from '../../services/runtime';
 import { emitWithTimeout } from './emitWithTimeout';
 import { getCachedThread, refetchThread } from './queries';
@@ -13,16 +12,8 @@ function subscribeToConnection(listener: () => void): () => void {
   return () => void socket.off('connect', listener).off('disconnect', listener);
 }
 
-const subscribeToAppFocus = (listener: () => void) => focusManager.subscribe(listener);
-
 const useIsSocketConnected = (): boolean =>
   useSyncExternalStore(subscribeToConnection, () => runtime().live.socket.connected);
-
-/** True while the app is in the foreground and no other screen covers this one. */
-export function useIsScreenVisible(): boolean {
-  const isAppFocused = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
-  return useIsFocused() && isAppFocused;
-}
 
 async function joinConversation(conversationId: string): Promise<void> {
   const response = await emitWithTimeout(runtime().live, 'join', conversationId);

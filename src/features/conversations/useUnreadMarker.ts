@@ -1,11 +1,13 @@
 import type { Conversation } from '@eight-bells/contract/conversations/conversation';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { t } from '../../i18n/t';
+import { announceText } from '../../lib/screenReader';
 import { useUser } from '../../store/session';
 import { formatPreview } from './formatMessage';
 import { getContiguousSeq, type Thread } from './thread';
 import { useSocketEvent } from './useSocketEvent';
-import { useIsScreenVisible, useReadReceipt } from './useThreadPresence';
+import { useReadReceipt } from './useThreadPresence';
 
 /**
  * Sends read receipts up to `viewedSeq`, the highest `seq` that has entered the list's viewport. Returns the
@@ -21,7 +23,10 @@ export function useUnreadMarker(conversation: Conversation, thread: Thread, view
 
   useSocketEvent('message:new', (message) => {
     if (message.conversationId !== conversation.id || message.senderId === userId || !isVisible) return;
-    AccessibilityInfo.announceForAccessibility(formatPreview(message, conversation));
+    const text = formatPreview(message, conversation);
+    announceText(
+      message.event ? text : t('conversations.attributed', { name: conversation.counterpartName, text }),
+    );
     setLiveSeqs((seqs) => new Set(seqs).add(message.seq));
   });
 

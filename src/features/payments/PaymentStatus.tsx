@@ -1,5 +1,4 @@
 import { useEffect, useRef } from 'react';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t, wordProblem } from '../../i18n/t';
 import { CallFailure } from '../../services/callFailure';
 import { describeFailure } from '../../services/failure';
@@ -58,7 +57,6 @@ export function PaymentStatus({ payment }: { payment: PaymentState }) {
   const anchor = useRef<Focusable>(null);
   const message = getStatusMessage(payment);
   const text = message && `${message.title}. ${message.body}`;
-  useAnnouncement(text);
   useEffect(() => anchor.current?.focus(), [text]);
 
   if (!message) return null;

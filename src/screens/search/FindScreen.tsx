@@ -1,7 +1,6 @@
 import { placeLabel } from '@eight-bells/contract/search/place';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { PlaceSuggestions } from '../../features/search/PlaceSuggestions';
 import { SearchResults } from '../../features/search/results/SearchResults';
 import { SearchBar } from '../../features/search/SearchBar';
@@ -10,6 +9,7 @@ import { useShortlist } from '../../features/search/shortlistStore';
 import { StartView } from '../../features/search/StartView';
 import { useNearMe } from '../../features/search/useNearMe';
 import { usePlaceInput } from '../../features/search/usePlaceInput';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useLayout } from '../../hooks/useLayout';
 import { t } from '../../i18n/t';
 import { size, space } from '../../theme/tokens';
@@ -22,20 +22,6 @@ function formatOrigin(origin: SearchOrigin | null): string {
   if (origin.source === 'device')
     return t('search.place.nearPlace', { place: placeLabel(origin.nearestPlace) });
   return t('search.place.mapArea');
-}
-
-/** While `isEnabled` and the screen is focused, Android's Back button calls `handler` instead of leaving the app. */
-function useAndroidBack(isEnabled: boolean, handler: () => void): void {
-  const isFocused = useIsFocused();
-  const handleBack = useEffectEvent(handler);
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isEnabled || !isFocused) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnabled, isFocused]);
 }
 
 export function FindScreen() {

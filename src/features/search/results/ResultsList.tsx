@@ -3,6 +3,7 @@ import type { BoatCard } from '@eight-bells/contract/search/listing';
 import { searchRoutes } from '@eight-bells/contract/search/routes';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useLayout } from '../../../hooks/useLayout';
 import { useReadPages } from '../../../hooks/useRead';
 import { t } from '../../../i18n/t';
@@ -28,6 +29,7 @@ function formatSummary(origin: SearchOrigin): string {
 
 export function ResultsList({ origin, selection, onSelect }: ResultsListProps) {
   const { isTablet, twoPanes, largeText } = useLayout();
+  const isMotionReduced = useReducedMotion();
   const query = useSearchQuery(origin);
   const boats = useReadPages(searchRoutes.boats, { query });
   const listRef = useRef<FlashListRef<BoatCard>>(null);
@@ -38,7 +40,7 @@ export function ResultsList({ origin, selection, onSelect }: ResultsListProps) {
 
   const scrollToSelection = useEffectEvent(() => {
     const index = boats.items.findIndex(isSelected);
-    if (index >= 0) void listRef.current?.scrollToIndex({ index, animated: true });
+    if (index >= 0) void listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
   });
   useEffect(() => {
     if (selection !== ownSelection.current) scrollToSelection();
