@@ -3,15 +3,16 @@ import { searchRoutes } from '@eight-bells/contract/search/routes';
 import { givenBoat, givenCaptain } from '../dev/given/captains';
 import { seedBooking } from '../dev/given/payments';
 import { plainJpeg } from '../dev/given/photos';
-import { continueTo, getButton, getField, pickPhotos, selectHomeCity } from './support/captainForms';
+import { continueTo, pickPhotos, selectHomeCity } from './support/captainForms';
 import { expect, test } from './support/fixtures';
+import { getButton, getTextbox } from './support/locators';
 
 test('a captain adds a boat across a restart, and search finds it', async ({ world, openApp, appUrl }) => {
   const captain = await givenCaptain(world.ctx);
   const page = await openApp({ as: captain, path: '/boats' });
   await getButton(page, 'Add a boat').click();
-  await getField(page, 'Boat name').fill('Kestrel');
-  await getField(page, 'Guest capacity').fill('6');
+  await getTextbox(page, 'Boat name').fill('Kestrel');
+  await getTextbox(page, 'Guest capacity').fill('6');
 
   await continueTo(page, 'Photos');
   await pickPhotos(page, 'Add photos', [await plainJpeg(), await plainJpeg()]);
@@ -23,17 +24,17 @@ test('a captain adds a boat across a restart, and search finds it', async ({ wor
 
   await continueTo(page, 'Services and prices');
   await getButton(page, 'Add a price').click();
-  await getField(page, 'What it is for').fill('Two hours');
-  await getField(page, 'Amount').fill('$1,250');
+  await getTextbox(page, 'What it is for').fill('Two hours');
+  await getTextbox(page, 'Amount').fill('$1,250');
   await getButton(page, 'Save price').click();
 
   await continueTo(page, 'Departure point');
   await selectHomeCity(page, 'Miami, FL');
-  await getField(page, 'Harbor or marina').fill('Dinner Key');
+  await getTextbox(page, 'Harbor or marina').fill('Dinner Key');
   await expect(page.getByText('Eastern Time')).toBeVisible();
 
   await continueTo(page, 'Meeting point');
-  await getField(page, 'Street address').fill('3400 Pan American Drive');
+  await getTextbox(page, 'Street address').fill('3400 Pan American Drive');
   await page.goto(`${appUrl}/boats`);
   await getButton(page, 'Finish adding your boat').click();
   await getButton(page, 'Place the pin at the center').click();
@@ -43,7 +44,7 @@ test('a captain adds a boat across a restart, and search finds it', async ({ wor
   await continueTo(page, 'What to bring');
   await getButton(page, 'A warm layer').click();
   await getButton(page, 'Add an item').click();
-  await getField(page, 'Item 2').fill('The permit');
+  await getTextbox(page, 'Item 2').fill('The permit');
   await getButton(page, 'Add boat').click();
 
   await expect(getButton(page, /Kestrel/)).toContainText('Up to 6 guests · From $1,250');
@@ -75,10 +76,10 @@ test('a boat moves to another coast together with its meeting point', async ({ w
 test('a capacity below a booked party is refused beside its field', async ({ world, openApp }) => {
   const { boat, captain } = await seedBooking(world.ctx, { groupSize: 8 });
   const page = await openApp({ as: captain, path: `/captain/boats/${boat.id}/basics` });
-  await getField(page, 'Guest capacity').fill('7');
+  await getTextbox(page, 'Guest capacity').fill('7');
   await getButton(page, 'Save changes').click();
   await expect(page.getByRole('alert')).toContainText('A group of 8 is booked');
-  await expect(getField(page, 'Guest capacity')).toHaveAttribute('aria-invalid', 'true');
+  await expect(getTextbox(page, 'Guest capacity')).toHaveAttribute('aria-invalid', 'true');
 });
 
 test('deleting a booked boat offers deactivation instead', async ({ world, openApp }) => {

@@ -2,9 +2,9 @@ import { formatDay, HOUR_MS } from '@eight-bells/contract/core/time';
 import { givenPerson } from '../dev/given/accounts';
 import { givenBoat, HARBORS } from '../dev/given/captains';
 import { seedBooking } from '../dev/given/payments';
-import { getVisibleText, pressButton } from './support/bookings';
 import { expect, test } from './support/fixtures';
-import { fillFields } from './support/forms';
+import { clickButtonContaining, fillFields } from './support/forms';
+import { getVisibleText, waitForText } from './support/locators';
 import { goOffline } from './support/network';
 
 const setHoursFromStart = (world, booking, hours) =>
@@ -16,13 +16,13 @@ test('acceptance 8: cancelling 10 days ahead shows the amount first and refunds 
 }) => {
   const booking = await seedBooking(world.ctx, { daysAhead: 10 });
   const page = await openApp({ as: booking.family, path: '/bookings', size: 'tabletWide' });
-  await pressButton(page, 'Cancel booking');
+  await clickButtonContaining(page, 'Cancel booking');
   await expect(page.getByRole('dialog').getByText('$900')).toBeVisible();
-  await pressButton(page, 'Yes, cancel the booking');
+  await clickButtonContaining(page, 'Yes, cancel the booking');
 
-  await expect(getVisibleText(page, /^Refunded$/)).toBeVisible();
-  await expect(getVisibleText(page, '$900 was refunded to your card')).toBeVisible();
-  await expect(getVisibleText(page, 'No upcoming bookings')).toBeVisible();
+  await waitForText(page, /^Refunded$/);
+  await waitForText(page, '$900 was refunded to your card');
+  await waitForText(page, 'No upcoming bookings');
   await expect(page.getByText('Slip 14')).toHaveCount(0);
   expect(world.gateway.listCharges()).toMatchObject([{ refundedCents: 90_000 }]);
 });
@@ -33,13 +33,13 @@ test('a refund that drops while the sheet is open needs a second confirmation', 
 }) => {
   const booking = await seedBooking(world.ctx, { daysAhead: 10 });
   const page = await openApp({ as: booking.family, path: `/bookings/${booking.id}` });
-  await pressButton(page, 'Cancel booking');
+  await clickButtonContaining(page, 'Cancel booking');
   setHoursFromStart(world, booking, -167);
-  await pressButton(page, 'Yes, cancel the booking');
+  await clickButtonContaining(page, 'Yes, cancel the booking');
   await expect(page.getByRole('alert')).toContainText('The refund has changed to $450');
 
-  await pressButton(page, 'Yes, cancel the booking');
-  await expect(getVisibleText(page, '$450 was refunded to your card')).toBeVisible();
+  await clickButtonContaining(page, 'Yes, cancel the booking');
+  await waitForText(page, '$450 was refunded to your card');
 });
 
 test('on the day, a small phone shows the arrival time, Call and Directions without scrolling', async ({
@@ -51,7 +51,7 @@ test('on the day, a small phone shows the arrival time, Call and Directions with
   });
   setHoursFromStart(world, booking, -2);
   const page = await openApp({ as: booking.family, path: `/bookings/${booking.id}`, size: 'smallPhone' });
-  await expect(getVisibleText(page, /^8:40 AM/)).toBeInViewport({ ratio: 1 });
+  await expect(getVisibleText(page, /^8:40 AM/).first()).toBeInViewport({ ratio: 1 });
   for (const name of ['Call', 'Directions']) {
     await expect(page.getByRole('button', { name, exact: true })).toBeInViewport({ ratio: 1 });
   }
@@ -62,13 +62,13 @@ test("the captain's record of the trip appears in the family's booking", async (
   setHoursFromStart(world, booking, 3);
   const path = `/bookings/${booking.id}`;
   const captain = await openApp({ as: booking.captain, path });
-  await pressButton(captain, 'Mark as completed');
+  await clickButtonContaining(captain, 'Mark as completed');
   await fillFields(captain, { Latitude: '32° 37.5′ N', Longitude: '117 19.8' });
-  await pressButton(captain, 'Time at that position');
-  await pressButton(captain, 'Done');
+  await clickButtonContaining(captain, 'Time at that position');
+  await clickButtonContaining(captain, 'Done');
   await captain.getByRole('radio', { name: 'The family does' }).click();
-  await pressButton(captain, 'Mark as completed');
-  await expect(getVisibleText(captain, 'The family files it.')).toBeVisible();
+  await clickButtonContaining(captain, 'Mark as completed');
+  await waitForText(captain, 'The family files it.');
 
   const family = await openApp({ as: booking.family, path });
   for (const text of [
@@ -76,7 +76,7 @@ test("the captain's record of the trip appears in the family's booking", async (
     `${formatDay(booking.date, 'long')} at 9:00 AM`,
     'You file it',
   ]) {
-    await expect(getVisibleText(family, text)).toBeVisible();
+    await waitForText(family, text);
   }
 });
 
@@ -91,21 +91,21 @@ test('9:00 AM in November, booked in October in Miami and Honolulu, is 9:00 AM o
   }
   const page = await openApp({ as: family, path: '/bookings' });
   for (const zoneLabel of ['EST', 'HST']) {
-    await pressButton(page, `9:00 AM ${zoneLabel}`);
-    await expect(getVisibleText(page, `8:40 AM ${zoneLabel}`)).toBeVisible();
-    await expect(getVisibleText(page, 'Leaves 9:00 AM')).toBeVisible();
-    await pressButton(page, 'Open the conversation');
-    await expect(getVisibleText(page, `Booked for Fri, Nov 15 at 9:00 AM ${zoneLabel}`)).toBeVisible();
-    await pressButton(page, /^Back$/);
-    await pressButton(page, /^Back$/);
+    await clickButtonContaining(page, `9:00 AM ${zoneLabel}`);
+    await waitForText(page, `8:40 AM ${zoneLabel}`);
+    await waitForText(page, 'Leaves 9:00 AM');
+    await clickButtonContaining(page, 'Open the conversation');
+    await waitForText(page, `Booked for Fri, Nov 15 at 9:00 AM ${zoneLabel}`);
+    await clickButtonContaining(page, /^Back$/);
+    await clickButtonContaining(page, /^Back$/);
   }
 });
 
 test('declining to cancel closes the sheet and refunds nothing', async ({ world, openApp }) => {
   const booking = await seedBooking(world.ctx);
   const page = await openApp({ as: booking.family, path: `/bookings/${booking.id}` });
-  await pressButton(page, 'Cancel booking');
-  await pressButton(page, 'No, keep it');
+  await clickButtonContaining(page, 'Cancel booking');
+  await clickButtonContaining(page, 'No, keep it');
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(world.gateway.listCharges()).toMatchObject([{ refundedCents: 0 }]);
 });
@@ -120,9 +120,9 @@ test('a booking listed after a retry opens offline', async ({ world, openApp, ap
   await expect(page.getByText('This did not load')).toBeVisible();
   await page.unrouteAll();
   // The sync requests the checklist after it has cached the booking.
-  await Promise.all([page.waitForRequest(/\/checklist$/), pressButton(page, 'Try again')]);
+  await Promise.all([page.waitForRequest(/\/checklist$/), clickButtonContaining(page, 'Try again')]);
 
   await goOffline(page);
   await page.getByRole('button', { name: /Evening Star/ }).click();
-  await expect(getVisibleText(page, 'Arrive by')).toBeVisible();
+  await waitForText(page, 'Arrive by');
 });

@@ -3,8 +3,8 @@ import { givenPerson } from '../dev/given/accounts';
 import { givenBoat, HARBORS } from '../dev/given/captains';
 import { seedBooking } from '../dev/given/payments';
 import { DEFAULT_OFFER, seedOffer, seedRequest } from '../dev/given/planning';
-import { getButton, getVisibleText } from './support/captainForms';
 import { expect, test } from './support/fixtures';
+import { getButton, getVisibleText } from './support/locators';
 
 const DATE = '2031-10-15';
 const DATE_LABEL = 'Wednesday, October 15, 2031';

@@ -4,15 +4,9 @@ import { verifyCaptain } from '@eight-bells/server/captains/review';
 import { givenPerson, unusedPhone } from '../dev/given/accounts';
 import { givenBoat, givenCaptain } from '../dev/given/captains';
 import { TEST_BANK } from '../dev/standIns/gateway/testNumbers';
-import {
-  continueTo,
-  fillInsuranceStep,
-  fillLicenseStep,
-  getButton,
-  getField,
-  getVisibleText,
-} from './support/captainForms';
+import { continueTo, fillInsuranceStep, fillLicenseStep } from './support/captainForms';
 import { expect, test } from './support/fixtures';
+import { getButton, getTextbox, getVisibleText } from './support/locators';
 
 test('a user becomes a captain with a payout account, and sees the verification arrive', async ({
   world,
@@ -21,7 +15,7 @@ test('a user becomes a captain with a payout account, and sees the verification 
   const person = await givenPerson(world.ctx);
   const page = await openApp({ as: person, path: '/profile' });
   await getButton(page, /Become a captain/).click();
-  await getField(page, 'Phone number').fill('(619) 555-0142');
+  await getTextbox(page, 'Phone number').fill('(619) 555-0142');
   await continueTo(page, 'Your license');
   await fillLicenseStep(page);
   await continueTo(page, 'Your insurance');
@@ -38,7 +32,7 @@ test('a user becomes a captain with a payout account, and sees the verification 
     State: 'CA',
     'ZIP code': '92106',
   };
-  for (const [label, value] of Object.entries(bankDetails)) await getField(page, label).fill(value);
+  for (const [label, value] of Object.entries(bankDetails)) await getTextbox(page, label).fill(value);
   await getButton(page, 'Save bank details').click();
   await expect(getVisibleText(page, 'We are reviewing your papers')).toBeVisible();
 
@@ -60,7 +54,7 @@ test('the onboarding draft returns after the app is killed behind the camera', a
   await continueTo(page, 'Your license');
   await fillLicenseStep(page);
   await continueTo(page, 'Your insurance');
-  await getField(page, 'Insurer').fill('Fairlead Marine');
+  await getTextbox(page, 'Insurer').fill('Fairlead Marine');
 
   await page.evaluate(() => {
     window.eightBells.photoPicker = { pick: () => new Promise(() => (window.isCameraOpen = true)) };
@@ -70,9 +64,9 @@ test('the onboarding draft returns after the app is killed behind the camera', a
   await page.waitForFunction(() => window.isCameraOpen);
   await page.goto(appUrl);
 
-  await expect(getField(page, 'Insurer')).toHaveValue('Fairlead Marine');
+  await expect(getTextbox(page, 'Insurer')).toHaveValue('Fairlead Marine');
   await getButton(page, 'Back').click();
-  await expect(getField(page, 'License number')).toHaveValue('MMC 5520384');
+  await expect(getTextbox(page, 'License number')).toHaveValue('MMC 5520384');
   const licensePhoto = page.getByRole('img', { name: 'Photo of your license' });
   await expect(licensePhoto).not.toHaveJSProperty('naturalWidth', 0);
 });
@@ -82,7 +76,7 @@ test('a rejected captain reads the reason and resubmits', async ({ world, openAp
   const page = await openApp({ as: captain, path: '/boats' });
   await expect(page.getByText('The photo of the license is too dark to read.')).toBeVisible();
   await getButton(page, 'Correct and resend').click();
-  await getField(page, 'License number').fill('MMC 7');
+  await getTextbox(page, 'License number').fill('MMC 7');
   await continueTo(page, 'Your insurance');
   await continueTo(page, 'Check and send');
   await getButton(page, 'Send for review').click();

@@ -2,7 +2,6 @@ import { DAY_MS, dayOf, shiftDay } from '@eight-bells/contract/core/time';
 import { plainJpeg } from '../dev/given/photos';
 import { TEST_BANK } from '../dev/standIns/gateway/testNumbers';
 import { runOperatorCommand } from '../dev/world/operatorCommand';
-import { getVisibleText, pressButton } from './support/bookings';
 import {
   continueTo,
   fillInsuranceStep,
@@ -13,7 +12,8 @@ import {
 import { payWithCard } from './support/checkout';
 import { clickLink, openMenuItem, signIn, submitDialog, test } from './support/console';
 import { expect } from './support/fixtures';
-import { clickButton, fillFields } from './support/forms';
+import { clickButton, clickButtonContaining, fillFields } from './support/forms';
+import { waitForText } from './support/locators';
 import { getOfferCard, pickDate } from './support/planning';
 import { getBoatCard, searchCity } from './support/search';
 
@@ -29,7 +29,7 @@ async function signUp(page, name, email) {
 }
 
 async function completeOnboarding(page) {
-  await pressButton(page, 'Become a captain');
+  await clickButtonContaining(page, 'Become a captain');
   await fillFields(page, { 'Phone number': '(305) 555-0142' });
   await continueTo(page, 'Your license');
   await fillLicenseStep(page);
@@ -47,7 +47,7 @@ async function completeOnboarding(page) {
     'ZIP code': '33133',
   });
   await clickButton(page, 'Save bank details');
-  await expect(getVisibleText(page, 'We are reviewing your papers')).toBeVisible();
+  await waitForText(page, 'We are reviewing your papers');
 }
 
 async function addBoat(page) {
@@ -99,7 +99,7 @@ test('from an empty database to a payout of the fare less a partial refund and t
   await test.step('search does not find the boat', async () => {
     await signUp(family, 'Ruth Okafor', 'ruth@example.com');
     await searchCity(family, 'Miami, FL');
-    await expect(getVisibleText(family, /^No boats/)).toBeVisible();
+    await waitForText(family, /^No boats/);
   });
 
   await test.step('the operator verifies the captain', async () => {
@@ -125,7 +125,7 @@ test('from an empty database to a payout of the fare less a partial refund and t
     await clickButton(family, 'Send request');
 
     await captain.getByRole('tab', { name: 'Inbox' }).click();
-    await pressButton(captain, 'Ruth Okafor');
+    await clickButtonContaining(captain, 'Ruth Okafor');
     await clickButton(captain, 'Send offer');
     await fillFields(captain, { 'Total price': '$900' });
     await clickButton(captain, 'Send offer');
@@ -138,7 +138,7 @@ test('from an empty database to a payout of the fare less a partial refund and t
     await clickButton(family, 'Report a problem');
     await fillFields(family, { 'What happened?': 'The trip was cut to <b>one</b> hour.' });
     await clickButton(family, 'Send report');
-    await expect(getVisibleText(family, 'Your report has been sent')).toBeVisible();
+    await waitForText(family, 'Your report has been sent');
   });
 
   await test.step('the operator refunds $300', async () => {
@@ -150,7 +150,7 @@ test('from an empty database to a payout of the fare less a partial refund and t
     await consolePage.getByRole('radio', { name: 'Refund part or all' }).check();
     await fillFields(consolePage, { 'Amount to refund': '$300', Note: 'We have refunded the lost hour.' });
     await submitDialog(consolePage, 'Settle and close');
-    await expect(getVisibleText(family, 'We have refunded the lost hour.')).toBeVisible();
+    await waitForText(family, 'We have refunded the lost hour.');
   });
 
   await test.step('the captain is paid $540', async () => {

@@ -7,6 +7,7 @@ import { seedOffer, seedRequest } from '../dev/given/planning';
 import { startFaultProxy } from '../dev/world/faultProxy';
 import { expect, test as base } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
+import { getComposer } from './support/planning';
 
 const test = base.extend({
   tripRequest: async ({ world }, use) => use(await seedRequest(world.ctx)),
@@ -28,7 +29,6 @@ const test = base.extend({
     }),
 });
 
-const getComposer = (page) => page.getByRole('textbox', { name: 'Message' });
 const getText = (page, text) => page.getByText(text, { exact: true });
 
 const listSentTexts = async ({ ctx }) =>

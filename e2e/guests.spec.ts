@@ -1,17 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import { bookingRoutes } from '@eight-bells/contract/bookings/routes';
-import ICAL from 'ical.js';
 import { seedSharedBooking } from '../dev/given/guests';
 import { seedBooking } from '../dev/given/payments';
 import { givenPhoto } from '../dev/given/photos';
+import { parseCalendarEvent } from '../dev/world/parseCalendarEvent';
 import { axeFindings } from './support/audit';
 import { expect, test } from './support/fixtures';
+import { clickButtonContaining } from './support/forms';
 
 async function waitForShare(page) {
   return (await page.waitForFunction(() => window.eightBells.shared?.pop())).jsonValue();
 }
-
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 test('a relative without the app or scripts reads the shared page until the link is revoked', async ({
   world,
@@ -20,8 +19,8 @@ test('a relative without the app or scripts reads the shared page until the link
 }) => {
   const { id, family } = await seedBooking(world.ctx);
   const app = await openApp({ as: family, path: `/bookings/${id}` });
-  await clickButton(app, 'Share with family');
-  await clickButton(app, 'Share the link');
+  await clickButtonContaining(app, 'Share with family');
+  await clickButtonContaining(app, 'Share the link');
   const [guestUrl] = (await waitForShare(app)).text.match(/http\S+$/);
 
   const guestPage = await browser.newPage({ javaScriptEnabled: false, timezoneId: 'America/New_York' });
@@ -29,8 +28,8 @@ test('a relative without the app or scripts reads the shared page until the link
   await expect(guestPage.getByText('Dock B, Slip 14')).toBeVisible();
   await expect(guestPage.getByText(/^8:40 AM P[SD]T$/)).toBeVisible();
 
-  await clickButton(app, 'Turn off this link');
-  await clickButton(app, /^Turn off$/);
+  await clickButtonContaining(app, 'Turn off this link');
+  await clickButtonContaining(app, /^Turn off$/);
   await expect(app.getByText('The link is turned off.')).toBeVisible();
   await guestPage.reload();
   await expect(guestPage.getByRole('heading', { name: 'This link is not in use' })).toBeVisible();
@@ -49,8 +48,8 @@ test('each change offers a message for the guests', async ({ world, openApp }) =
 
   async function sendGuestMessage() {
     await prompt.click();
-    await clickButton(app, 'Send the message');
-    await clickButton(app, 'I have told them');
+    await clickButtonContaining(app, 'Send the message');
+    await clickButtonContaining(app, 'I have told them');
     await expect(prompt).toBeHidden();
     return (await waitForShare(app)).text;
   }
@@ -73,12 +72,9 @@ test('Add to calendar downloads a file that ical.js parses', async ({ world, ope
   const { id, family, startTime } = await seedBooking(world.ctx);
   const app = await openApp({ as: family, path: `/bookings/${id}` });
   const download = app.waitForEvent('download');
-  await clickButton(app, 'Add to calendar');
+  await clickButtonContaining(app, 'Add to calendar');
   const fileText = await readFile(await (await download).path(), 'utf8');
-  const calendar = new ICAL.Component(ICAL.parse(fileText));
-  expect(new ICAL.Event(calendar.getFirstSubcomponent('vevent')).startDate.toJSDate()).toEqual(
-    new Date(startTime),
-  );
+  expect(parseCalendarEvent(fileText).startDate.toJSDate()).toEqual(new Date(startTime));
 });
 
 test('the guest page links to its calendar file and subscription', async ({ world, page }) => {

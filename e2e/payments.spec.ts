@@ -4,6 +4,7 @@ import { seedOffer, seedRequest } from '../dev/given/planning';
 import { TEST_CARDS } from '../dev/standIns/gateway/testNumbers';
 import { fillCard, getPayButton, payWithCard } from './support/checkout';
 import { expect, test } from './support/fixtures';
+import { waitForText } from './support/locators';
 import { goOffline, goOnline } from './support/network';
 
 const openCheckout = (openApp, offer) => openApp({ as: offer.family, path: `/checkout/${offer.id}` });
@@ -24,7 +25,7 @@ test("acceptance 6: paying for an offer confirms the booking and shows the capta
     '2071 Shelter Island Drive',
     'What to bring',
   ]) {
-    await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+    await waitForText(page, text);
   }
   await page.getByRole('button', { name: 'See the whole checklist' }).click();
   await expect(page.getByRole('checkbox', { name: /A warm layer/ })).toBeVisible();

@@ -5,8 +5,8 @@ import { givenPerson } from '../dev/given/accounts';
 import { givenBoat, HARBORS } from '../dev/given/captains';
 import { seedOffer, seedRequest } from '../dev/given/planning';
 import { expect, test } from './support/fixtures';
-import { getComposer, getOfferCard, getRequestStrip, getTextbox, pickDate } from './support/planning';
-import { getButton } from './support/search';
+import { getButton, getTextbox, getVisibleText } from './support/locators';
+import { getComposer, getOfferCard, getRequestStrip, pickDate } from './support/planning';
 
 const buildConversationPath = ({ conversationId }) => `/conversations/${conversationId}`;
 
@@ -120,7 +120,7 @@ for (const { role, action, expectedEvent } of [
     await getTextbox(page, /^Note to/).waitFor();
     await getButton(page, `${action} request`).click();
 
-    await expect(page.getByText(expectedEvent).filter({ visible: true })).toBeVisible();
+    await expect(getVisibleText(page, expectedEvent)).toBeVisible();
   });
 }
 
@@ -134,7 +134,7 @@ test('changing the group size withdraws the open offer after a confirmation', as
   await getButton(page, 'Save changes').click();
   await getButton(page, 'Change the request').click();
 
-  await expect(page.getByText('You changed the request: 9 guests.').filter({ visible: true })).toBeVisible();
+  await expect(getVisibleText(page, 'You changed the request: 9 guests.')).toBeVisible();
   await expect(getOfferCard(page, 'Offer of $900')).toContainText('Withdrawn');
 });
 

@@ -3,9 +3,10 @@ import { givenPerson } from '../dev/given/accounts';
 import { givenBoat, givenCaptain } from '../dev/given/captains';
 import { payWithCard } from './support/checkout';
 import { expect, test } from './support/fixtures';
+import { getButton, getTextbox } from './support/locators';
 import { goOffline, goOnline } from './support/network';
-import { getComposer, getOfferCard, getRequestStrip, getTextbox, pickDate } from './support/planning';
-import { getBoatCard, getButton } from './support/search';
+import { getComposer, getOfferCard, getRequestStrip, pickDate } from './support/planning';
+import { getBoatCard } from './support/search';
 
 const WISHES = 'A quiet morning off Point Loma.';
 const QUESTION = 'What happens if the weather is bad on the day?';

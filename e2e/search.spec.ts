@@ -5,9 +5,9 @@ import { givenPerson } from '../dev/given/accounts';
 import { givenBoat, givenCaptain, HARBORS } from '../dev/given/captains';
 import { givenPhoto } from '../dev/given/photos';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import {
   getBoatCard,
-  getButton,
   getMapPins,
   getPlaceInput,
   searchCity,

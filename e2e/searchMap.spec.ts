@@ -1,9 +1,9 @@
 import { givenBoat } from '../dev/given/captains';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import {
   dragMap,
   getBoatCard,
-  getButton,
   getMap,
   getMapPins,
   getPlaceInput,

@@ -1,6 +1,7 @@
 import { givenBoat, HARBORS } from '../dev/given/captains';
 import { expect, test } from './support/fixtures';
-import { getBoatCard, getButton, getPlaceInput, searchCity } from './support/search';
+import { getButton } from './support/locators';
+import { getBoatCard, getPlaceInput, searchCity } from './support/search';
 
 /** Runs in the page. A test changes `window.locatorState` to choose each answer. */
 function createControls() {

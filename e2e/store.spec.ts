@@ -5,6 +5,7 @@ import { TEST_CARDS } from '../dev/standIns/gateway/testNumbers';
 import { getPayButton, payWithCard } from './support/checkout';
 import { expect, test as base } from './support/fixtures';
 import { clickButton, fillFields } from './support/forms';
+import { getVisibleText } from './support/locators';
 import { goOffline } from './support/network';
 import { fillStoreCheckout } from './support/store';
 
@@ -18,8 +19,6 @@ const test = base.extend({
   page: async ({ openApp, buyer, urn }, use) =>
     use(await openApp({ as: buyer, path: `/products/${urn.id}` })),
 });
-
-const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
 async function signIn(page, { email }) {
   await fillFields(page, { Email: email, Password: PASSWORD });

@@ -1,13 +1,12 @@
 import { bookingRoutes } from '@eight-bells/contract/bookings/routes';
 import { DAY_MS } from '@eight-bells/contract/core/time';
 import { guideRoutes } from '@eight-bells/contract/guides/routes';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { NO_ANSWER, page, refusal } from '../support/fakeServer';
 import { CAPTAIN, FAMILY } from '../support/people';
-import { renderApp, settle } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 import { BOOKING_PATH, buildBooking, buildBookingReplies } from './fixtures';
-
-const pressButton = (name) => settle(() => fireEvent.press(screen.getByRole('button', { name })));
 
 /** Starts on Profile, so that only the background sync loads the booking. */
 async function renderSyncedApp(signedInAs = FAMILY) {
@@ -30,7 +29,7 @@ describe('offline bookings', () => {
       link: BOOKING_PATH,
       replies: buildBookingReplies([buildBooking()]),
     });
-    await pressButton(/Guide for California/);
+    await pressControl(/Guide for California/);
     for (const route of [bookingRoutes.listBookings, bookingRoutes.readBooking, guideRoutes.listGuides]) {
       app.server.reply(route, refusal('server_fault'));
     }
@@ -42,7 +41,7 @@ describe('offline bookings', () => {
 
     expect(screen.getByText('Dock B, Slip 14')).toBeOnTheScreen();
     expect(screen.getByText('Saved about 1 month ago')).toBeOnTheScreen();
-    await pressButton(/Guide for California/);
+    await pressControl(/Guide for California/);
     expect(screen.getByText('Ask for form VS 9.')).toBeOnTheScreen();
   });
 
@@ -53,7 +52,7 @@ describe('offline bookings', () => {
     const app = await renderSyncedApp(user);
     for (const [route] of buildBookingReplies([])) app.server.reply(route, NO_ANSWER);
     await app.restart({ link });
-    await pressButton(/Evening Star/);
+    await pressControl(/Evening Star/);
     expect(screen.getByText('Take the blue gate.')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Loading')).toBeNull();
   });

@@ -13,7 +13,7 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 beforeEach(() => jest.mocked(setStringAsync).mockClear());
 
-const pressButton = (label) => settle(() => fireEvent.press(screen.getByLabelText(label)));
+const pressByLabel = (label) => settle(() => fireEvent.press(screen.getByLabelText(label)));
 
 const renderTripDay = (signedInAs = FAMILY, link = BOOKING_PATH) =>
   renderApp({ signedInAs, link, replies: buildBookingReplies([buildBooking({ daysAhead: 0 })]) });
@@ -34,7 +34,7 @@ describe('links to other apps', () => {
     { button: 'Text Tomas Reyes', ios: 'sms:+16195550123', android: 'sms:+16195550123' },
   ])("$button opens the platform's URL", async ({ button, ...expectedUrls }) => {
     await renderTripDay();
-    await pressButton(button);
+    await pressByLabel(button);
     expect(openURL).toHaveBeenLastCalledWith(expectedUrls[Platform.OS]);
   });
 
@@ -42,7 +42,7 @@ describe('links to other apps', () => {
     jest.mocked(openURL).mockRejectedValueOnce(new Error('Unable to open URL'));
     jest.mocked(canOpenURL).mockResolvedValueOnce(false);
     await renderTripDay();
-    await pressButton('Call');
+    await pressByLabel('Call');
     expect(setStringAsync).toHaveBeenCalledWith('(619) 555-0123');
     expect(screen.getByText(/cannot make calls/)).toBeOnTheScreen();
   });
@@ -51,7 +51,7 @@ describe('links to other apps', () => {
     jest.mocked(openURL).mockRejectedValueOnce(new Error('Unable to open URL'));
     jest.mocked(canOpenURL).mockResolvedValueOnce(true);
     await renderTripDay();
-    await pressButton('Call');
+    await pressByLabel('Call');
     expect(setStringAsync).not.toHaveBeenCalled();
   });
 });

@@ -8,7 +8,8 @@ import { describeCaptainStatus } from '../../src/features/captains/captainStatus
 import { NO_ANSWER, page, refusal } from '../support/fakeServer';
 import { CAPTAIN, FAMILY } from '../support/people';
 import { renderApp, settle } from '../support/renderApp';
-import { BOAT, MONTH, pressButton, PROFILE, typeText } from './fixtures';
+import { fillFields, pressControl } from '../support/userActions';
+import { BOAT, MONTH, PROFILE } from './fixtures';
 
 const SHEET_DISMISSAL_MS = 1000;
 
@@ -66,10 +67,10 @@ test.each([
 describe('onboarding', () => {
   async function openCameraOnLicenseStep(photoPicker) {
     const app = await renderApp({ signedInAs: FAMILY, link: '/captain/onboarding', device: { photoPicker } });
-    await typeText('Phone number', '619 555 0142');
-    await pressButton('Continue');
-    await pressButton(/Add a photo/);
-    await pressButton('Take a photo');
+    await fillFields({ 'Phone number': '619 555 0142' });
+    await pressControl('Continue');
+    await pressControl(/Add a photo/);
+    await pressControl('Take a photo');
     await app.wait(SHEET_DISMISSAL_MS);
     return app;
   }
@@ -78,8 +79,8 @@ describe('onboarding', () => {
     test('the Back button returns to the previous step', async () => {
       const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
       await renderApp({ signedInAs: FAMILY, link: '/captain/onboarding' });
-      await typeText('Phone number', '619 555 0142');
-      await pressButton('Continue');
+      await fillFields({ 'Phone number': '619 555 0142' });
+      await pressControl('Continue');
       const [, handleBackPress] = addEventListener.mock.lastCall;
       await settle(handleBackPress);
       expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('619 555 0142');
@@ -88,7 +89,7 @@ describe('onboarding', () => {
 
   test('a denied camera permission offers Settings', async () => {
     const { device } = await openCameraOnLicenseStep({ pick: async () => ({ outcome: 'denied' }) });
-    await pressButton('Open Settings');
+    await pressControl('Open Settings');
     expect(device.openSettings).toHaveBeenCalled();
   });
 
@@ -107,14 +108,14 @@ describe('editing a boat', () => {
 
   test('saving a section does not reactivate the boat', async () => {
     const { server } = await renderAsCaptain(BASICS_LINK);
-    await typeText('Boat name', 'Kestrel');
-    await pressButton('Save changes');
+    await fillFields({ 'Boat name': 'Kestrel' });
+    await pressControl('Save changes');
     expect(server.callsTo(boatRoutes.update)[0].body).toMatchObject({ name: 'Kestrel', active: false });
   });
 
   test('an unsaved edit survives a restart', async () => {
     const app = await renderAsCaptain(BASICS_LINK);
-    await typeText('Boat name', 'Kestrel');
+    await fillFields({ 'Boat name': 'Kestrel' });
     await app.restart({ link: BASICS_LINK });
     expect(await screen.findByDisplayValue('Kestrel')).toBeOnTheScreen();
   });
@@ -122,19 +123,19 @@ describe('editing a boat', () => {
   test('a half-typed price survives a restart', async () => {
     const link = `/captain/boats/${BOAT.id}/pricing`;
     const app = await renderAsCaptain(link);
-    await pressButton('Add a price');
-    await typeText('What it is for', 'Sunset trip');
+    await pressControl('Add a price');
+    await fillFields({ 'What it is for': 'Sunset trip' });
     await app.restart({ link });
     await app.wait(SHEET_DISMISSAL_MS);
-    await pressButton('Add a price');
+    await pressControl('Add a price');
     expect(screen.getByDisplayValue('Sunset trip')).toBeOnTheScreen();
   });
 
   test('a discarded edit does not return', async () => {
     const app = await renderAsCaptain(BASICS_LINK);
-    await typeText('Boat name', 'Kestrel');
-    await pressButton('Back');
-    await pressButton('Discard');
+    await fillFields({ 'Boat name': 'Kestrel' });
+    await pressControl('Back');
+    await pressControl('Discard');
     await app.wait(SHEET_DISMISSAL_MS);
     await app.openLink(BASICS_LINK);
     expect(screen.getByDisplayValue('Evening Star')).toBeOnTheScreen();
@@ -143,11 +144,11 @@ describe('editing a boat', () => {
   test('a failed photo upload can be retried', async () => {
     const app = await renderAsCaptain(`/captain/boats/${BOAT.id}/photos`);
     app.server.reply(photoRoutes.upload, refusal('server_fault'));
-    await pressButton('Add photos');
-    await pressButton('Choose from your photos');
+    await pressControl('Add photos');
+    await pressControl('Choose from your photos');
     await app.wait(SHEET_DISMISSAL_MS);
     app.server.reply(photoRoutes.upload, { url: '/photos/00000000-0000-4000-8000-0000000000a2' });
-    await pressButton('Try again');
+    await pressControl('Try again');
     expect(screen.getByText('2 of 12 added')).toBeOnTheScreen();
   });
 });
@@ -155,7 +156,7 @@ describe('editing a boat', () => {
 test('a refused block shows the reason and leaves the day open', async () => {
   const { server } = await renderAsCaptain('/calendar');
   server.reply(calendarRoutes.block, refusal('calendar_day_held'));
-  await pressButton('Wednesday, October 15, 2031');
+  await pressControl('Wednesday, October 15, 2031');
   expect(screen.getByText(/A family is paying for this day now/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Wednesday, October 15, 2031' })).toBeOnTheScreen();
 });

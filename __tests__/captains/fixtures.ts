@@ -1,7 +1,5 @@
 import { daysOfMonth } from '@eight-bells/contract/calendar/month';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { CAPTAIN } from '../support/people';
-import { settle } from '../support/renderApp';
 
 export const PHOTO_URL = '/photos/00000000-0000-4000-8000-0000000000a1';
 
@@ -65,7 +63,3 @@ export const MONTH = {
   today: PROFILE.today,
   days: daysOfMonth('2031-10').map((date) => ({ date, status: 'open', booking: null, openOffers: 0 })),
 };
-
-export const pressButton = (name) => settle(() => fireEvent.press(screen.getByRole('button', { name })));
-export const typeText = (label, text) =>
-  settle(() => fireEvent.changeText(screen.getByLabelText(label), text));

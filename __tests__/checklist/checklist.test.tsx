@@ -9,6 +9,7 @@ import { signOutWarnings } from '../../src/store/signOutWarnings';
 import { refusal } from '../support/fakeServer';
 import { FAMILY } from '../support/people';
 import { renderApp, settle } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 
 const LINK = '/bookings/00000000-0000-4000-8000-0000000000b1/checklist';
 const SHOES = createItem({ part: 'day', source: 'standard', text: 'Flat shoes' });
@@ -26,18 +27,16 @@ async function renderChecklist({ item = SHOES, updateReply = () => ({ items: [it
   return { ...app, getSentBodies };
 }
 
-const pressControl = (role, name) => settle(() => fireEvent.press(screen.getByRole(role, { name })));
-
 async function addItem(text) {
-  await pressControl('button', 'Add your own item: Before you travel');
+  await pressControl('Add your own item: Before you travel');
   await settle(() => fireEvent.changeText(screen.getByLabelText('What to bring or do'), text));
-  await pressControl('button', 'Add to the checklist');
+  await pressControl('Add to the checklist');
 }
 
 test('an offline tick is shown at once and sent on reconnection', async () => {
   const app = await renderChecklist();
   await app.setConnection('offline');
-  await pressControl('checkbox', 'Flat shoes');
+  await pressControl('Flat shoes', 'checkbox');
   expect(screen.getByRole('checkbox', { name: 'Flat shoes' })).toBeChecked();
   expect(app.getSentBodies()).toEqual([]);
 
@@ -51,7 +50,7 @@ test('a tick is retried after a server fault', async () => {
     .mockReturnValueOnce(refusal('server_fault'))
     .mockReturnValue({ items: [SHOES] });
   const app = await renderChecklist({ updateReply });
-  await pressControl('checkbox', 'Flat shoes');
+  await pressControl('Flat shoes', 'checkbox');
   await app.wait(6000);
   const [firstBody, ...retries] = app.getSentBodies();
   expect(retries).toEqual([firstBody]);
@@ -60,7 +59,7 @@ test('a tick is retried after a server fault', async () => {
 test('a tick on a slow clock is stamped later than the tick it replaces', async () => {
   const changedAt = new Date(Date.now() + HOUR_MS).toISOString();
   const app = await renderChecklist({ item: { ...SHOES, checked: true, changedAt } });
-  await pressControl('checkbox', 'Flat shoes');
+  await pressControl('Flat shoes', 'checkbox');
   expect(Date.parse(app.getSentBodies()[0].ticks[0].changedAt)).toBeGreaterThan(Date.parse(changedAt));
 });
 
@@ -70,7 +69,7 @@ test('a refused addition is reported and the ticks of its batch are resent', asy
   const app = await renderChecklist({ updateReply });
   await app.setConnection('offline');
   await addItem('A poem');
-  await pressControl('checkbox', 'Flat shoes');
+  await pressControl('Flat shoes', 'checkbox');
   await app.setConnection('online');
   await settle();
   expect(screen.getByText(/We could not add: A poem/)).toBeTruthy();
@@ -88,7 +87,7 @@ test('a duplicate item is not added', async () => {
 test('signing out warns of unsent changes', async () => {
   const app = await renderChecklist();
   await app.setConnection('offline');
-  await pressControl('checkbox', 'Flat shoes');
+  await pressControl('Flat shoes', 'checkbox');
   expect(signOutWarnings()).toEqual([expect.stringContaining('checklist')]);
 });
 
@@ -97,7 +96,7 @@ test('a response that arrives after sign-out is not saved', async () => {
   const app = await renderChecklist({
     updateReply: () => new Promise((resolve) => (resolveReply = resolve)),
   });
-  await pressControl('checkbox', 'Flat shoes');
+  await pressControl('Flat shoes', 'checkbox');
   await settle(endSession);
   await settle(() => resolveReply({ items: [SHOES] }));
   expect(runtime().queryClient.getQueryData(pathKey(LINK))).toBeUndefined();

@@ -10,15 +10,15 @@ import { TAB_ROLE } from '../../src/ui/tabRoles';
 import { NO_ANSWER, page, refusal } from '../support/fakeServer';
 import { CAPTAIN, FAMILY, sessionOf } from '../support/people';
 import { renderApp, settle } from '../support/renderApp';
+import { fillFields, pressControl } from '../support/userActions';
 import { buildMessage, buildReplies, buildThread, CONVERSATION_LINK as link } from './fixtures';
 
-async function pressButton(name) {
-  await settle(() => void fireEvent.press(screen.getByRole('button', { name })));
+async function pressAndAdvanceTimers(name) {
+  await pressControl(name);
   // On iOS, a sheet's action runs after its dismissal delay.
   await settle(() => jest.advanceTimersByTimeAsync(100));
 }
 
-const typeText = (text) => settle(() => fireEvent.changeText(screen.getByLabelText('Message'), text));
 const buildError = (code) => ({ error: { code, message: code } });
 const acknowledgeSend = ({ clientId, text }) => buildMessage(3, { clientId, text, senderId: FAMILY.id });
 
@@ -32,8 +32,8 @@ const renderConversation = (options = {}) =>
   });
 
 async function sendText(text) {
-  await typeText(text);
-  await pressButton('Send');
+  await fillFields({ Message: text });
+  await pressAndAdvanceTimers('Send');
 }
 
 describe('a refused message', () => {
@@ -58,14 +58,14 @@ describe('a refused message', () => {
 
   test('can be retried', async () => {
     await renderRefusedMessage();
-    await pressButton('Try again');
+    await pressAndAdvanceTimers('Try again');
     expect(screen.getByText('Sent')).toBeOnTheScreen();
   });
 
   test('can be deleted', async () => {
     await renderRefusedMessage();
-    await pressButton('Delete');
-    await pressButton('Delete message');
+    await pressAndAdvanceTimers('Delete');
+    await pressAndAdvanceTimers('Delete message');
     expect(screen.queryByText('Refused')).toBeNull();
   });
 });
@@ -82,14 +82,14 @@ test('a server fault leaves a message queued until a retry succeeds', async () =
 
 test('a draft survives a restart', async () => {
   const app = await renderConversation();
-  await typeText('Half a thought');
+  await fillFields({ Message: 'Half a thought' });
   await app.restart({ link });
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
 });
 
 test('an overlong draft names the limit and cannot be sent', async () => {
   await renderConversation();
-  await typeText('a'.repeat(4001));
+  await fillFields({ Message: 'a'.repeat(4001) });
   expect(screen.getByText(/4,?000 characters or fewer/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
@@ -97,11 +97,11 @@ test('an overlong draft names the limit and cannot be sent', async () => {
 test('canceling a photo upload returns its caption to the draft', async () => {
   const app = await renderConversation();
   app.server.reply(photoRoutes.upload, NO_ANSWER);
-  await pressButton('Add a photo');
-  await pressButton('Take a photo');
+  await pressAndAdvanceTimers('Add a photo');
+  await pressAndAdvanceTimers('Take a photo');
   await sendText('The urn');
   expect(screen.getByRole('progressbar', { name: 'Sending the photo' })).toBeOnTheScreen();
-  await pressButton('Cancel sending');
+  await pressAndAdvanceTimers('Cancel sending');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('The urn');
 });
 
@@ -109,9 +109,9 @@ test('a denied camera permission shows the Settings hint', async () => {
   const app = await renderConversation({
     device: { photoPicker: { pick: async () => ({ outcome: 'denied' }) } },
   });
-  await pressButton('Add a photo');
-  await pressButton('Take a photo');
-  await pressButton('Open Settings');
+  await pressAndAdvanceTimers('Add a photo');
+  await pressAndAdvanceTimers('Take a photo');
+  await pressAndAdvanceTimers('Open Settings');
   expect(app.device.openSettings).toHaveBeenCalled();
 });
 
@@ -133,7 +133,7 @@ test('no read receipt is sent while another screen covers the conversation', asy
   await app.socket.receive('message:new', buildMessage(3));
   await app.wait(1000);
   expect(app.socket.sent('message:read')).toEqual([]);
-  await pressButton('Back');
+  await pressAndAdvanceTimers('Back');
   await app.wait(1000);
   expect(app.socket.sent('message:read')).toMatchObject([{ seq: 3 }]);
 });
@@ -156,7 +156,7 @@ describe('with a message queued offline', () => {
   test('signing out warns of it', async () => {
     const app = await renderQueuedMessage();
     await app.openLink('/profile');
-    await pressButton('Sign out');
+    await pressAndAdvanceTimers('Sign out');
     expect(screen.getByText(/One of your messages has not been sent/)).toBeOnTheScreen();
   });
 
@@ -206,7 +206,7 @@ test('with 10,000 messages cached under a 2 MB value limit, a booking and the ou
 
 test('the Messages tab opens a conversation beside the list on a tablet', async () => {
   await renderConversation({ link: '/messages', window: 'tablet' });
-  await pressButton(/Tomas Reyes, Your turn/);
+  await pressAndAdvanceTimers(/Tomas Reyes, Your turn/);
   expect(screen.getByText('Message 1')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Tomas Reyes, Your turn/, selected: true })).toBeOnTheScreen();
 });
@@ -218,6 +218,6 @@ test('the Inbox tab and the mode switch show their unread counts', async () => {
     replies: buildReplies(undefined, { role: 'captain' }),
   });
   expect(screen.getByRole(TAB_ROLE, { name: 'Inbox, 3' })).toBeOnTheScreen();
-  await pressButton('Profile, 1');
+  await pressAndAdvanceTimers('Profile, 1');
   expect(screen.getByRole(TAB_ROLE, { name: /Family.*, 1/ })).toBeOnTheScreen();
 });

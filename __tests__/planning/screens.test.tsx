@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { page, refusal } from '../support/fakeServer';
 import { CAPTAIN, FAMILY } from '../support/people';
 import { renderApp, settle } from '../support/renderApp';
-import { fillFields } from '../support/userActions';
+import { fillFields, pressControl } from '../support/userActions';
 import { BOAT, BOAT_DAYS, OFFER, REQUEST } from './fixtures';
 
 const LISTED_BOAT = {
@@ -32,8 +32,6 @@ function renderScreen(link, { user = FAMILY, replies = [] } = {}) {
   });
 }
 
-const pressButton = (name) => settle(() => fireEvent.press(screen.getByRole('button', { name })));
-
 test('the request form copies the latest open request', async () => {
   await renderScreen(`/boats/${OTHER_BOAT.id}/request`);
   expect(screen.getByLabelText('Name of the person who died')).toHaveDisplayValue('Robert Alder');
@@ -43,7 +41,7 @@ test('the request form keeps its input when the server rejects the date', async 
   const replies = [[planningRoutes.createRequest, refusal('day_taken', { fields: { date: 'day_taken' } })]];
   await renderScreen(`/boats/${OTHER_BOAT.id}/request`, { replies });
   await settle(() => fireEvent.changeText(screen.getByLabelText('Wishes'), 'Two hymns'));
-  await pressButton('Send request');
+  await pressControl('Send request');
 
   expect(screen.getByText(/^That day is not available on this boat/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Wishes')).toHaveDisplayValue('Two hymns');
@@ -63,8 +61,8 @@ test('the offer form shows the amount after the fee', async () => {
 test('an extra is added to the price and the inclusions', async () => {
   const replies = [[planningRoutes.sendOffer, OFFER]];
   const { server } = await renderScreen(`/requests/${REQUEST.id}/offer`, { user: CAPTAIN, replies });
-  await pressButton('Lunch, $120');
-  await pressButton('Send offer');
+  await pressControl('Lunch, $120');
+  await pressControl('Send offer');
 
   expect(server.callsTo(planningRoutes.sendOffer)).toMatchObject([
     { body: { amountCents: 103_000, inclusions: 'Morning trip\nPort fee\nLunch' } },
@@ -102,7 +100,7 @@ describe('a draft of the request form', () => {
 
   test('is cleared by sending', async () => {
     const app = await renderDraft();
-    await pressButton('Send request');
+    await pressControl('Send request');
     await app.restart({ link });
     expect(screen.getByLabelText('Wishes')).toHaveDisplayValue(REQUEST.wishes);
   });
@@ -110,8 +108,8 @@ describe('a draft of the request form', () => {
   test('can be discarded after a restart', async () => {
     const app = await renderDraft();
     await app.restart({ link });
-    await pressButton('Back');
-    await pressButton('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
     await app.restart({ link });
     expect(screen.getByLabelText('Wishes')).toHaveDisplayValue(REQUEST.wishes);
   });
@@ -120,7 +118,7 @@ describe('a draft of the request form', () => {
 test('a draft of the offer form survives a restart', async () => {
   const link = `/requests/${REQUEST.id}/offer`;
   const app = await renderScreen(link, { user: CAPTAIN });
-  await pressButton('Lunch, $120');
+  await pressControl('Lunch, $120');
   await app.restart({ link });
   expect(screen.getByDisplayValue('1030')).toBeOnTheScreen();
 });

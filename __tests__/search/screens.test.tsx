@@ -1,8 +1,9 @@
 import { searchRoutes } from '@eight-bells/contract/search/routes';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { page, refusal } from '../support/fakeServer';
 import { renderApp, settle } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 
 const CITY = { id: '8', name: 'San Diego', state: 'CA', lat: 32.7157, lng: -117.1647, boatCount: 1 };
 const BOAT = {
@@ -35,12 +36,11 @@ const replies = [
   [searchRoutes.boat, BOAT],
 ];
 
-const pressButton = (name) => settle(() => fireEvent.press(screen.getByRole('button', { name })));
 const getBoatCard = () => screen.getByRole('button', { name: /^Evening Star\. / });
 
 async function renderResults(options = {}) {
   const app = await renderApp({ replies, ...options });
-  await pressButton('San Diego, CA, 1 boat');
+  await pressControl('San Diego, CA, 1 boat');
   return app;
 }
 
@@ -78,16 +78,16 @@ test('Boat Detail offers no request on the viewer’s own boat', async () => {
 
 test('the Shortlist screen renders a saved boat', async () => {
   await renderResults();
-  await pressButton('Save Evening Star to your shortlist');
-  await pressButton('Your shortlist');
+  await pressControl('Save Evening Star to your shortlist');
+  await pressControl('Your shortlist');
   expect(screen.getByRole('heading', { name: 'Your shortlist' })).toBeOnTheScreen();
   expect(getBoatCard()).toBeOnTheScreen();
 });
 
 test('a blocked location permission offers Settings without prompting', async () => {
   const { device } = await renderApp({ replies, device: { locator: { permission: async () => 'blocked' } } });
-  await pressButton('Near me');
-  await pressButton('Open Settings');
+  await pressControl('Near me');
+  await pressControl('Open Settings');
   expect(device.openSettings).toHaveBeenCalledTimes(1);
   expect(device.locator.ask).not.toHaveBeenCalled();
 });

@@ -4,9 +4,9 @@ import { storeRoutes } from '@eight-bells/contract/store/routes';
 import { screen } from '@testing-library/react-native';
 import { TEST_CARDS } from '../../dev/standIns/gateway/testNumbers';
 import { NO_ANSWER, page, refusal } from '../support/fakeServer';
-import { fillFields, pressControl } from '../support/userActions';
 import { FAMILY } from '../support/people';
 import { renderApp } from '../support/renderApp';
+import { fillFields, pressControl } from '../support/userActions';
 
 const URN = {
   id: '00000000-0000-4000-8000-0000000000a1',

@@ -1,8 +1,9 @@
 import { givenCaptain } from '../../dev/given/captains';
 import { BOAT_VIEWS, drawBoat } from '../../dev/pictures/pictures';
 import { verifyCaptain } from '@eight-bells/server/captains/review';
-import { continueTo, getButton, getField, pickPhotos, selectHomeCity } from '../support/captainForms';
+import { continueTo, pickPhotos, selectHomeCity } from '../support/captainForms';
 import { expect, test } from '../support/fixtures';
+import { getButton, getTextbox } from '../support/locators';
 import { capture } from './capture';
 
 const BOAT_NAME = 'Spirit of the Western Approaches';
@@ -17,8 +18,8 @@ test('the Boats tab and each section of the boat form', async ({ world, openApp 
   await capture(page, 'boats-empty');
 
   await getButton(page, 'Add a boat').click();
-  await getField(page, 'Boat name').fill(BOAT_NAME);
-  await getField(page, 'Guest capacity').fill('12');
+  await getTextbox(page, 'Boat name').fill(BOAT_NAME);
+  await getTextbox(page, 'Guest capacity').fill('12');
   await capture(page, 'boats-form-basics');
 
   await continueTo(page, 'Photos');
@@ -35,19 +36,19 @@ test('the Boats tab and each section of the boat form', async ({ world, openApp 
 
   await continueTo(page, 'Services and prices');
   await getButton(page, 'Add a price').click();
-  await getField(page, 'What it is for').fill('Sunset ash scattering, 3 hours');
-  await getField(page, 'Amount').fill('1,150');
+  await getTextbox(page, 'What it is for').fill('Sunset ash scattering, 3 hours');
+  await getTextbox(page, 'Amount').fill('1,150');
   await capture(page, 'boats-form-price-sheet');
   await getButton(page, 'Save price').click();
   await capture(page, 'boats-form-pricing');
 
   await continueTo(page, 'Departure point');
   await selectHomeCity(page, 'San Diego, CA');
-  await getField(page, 'Harbor or marina').fill('Shelter Island');
+  await getTextbox(page, 'Harbor or marina').fill('Shelter Island');
   await capture(page, 'boats-form-departure');
 
   await continueTo(page, 'Meeting point');
-  await getField(page, 'Street address').fill('2071 Shelter Island Drive');
+  await getTextbox(page, 'Street address').fill('2071 Shelter Island Drive');
   await capture(page, 'boats-form-meeting');
   await getButton(page, 'Place the pin at the center').click();
 

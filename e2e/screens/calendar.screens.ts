@@ -2,8 +2,8 @@ import { blockDay } from '@eight-bells/server/calendar/blockDay';
 import { givenPerson } from '../../dev/given/accounts';
 import { seedBooking } from '../../dev/given/payments';
 import { seedOffer } from '../../dev/given/planning';
-import { getButton } from '../support/captainForms';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { goOffline } from '../support/network';
 import { capture } from './capture';
 

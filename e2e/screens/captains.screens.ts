@@ -5,15 +5,9 @@ import { submitCredentials } from '@eight-bells/server/captains/submitCredential
 import { suspendCaptain } from '@eight-bells/server/captains/suspension';
 import { papers } from '@eight-bells/contract/captains/profile';
 import { givenPerson } from '../../dev/given/accounts';
-import {
-  continueTo,
-  fillInsuranceStep,
-  fillLicenseStep,
-  getButton,
-  getField,
-  getVisibleText,
-} from '../support/captainForms';
+import { continueTo, fillInsuranceStep, fillLicenseStep } from '../support/captainForms';
 import { expect, test } from '../support/fixtures';
+import { getButton, getTextbox, getVisibleText } from '../support/locators';
 import { capture } from './capture';
 
 test.use({ sample: false });
@@ -28,7 +22,7 @@ test('each onboarding step and each verification status', async ({ world, openAp
     await capture(page, `captain-status-${name}`);
   }
 
-  await getField(page, 'Phone number').fill('(619) 555-0142');
+  await getTextbox(page, 'Phone number').fill('(619) 555-0142');
   await capture(page, 'captain-onboarding-contact');
   await continueTo(page, 'Your license');
   await fillLicenseStep(page);
@@ -40,7 +34,7 @@ test('each onboarding step and each verification status', async ({ world, openAp
   await continueTo(page, 'Check and send');
   await capture(page, 'captain-onboarding-review');
   await getButton(page, 'Send for review').click();
-  await expect(getField(page, 'Routing number')).toBeVisible();
+  await expect(getTextbox(page, 'Routing number')).toBeVisible();
   await capture(page, 'captain-onboarding-payout');
   await getButton(page, 'Do this later').click();
   await captureStatus('pending', 'We are reviewing your papers');

@@ -5,6 +5,7 @@ import { SCREEN_SIZES } from '../../dev/world/webApp';
 import { axeFindings, layoutFindings } from '../support/audit';
 import { expect } from '../support/fixtures';
 import { emulateFontScale } from '../support/fontScale';
+import { waitForText } from '../support/locators';
 
 const FOLDER = join(PROJECT_ROOT, 'screenshots');
 const SHEET = { height: 760, gap: 16 };
@@ -76,4 +77,9 @@ export async function capture(page, name, { targets = true, fullPage = false } =
   await writeSheet(name, sheetPictures);
   await waitUntilIdle(page);
   expect.soft([...findings], `findings on ${name}`).toEqual([]);
+}
+
+export async function captureWithText(page, name, expectedText) {
+  await waitForText(page, expectedText);
+  await capture(page, name);
 }

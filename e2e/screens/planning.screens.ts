@@ -2,8 +2,8 @@ import { DAY_MS, shiftDay } from '@eight-bells/contract/core/time';
 import { seedBooking } from '../../dev/given/payments';
 import { seedOffer, seedRequest } from '../../dev/given/planning';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { sampleLogin } from '../support/sampleLogin';
-import { getButton } from '../support/search';
 import { capture } from './capture';
 
 test.use({ sample: true });

@@ -7,8 +7,9 @@ import { PROJECT_ROOT } from '../../dev/run/programs';
 import { sampleFamily } from '../../dev/sample/accounts';
 import { loadSample } from '../../dev/sample/loadSample';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { sampleLogin } from '../support/sampleLogin';
-import { getBoatCard, getButton, getMapPins } from '../support/search';
+import { getBoatCard, getMapPins } from '../support/search';
 import { waitUntilIdle } from './capture';
 
 const OUTPUT_DIRECTORY = join(PROJECT_ROOT, 'screenshots', 'readme');

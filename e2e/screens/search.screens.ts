@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { givenBoat, givenCaptain } from '../../dev/given/captains';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { goOffline } from '../support/network';
 import {
   dragMap,
   getBoatCard,
-  getButton,
   getMapPins,
   getPlaceInput,
   getSelectedBoats,

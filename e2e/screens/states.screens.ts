@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
+import { getButton, waitForText } from '../support/locators';
 import { goOffline } from '../support/network';
 import { sampleLogin } from '../support/sampleLogin';
-import { getBoatCard, getButton, searchCity } from '../support/search';
+import { getBoatCard, searchCity } from '../support/search';
 import { capture } from './capture';
 
 const SERVER_ERROR = {
@@ -21,9 +22,6 @@ const TABS = [
   { name: 'boats', login: 'captain', apiPath: '/boats' },
   { name: 'payouts', login: 'captain', apiPath: '/payouts' },
 ];
-
-const waitForText = (page, text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 for (const { name, login, apiPath } of TABS) {
   test(`the ${name} tab after a server error, and offline`, async ({ world, openApp, appUrl }) => {

@@ -5,12 +5,12 @@ import { loadFamilies } from '../../dev/sample/accounts';
 import { loadStore } from '../../dev/sample/store';
 import { TEST_CARDS } from '../../dev/standIns/gateway/testNumbers';
 import { getPayButton, payWithCard } from '../support/checkout';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { clickButton, fillFields } from '../support/forms';
 import { goOffline } from '../support/network';
 import { sampleLogin } from '../support/sampleLogin';
 import { fillStoreCheckout } from '../support/store';
-import { capture } from './capture';
+import { capture, captureWithText } from './capture';
 
 // These screens need only the store's part of the sample data.
 test.use({ sample: false });
@@ -21,16 +21,11 @@ async function seedSampleStore(world) {
   return sampleLogin(world, 'family');
 }
 
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await capture(page, name);
-}
-
 test('from the catalog to the confirmation', async ({ world, openApp }) => {
   const page = await openApp({ as: await seedSampleStore(world), path: '/store' });
-  await captureWithText(page, 'Rock salt urn', 'store-catalog');
+  await captureWithText(page, 'store-catalog', 'Rock salt urn');
   await page.getByRole('tab', { name: 'Flowers' }).click();
-  await captureWithText(page, 'Sold out', 'store-catalog-flowers');
+  await captureWithText(page, 'store-catalog-flowers', 'Sold out');
   await page.getByRole('tab', { name: 'Keepsakes' }).click();
   await clickButton(page, /^Chart frame/);
   await clickButton(page, 'Add to cart');
@@ -40,13 +35,13 @@ test('from the catalog to the confirmation', async ({ world, openApp }) => {
   await clickButton(page, 'Keep looking');
   await page.getByRole('tab', { name: 'Urns' }).click();
   await clickButton(page, /^Sand urn/);
-  await captureWithText(page, 'Open Guides', 'store-product');
+  await captureWithText(page, 'store-product', 'Open Guides');
 
   await fillStoreCheckout(page, TEST_CARDS.declined);
   await page.getByRole('heading', { name: 'Your order' }).scrollIntoViewIfNeeded();
   await capture(page, 'store-checkout');
   await getPayButton(page).click();
-  await captureWithText(page, 'Your bank declined', 'store-checkout-declined');
+  await captureWithText(page, 'store-checkout-declined', 'Your bank declined');
 
   await world.ctx.db
     .updateTable('products')
@@ -54,18 +49,18 @@ test('from the catalog to the confirmation', async ({ world, openApp }) => {
     .where('name', '=', 'Sand urn')
     .execute();
   await payWithCard(page);
-  await captureWithText(page, 'Update my cart', 'store-checkout-changed');
+  await captureWithText(page, 'store-checkout-changed', 'Update my cart');
   await clickButton(page, 'Update my cart');
   await getPayButton(page).click();
-  await captureWithText(page, 'Ordered on', 'store-confirmation');
+  await captureWithText(page, 'store-confirmation', 'Ordered on');
 });
 
 test('orders and a reported problem', async ({ world, openApp }) => {
   const user = await seedSampleStore(world);
   const page = await openApp({ as: user, path: '/orders' });
-  await captureWithText(page, 'Delivered', 'store-orders');
+  await captureWithText(page, 'store-orders', 'Delivered');
   await clickButton(page, /Shipped/);
-  await captureWithText(page, 'Copy tracking number', 'store-order');
+  await captureWithText(page, 'store-order', 'Copy tracking number');
 
   await clickButton(page, 'Report a problem');
   await fillFields(page, {
@@ -93,13 +88,13 @@ test('orders and a reported problem', async ({ world, openApp }) => {
 
 test('empty and offline states', async ({ world, openApp }) => {
   const page = await openApp({ as: await givenPerson(world.ctx), path: '/orders' });
-  await captureWithText(page, 'No orders yet', 'store-orders-empty');
+  await captureWithText(page, 'store-orders-empty', 'No orders yet');
   await clickButton(page, 'Go to the store');
-  await captureWithText(page, 'Nothing here yet', 'store-catalog-empty');
+  await captureWithText(page, 'store-catalog-empty', 'Nothing here yet');
   await clickButton(page, 'Cart');
-  await captureWithText(page, 'Your cart is empty', 'store-cart-empty');
+  await captureWithText(page, 'store-cart-empty', 'Your cart is empty');
   await clickButton(page, 'Go to the store');
   await goOffline(page);
   await page.getByRole('tab', { name: 'Urns' }).click();
-  await captureWithText(page, 'This is not saved on your device yet', 'store-catalog-offline');
+  await captureWithText(page, 'store-catalog-offline', 'This is not saved on your device yet');
 });

@@ -1,9 +1,6 @@
 import { drawDocument } from '../../dev/pictures/pictures';
 import { expect } from './fixtures';
-
-export const getButton = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
-export const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-export const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
+import { getButton, getTextbox, getVisibleText } from './locators';
 
 /** Presses Continue and waits for the step titled `expectedTitle`. */
 export async function continueTo(page, expectedTitle) {
@@ -22,15 +19,15 @@ export async function pickPhotos(page, buttonName, buffers) {
 }
 
 export async function fillLicenseStep(page) {
-  await getField(page, 'License number').fill('MMC 5520384');
+  await getTextbox(page, 'License number').fill('MMC 5520384');
   await pickPhotos(page, /Photo of your license: /, [await drawDocument('license')]);
   await expect(page.getByRole('img', { name: 'Photo of your license' })).toBeVisible();
 }
 
 /** Picks the 15th of the month a year after the month that the date sheet opens on. */
 export async function fillInsuranceStep(page) {
-  await getField(page, 'Insurer').fill('Fairlead Marine Insurance');
-  await getField(page, 'Policy number').fill('FM-88213');
+  await getTextbox(page, 'Insurer').fill('Fairlead Marine Insurance');
+  await getTextbox(page, 'Policy number').fill('FM-88213');
   await getButton(page, /Last day of the policy/).click();
   await getButton(page, 'Next year').click();
   await getButton(page, / 15, \d{4}$/).click();

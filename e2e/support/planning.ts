@@ -1,7 +1,5 @@
-import { formatDay } from '@eight-bells/contract/core/time';
-import { getButton } from './search';
-
-export const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
+import { pickCalendarDay } from './forms';
+import { getButton, getTextbox } from './locators';
 
 export const getComposer = (page) => getTextbox(page, 'Message');
 
@@ -11,8 +9,5 @@ export const getRequestStrip = (page) => getButton(page, /^Request details/);
 
 export async function pickDate(page, date) {
   await getButton(page, /^Date:/).click();
-  await getButton(page, 'Next month').waitFor();
-  const day = getButton(page, formatDay(date));
-  while (!(await day.isVisible())) await getButton(page, 'Next month').click();
-  await day.click();
+  await pickCalendarDay(page, date);
 }

@@ -1,8 +1,7 @@
-import { formatDay } from '@eight-bells/contract/core/time';
+import { pickCalendarDay } from './forms';
+import { getButton } from './locators';
 
 export const getPlaceInput = (page) => page.getByRole('textbox', { name: 'City, state or ZIP code' });
-
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 export const getBoatCard = (scope, boatName) =>
   scope.getByRole('button', { name: new RegExp(`^${boatName}\\. `) });
@@ -24,13 +23,9 @@ export async function setGuestsFilter(page, guests) {
   await page.getByRole('radio', { name: String(guests), exact: true }).click();
 }
 
-/** `date` must be in the month that the calendar opens on, or the next. */
 export async function setDateFilter(page, date) {
   await getButton(page, 'Date').click();
-  await getButton(page, 'Next month').waitFor();
-  const day = page.getByRole('button', { name: formatDay(date) });
-  if (!(await day.isVisible())) await getButton(page, 'Next month').click();
-  await day.click();
+  await pickCalendarDay(page, date);
 }
 
 export async function dragMap(page, deltaX, deltaY) {

@@ -4,8 +4,9 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { givenPerson, unusedEmail, unusedPhone } from '../../../dev/given/accounts';
 import { CODES_PER_HOUR } from '../../src/accounts/rateLimits';
 import { requestSignInCode } from '../../src/accounts/signIn';
+import { dumpDatabase } from '../dumpDatabase';
 import { worldForFile } from '../worldForFile';
-import { buildWrongCode, dumpTables, fetchRawResponse, PASSWORD, requestCode } from './support';
+import { buildWrongCode, fetchRawResponse, PASSWORD, requestCode } from './support';
 
 const world = await worldForFile();
 
@@ -139,7 +140,7 @@ test('no password, code or token appears in the logs, the tables or the job queu
     (await seedSignInCode()).code,
   ];
 
-  const storedText = (await dumpTables(world)) + world.logLines.join('');
+  const storedText = (await dumpDatabase(world.ctx)) + world.logLines.join('');
   expect(storedText).toContain(`"email":"${email}"`);
   expect(storedText).not.toContain(PASSWORD);
   expect(storedText).not.toContain(session.token);

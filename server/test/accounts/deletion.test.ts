@@ -6,8 +6,9 @@ import { givenPerson, unusedPhone } from '../../../dev/given/accounts';
 import { buildCard, seedBooking } from '../../../dev/given/payments';
 import { givenPhoto } from '../../../dev/given/photos';
 import { seedProduct, SHIPPING_ADDRESS } from '../../../dev/given/store';
+import { dumpDatabase } from '../dumpDatabase';
 import { worldForFile } from '../worldForFile';
-import { dumpTables, PASSWORD } from './support';
+import { PASSWORD } from './support';
 
 const world = await worldForFile();
 
@@ -42,7 +43,7 @@ test('deletion leaves the name, address and phone number in no table', async () 
   const family = await givenPerson(world.ctx, { name: 'Wilhelmina Quayle', phone: unusedPhone() });
   await seedCompletedBooking({ family });
   await deleteAccount(family);
-  const storedText = await dumpTables(world);
+  const storedText = await dumpDatabase(world.ctx);
   expect([family.name, family.email, family.phone].filter((value) => storedText.includes(value))).toEqual([]);
 });
 

@@ -2,10 +2,12 @@ import { accountRoutes as routes } from '@eight-bells/contract/accounts/routes';
 import { describe, expect, test } from 'vitest';
 import { givenPerson, unusedEmail, unusedPhone } from '../../../dev/given/accounts';
 import { alertUser } from '../../src/alerts/alertUser';
+import { createTestClient } from '../testClient';
 import { worldForFile } from '../worldForFile';
 import { PASSWORD, requestCode } from './support';
 
 const world = await worldForFile();
+const { listDeliveries } = createTestClient(world);
 
 const updateProfile = (user, body) => world.call(user, routes.updateMe, { body });
 
@@ -59,8 +61,7 @@ describe('an e-mail change', () => {
   test('notifies the previous address', async () => {
     const user = await givenPerson(world.ctx);
     await proveEmail(user, unusedEmail());
-    await world.finishJobs();
-    expect(world.mailbox.sentTo(user.email)).toMatchObject([{ subject: 'Your email address was changed' }]);
+    expect(await listDeliveries(user.email)).toMatchObject([{ subject: 'Your email address was changed' }]);
   });
 });
 

@@ -20,9 +20,3 @@ export async function fetchRawResponse(world, route, body) {
   const response = await world.send(null, route, { body });
   return { status: response.status, body: await response.text() };
 }
-
-/** The content of every application table, as one string. */
-export async function dumpTables(world) {
-  const { rows } = await world.ctx.pool.query(`select schema_to_xml('public', false, false, '') as dump`);
-  return rows[0].dump;
-}

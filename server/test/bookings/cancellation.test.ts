@@ -136,7 +136,7 @@ describe('any cancellation', () => {
 });
 
 describe('the operator', () => {
-  const refund = (booking, amountCents) =>
+  const refundAsOperator = (booking, amountCents) =>
     refundBooking(world.ctx, booking.id, { amountCents, reason: 'Goodwill' });
 
   test('cancels with a chosen refund', async () => {
@@ -151,20 +151,20 @@ describe('the operator', () => {
 
   test('refunds a part, which reduces the fee in proportion', async () => {
     const booking = await seedBooking(world.ctx);
-    await refund(booking, 30_000);
+    await refundAsOperator(booking, 30_000);
     expect(await readAs('captain', booking)).toMatchObject({ status: 'confirmed', platformFeeCents: 6_000 });
   });
 
   test('refunds a part, which a later cancellation deducts', async () => {
     const booking = await seedBooking(world.ctx);
-    await refund(booking, 30_000);
+    await refundAsOperator(booking, 30_000);
     await callAs('family', booking, 'cancelBooking', { expectedRefundCents: 60_000 });
     expect(await getGatewayRefundCents(booking)).toBe(90_000);
   });
 
   test('refunds a confirmed booking in full, which cancels it', async () => {
     const booking = await seedBooking(world.ctx);
-    await refund(booking, 90_000);
+    await refundAsOperator(booking, 90_000);
     expect(await readAs('family', booking)).toMatchObject({ status: 'refunded', cancelledBy: 'operator' });
     expect(await isDayBooked(booking)).toBe(false);
   });
@@ -173,7 +173,7 @@ describe('the operator', () => {
     const booking = await seedBooking(world.ctx);
     setHoursFromStart(booking, 3);
     await callAs('captain', booking, 'completeBooking', { epaFiler: 'captain' });
-    await refund(booking, 90_000);
+    await refundAsOperator(booking, 90_000);
     expect(await readAs('family', booking)).toMatchObject({
       status: 'refunded',
       tripRecord: { epaFiler: 'captain' },

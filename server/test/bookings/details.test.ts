@@ -12,7 +12,7 @@ const { world, callAs, readAs, postpone, setHoursFromStart, listMail, listEvents
 const changeMeeting = (booking, overrides) =>
   callAs('captain', booking, 'updateDetails', { meeting: { ...booking.boat.meeting, ...overrides } });
 
-const acknowledge = (booking, { change }) =>
+const acknowledgeChange = (booking, { change }) =>
   callAs('family', booking, 'acknowledgeChange', { changedAt: change.changedAt });
 
 describe('a confirmed booking', () => {
@@ -87,7 +87,7 @@ describe("the captain's change of details", () => {
 
   test("shows the captain the family's acknowledgement", async () => {
     const booking = await seedBooking(world.ctx);
-    await acknowledge(booking, await changeMeeting(booking, { slip: '3' }));
+    await acknowledgeChange(booking, await changeMeeting(booking, { slip: '3' }));
     expect((await readAs('captain', booking)).change.isAcknowledged).toBe(true);
   });
 
@@ -100,16 +100,18 @@ describe("the captain's change of details", () => {
 
   test('replaces the fields that were acknowledged', async () => {
     const booking = await seedBooking(world.ctx);
-    await acknowledge(booking, await changeMeeting(booking, { slip: '3' }));
+    await acknowledgeChange(booking, await changeMeeting(booking, { slip: '3' }));
     const { change } = await callAs('captain', booking, 'updateDetails', { whatToBring: ['A hat'] });
     expect(change).toMatchObject({ fields: ['whatToBring'], isAcknowledged: false });
   });
 
   test('is not acknowledged by the acknowledgement of an earlier change', async () => {
     const booking = await seedBooking(world.ctx);
-    const earlier = await changeMeeting(booking, { slip: '3' });
+    const firstChange = await changeMeeting(booking, { slip: '3' });
     await changeMeeting(booking, { slip: '4' });
-    await expect(acknowledge(booking, earlier)).rejects.toMatchObject({ code: 'booking_changed_again' });
+    await expect(acknowledgeChange(booking, firstChange)).rejects.toMatchObject({
+      code: 'booking_changed_again',
+    });
   });
 
   test('is refused with a pin in another harbor', async () => {
@@ -135,13 +137,13 @@ describe('the list of bookings', () => {
   const listIds = async (person, query) => (await listPage(person, query)).items.map(({ id }) => id);
 
   test('pages upcoming bookings, soonest first', async () => {
-    const later = await seedBooking(world.ctx, { daysAhead: 9 });
-    const sooner = await seedBooking(world.ctx, { boat: later.boat, daysAhead: 8 });
-    const firstPage = await listPage(later.captain, { period: 'upcoming', limit: 1 });
-    expect(firstPage.items).toMatchObject([{ id: sooner.id }]);
-    expect(await listIds(later.captain, { period: 'upcoming', cursor: firstPage.nextCursor })).toEqual([
-      later.id,
-    ]);
+    const laterBooking = await seedBooking(world.ctx, { daysAhead: 9 });
+    const earlierBooking = await seedBooking(world.ctx, { boat: laterBooking.boat, daysAhead: 8 });
+    const firstPage = await listPage(laterBooking.captain, { period: 'upcoming', limit: 1 });
+    expect(firstPage.items).toMatchObject([{ id: earlierBooking.id }]);
+    expect(await listIds(laterBooking.captain, { period: 'upcoming', cursor: firstPage.nextCursor })).toEqual(
+      [laterBooking.id],
+    );
   });
 
   test('counts a confirmed booking as upcoming whatever its date', async () => {

@@ -1,16 +1,13 @@
 import { accountRoutes } from '@eight-bells/contract/accounts/routes';
-import ICAL from 'ical.js';
 import { describe, expect, test } from 'vitest';
 import { givenPerson, unusedPhone } from '../../../dev/given/accounts';
 import { givenBoat, HARBORS } from '../../../dev/given/captains';
 import { seedBooking } from '../../../dev/given/payments';
+import { parseCalendarEvent } from '../../../dev/world/parseCalendarEvent';
 import { requestCode } from '../accounts/support';
 import { setUpBookingTests } from './support';
 
 const { world, callAs, readAs, postpone, setHoursFromStart, listMail } = await setUpBookingTests();
-
-const parseEvent = ({ calendar }) =>
-  new ICAL.Event(new ICAL.Component(ICAL.parse(calendar)).getFirstSubcomponent('vevent'));
 
 async function moveBooking(booking, date) {
   const { proposal } = await callAs('captain', booking, 'proposeDate', { date, localTime: '09:00' });
@@ -59,7 +56,7 @@ test.each([
       const [mail] = await listMail(person, /Booking confirmed/);
       expect(mail.subject).toContain(`Fri, Nov 15 at 9:00 AM ${zoneLabel}`);
       expect(mail.text).toContain(`Departs: 9:00 AM ${zoneLabel}`);
-      expect(parseEvent(mail).startDate.toJSDate()).toEqual(new Date(expectedStart));
+      expect(parseCalendarEvent(mail.calendar).startDate.toJSDate()).toEqual(new Date(expectedStart));
     }
   },
 );
@@ -67,8 +64,8 @@ test.each([
 test('a new date mails a calendar file that replaces the earlier event', async () => {
   const booking = await seedBooking(world.ctx);
   await moveBooking(booking, '2030-11-08');
-  const original = parseEvent((await listMail(booking.family, /Booking confirmed/))[0]);
-  const replacement = parseEvent((await listMail(booking.family, /is now on/))[0]);
+  const original = parseCalendarEvent((await listMail(booking.family, /Booking confirmed/))[0].calendar);
+  const replacement = parseCalendarEvent((await listMail(booking.family, /is now on/))[0].calendar);
   expect(replacement.uid).toBe(original.uid);
   expect(replacement.sequence).toBeGreaterThan(original.sequence);
 });

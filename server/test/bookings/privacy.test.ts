@@ -107,7 +107,7 @@ test('the dock photo is served to the family only between confirmation and cance
 
 describe('access', async () => {
   const booking = await seedBooking(world.ctx);
-  const stranger = await givenCaptain(world.ctx);
+  const nonParticipant = await givenCaptain(world.ctx);
   const start = { date: '2030-11-08', localTime: '10:00' };
   // Valid for every route, so that validation cannot be the reason for a refusal.
   const body = {
@@ -126,9 +126,9 @@ describe('access', async () => {
   };
 
   test.each(Object.keys(bookingRoutes).filter((name) => name !== 'listBookings'))(
-    '%s is a 404 for a stranger',
+    '%s is a 404 for a non-participant',
     async (routeName) => {
-      expect(await fetchStatus(stranger, routeName)).toBe(404);
+      expect(await fetchStatus(nonParticipant, routeName)).toBe(404);
     },
   );
 

@@ -12,7 +12,7 @@ const { world, callAs, readAs, postpone, isDayBooked, setHoursFromStart, listMai
 /** After the clocks change on November 3. */
 const NEW_DATE = '2030-11-08';
 
-async function propose(role, booking, overrides = {}) {
+async function proposeDate(role, booking, overrides = {}) {
   const body = { date: NEW_DATE, localTime: '10:30', ...overrides };
   const { proposal } = await callAs(role, booking, 'proposeDate', body);
   return { proposalId: proposal.id };
@@ -56,7 +56,7 @@ describe('a weather update', () => {
 describe('a pending proposal', () => {
   test('leaves the current date in place', async () => {
     const booking = await seedBooking(world.ctx);
-    await propose('family', booking);
+    await proposeDate('family', booking);
     expect((await readAs('captain', booking)).date).toBe(booking.date);
     expect([await isDayBooked(booking), await isDayBooked(booking, NEW_DATE)]).toEqual([true, false]);
   });
@@ -71,14 +71,14 @@ describe('a pending proposal', () => {
       params: { id: booking.id },
       query: { date: NEW_DATE, localTime: '10:30' },
     });
-    await propose('family', booking);
+    await proposeDate('family', booking);
     expect(preview.refundDeadlines).toEqual(expected);
     expect((await readAs('captain', booking)).proposal.refundDeadlines).toEqual(expected);
   });
 
   test('cannot be accepted by its proposer', async () => {
     const booking = await seedBooking(world.ctx);
-    const reference = await propose('family', booking);
+    const reference = await proposeDate('family', booking);
     await expect(callAs('family', booking, 'acceptProposal', reference)).rejects.toMatchObject({
       code: 'own_proposal',
     });
@@ -86,8 +86,8 @@ describe('a pending proposal', () => {
 
   test('cannot be accepted once another has replaced it', async () => {
     const booking = await seedBooking(world.ctx);
-    const reference = await propose('captain', booking);
-    await propose('captain', booking, { localTime: '06:00' });
+    const reference = await proposeDate('captain', booking);
+    await proposeDate('captain', booking, { localTime: '06:00' });
     await expect(callAs('family', booking, 'acceptProposal', reference)).rejects.toMatchObject({
       code: 'proposal_not_pending',
     });
@@ -95,7 +95,7 @@ describe('a pending proposal', () => {
 
   test('expires at the start that it proposes', async () => {
     const booking = await seedBooking(world.ctx);
-    const reference = await propose('captain', booking, { date: '2030-10-15' });
+    const reference = await proposeDate('captain', booking, { date: '2030-10-15' });
     world.clock.moveTo('2030-10-15T10:30:00-07:00');
     expect((await readAs('family', booking)).proposal).toBeNull();
     await expect(callAs('family', booking, 'acceptProposal', reference)).rejects.toMatchObject({
@@ -108,7 +108,7 @@ describe('a pending proposal', () => {
     { role: 'family', reason: 'withdrawn' },
   ])('from the family is $reason by the $role', async ({ role, reason }) => {
     const booking = await seedBooking(world.ctx);
-    const response = await callAs(role, booking, 'declineProposal', await propose('family', booking));
+    const response = await callAs(role, booking, 'declineProposal', await proposeDate('family', booking));
     expect(response).toMatchObject({ proposal: null, date: booking.date });
     expect(await listEvents(booking, 'proposalEnded')).toMatchObject([{ event: { reason } }]);
   });
@@ -123,7 +123,7 @@ describe('proposing', () => {
   ])('is refused with $code', async ({ overrides, code }) => {
     const booking = await seedBooking(world.ctx);
     await blockDay(world.ctx, booking.captain.id, NEW_DATE);
-    await expect(propose('family', booking, overrides)).rejects.toMatchObject({ code });
+    await expect(proposeDate('family', booking, overrides)).rejects.toMatchObject({ code });
   });
 
   test("offers the booking's own day but not the captain's other taken days", async () => {
@@ -136,7 +136,7 @@ describe('proposing', () => {
 describe('accepting a proposal', () => {
   test('swaps the days at the same price', async () => {
     const booking = await seedBooking(world.ctx);
-    const response = await callAs('captain', booking, 'acceptProposal', await propose('family', booking));
+    const response = await callAs('captain', booking, 'acceptProposal', await proposeDate('family', booking));
     expect(response).toMatchObject({
       startTime: '2030-11-08T10:30:00-08:00',
       amountCents: 90_000,
@@ -147,7 +147,7 @@ describe('accepting a proposal', () => {
 
   test('keeps the current day when the new one has been taken', async () => {
     const booking = await seedBooking(world.ctx);
-    const reference = await propose('captain', booking);
+    const reference = await proposeDate('captain', booking);
     await seedBooking(world.ctx, { boat: booking.boat, date: NEW_DATE });
     await expect(callAs('family', booking, 'acceptProposal', reference)).rejects.toMatchObject({
       code: 'day_taken',
@@ -158,7 +158,7 @@ describe('accepting a proposal', () => {
   test('moves only one of two bookings that compete for a day', async () => {
     const first = await seedBooking(world.ctx);
     const second = await seedBooking(world.ctx, { boat: first.boat, daysAhead: 21 });
-    const references = [await propose('captain', first), await propose('captain', second)];
+    const references = [await proposeDate('captain', first), await proposeDate('captain', second)];
     const results = await Promise.allSettled(
       [first, second].map((booking, index) => callAs('family', booking, 'acceptProposal', references[index])),
     );
@@ -171,21 +171,21 @@ describe('accepting a proposal', () => {
   test("withdraws the captain's open offers for the new day", async () => {
     const booking = await seedBooking(world.ctx);
     const offer = await seedOffer(world.ctx, { boat: booking.boat, date: NEW_DATE });
-    await callAs('family', booking, 'acceptProposal', await propose('captain', booking));
+    await callAs('family', booking, 'acceptProposal', await proposeDate('captain', booking));
     const response = await world.call(offer.family, planningRoutes.readOffer, { params: { id: offer.id } });
     expect(response.status).toBe('withdrawn');
   });
 
   test('makes the cancellation rule count from the new start', async () => {
     const booking = await seedBooking(world.ctx, { daysAhead: 1 });
-    await callAs('family', booking, 'acceptProposal', await propose('captain', booking));
+    await callAs('family', booking, 'acceptProposal', await proposeDate('captain', booking));
     expect((await callAs('family', booking, 'cancelBooking')).refundCents).toBe(90_000);
   });
 
   test('ends a postponement, also with the original start', async () => {
     const booking = await seedBooking(world.ctx);
     await postpone(booking);
-    const reference = await propose('captain', booking, { date: booking.date, localTime: '09:00' });
+    const reference = await proposeDate('captain', booking, { date: booking.date, localTime: '09:00' });
     expect(await callAs('family', booking, 'acceptProposal', reference)).toMatchObject({
       weather: null,
       rebookBy: null,
@@ -196,7 +196,7 @@ describe('accepting a proposal', () => {
   test('moves the time on the day of the trip', async () => {
     const booking = await seedBooking(world.ctx);
     setHoursFromStart(booking, -1);
-    const reference = await propose('captain', booking, { date: booking.date, localTime: '13:00' });
+    const reference = await proposeDate('captain', booking, { date: booking.date, localTime: '13:00' });
     expect((await callAs('family', booking, 'acceptProposal', reference)).startTime).toBe(
       '2030-10-30T13:00:00-07:00',
     );

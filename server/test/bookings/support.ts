@@ -4,6 +4,7 @@ import { HOUR_MS } from '@eight-bells/contract/core/time';
 import { payoutRoutes } from '@eight-bells/contract/payouts/routes';
 import { beforeEach } from 'vitest';
 import { isDayTaken } from '../../src/calendar/captainDays';
+import { createTestClient } from '../testClient';
 import { worldForFile } from '../worldForFile';
 
 /** 11:00 AM PDT. A default booking starts 20 days later, on October 30 at 9:00 AM PDT. */
@@ -14,10 +15,12 @@ export async function setUpBookingTests() {
   const world = await worldForFile({ now: INITIAL_TIME });
   beforeEach(() => world.clock.moveTo(INITIAL_TIME));
 
+  const client = createTestClient(world);
   const callAs = (role, booking, routeName, body?) =>
-    world.call(booking[role], bookingRoutes[routeName], { params: { id: booking.id }, body });
+    client.callAs(role, booking, bookingRoutes[routeName], body);
 
   return {
+    ...client,
     world,
     callAs,
     readAs: (role, booking) => callAs(role, booking, 'readBooking'),
@@ -25,19 +28,11 @@ export async function setUpBookingTests() {
     isDayBooked: (booking, date = booking.date) => isDayTaken(world.ctx, booking.captain.id, date),
     setHoursFromStart: (booking, hours) =>
       world.clock.moveTo(new Date(new Date(booking.startTime).getTime() + hours * HOUR_MS)),
-    async listMail(person, subjectPattern) {
-      await world.finishJobs();
-      return world.mailbox.sentTo(person.email).filter(({ subject }) => subjectPattern.test(subject));
-    },
     async listEvents(booking, kind) {
       const { items } = await world.call(booking.family, conversationRoutes.listMessages, {
         params: { id: booking.conversationId },
       });
       return items.filter(({ event }) => event?.kind === kind);
-    },
-    async getGatewayRefundCents(booking) {
-      await world.finishJobs();
-      return world.gateway.listCharges().find(({ id }) => id === booking.paymentId).refundedCents;
     },
     listPayouts: async (booking) =>
       (await world.call(booking.captain, payoutRoutes.listPayouts, { query: {} })).items,

@@ -14,9 +14,4 @@ export const createCaptainClient = (world) => ({
     const { items } = await world.call(null, searchRoutes.boats, { query });
     return items.some(({ id }) => id === boat.id);
   },
-
-  async listMail(person) {
-    await world.finishJobs();
-    return world.mailbox.sentTo(person.email);
-  },
 });

@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { givenBoat, givenCaptain, HARBORS } from '../../../dev/given/captains';
 import { payOffer, seedBooking } from '../../../dev/given/payments';
 import { seedOffer } from '../../../dev/given/planning';
+import { createTestClient } from '../testClient';
 import { worldForFile } from '../worldForFile';
 import { createCaptainClient } from './captainClient';
 
@@ -13,8 +14,9 @@ const REMINDER_SUBJECT = 'Your insurance ends on June 30, 2031';
 const EXPIRY_SUBJECT = 'Your insurance has expired';
 
 const world = await worldForFile({ now: START_TIME });
+const { listMail } = createTestClient(world);
 const { ctx, clock } = world;
-const { getProfile, submitPapers, isBoatListed, listMail } = createCaptainClient(world);
+const { getProfile, submitPapers, isBoatListed } = createCaptainClient(world);
 
 let captain;
 let boat;

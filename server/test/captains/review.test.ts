@@ -5,12 +5,14 @@ import { describe, expect, test } from 'vitest';
 import { givenPerson, unusedPhone } from '../../../dev/given/accounts';
 import { givenBoat, givenCaptain } from '../../../dev/given/captains';
 import { seedOffer, seedRequest } from '../../../dev/given/planning';
+import { createTestClient } from '../testClient';
 import { worldForFile } from '../worldForFile';
 import { createCaptainClient } from './captainClient';
 
 const world = await worldForFile({ now: '2031-03-10T18:00:00Z' });
+const { listMail } = createTestClient(world);
 const { ctx } = world;
-const { getProfile, submitPapers, isBoatListed, listMail } = createCaptainClient(world);
+const { getProfile, submitPapers, isBoatListed } = createCaptainClient(world);
 
 async function seedPendingBoat() {
   const captain = await givenCaptain(ctx, { verification: 'pending' });
@@ -133,11 +135,12 @@ describe('renewal', () => {
 });
 
 describe('suspension', () => {
-  const suspend = (captain) => suspendCaptain(ctx, { captainId: captain.id, reason: 'A complaint.' });
+  const suspendWithReason = (captain) =>
+    suspendCaptain(ctx, { captainId: captain.id, reason: 'A complaint.' });
 
   test('the boat is hidden until the captain is reinstated', async () => {
     const boat = await givenBoat(ctx);
-    await suspend(boat.captain);
+    await suspendWithReason(boat.captain);
     expect(await isBoatListed(boat)).toBe(false);
     await reinstateCaptain(ctx, boat.captain.id);
     expect(await isBoatListed(boat)).toBe(true);
@@ -145,7 +148,7 @@ describe('suspension', () => {
 
   test('verifying new papers does not lift it', async () => {
     const { captain, boat, submission } = await seedRenewal();
-    await suspend(captain);
+    await suspendWithReason(captain);
     await verifyCaptain(ctx, submission);
     expect(await isBoatListed(boat)).toBe(false);
     expect(await getProfile(captain)).toMatchObject({ suspended: true, suspensionReason: 'A complaint.' });
@@ -153,7 +156,7 @@ describe('suspension', () => {
 
   test('a suspended captain cannot send an offer', async () => {
     const request = await seedRequest(ctx);
-    await suspend(request.captain);
+    await suspendWithReason(request.captain);
     await expect(seedOffer(ctx, { request })).rejects.toMatchObject({ code: 'boat_unavailable' });
   });
 });

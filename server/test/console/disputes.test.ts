@@ -8,10 +8,12 @@ import { seedRequest } from '../../../dev/given/planning';
 import { seedOrder } from '../../../dev/given/store';
 import { cancelBooking } from '../../src/bookings/cancelBooking';
 import { openDispute } from '../../src/disputes/openDispute';
+import { createTestClient } from '../testClient';
 import { worldForFile } from '../worldForFile';
 import { createOperatorClient, withFailingAuditLog } from './support';
 
 const world = await worldForFile();
+const { getGatewayRefundCents } = createTestClient(world);
 const { callById, listActions, fetchPhoto } = await createOperatorClient(world);
 
 const REFUND = { amountCents: 30_000, previousRefundCents: 0, note: 'We are sorry.' };
@@ -29,11 +31,6 @@ async function seedPhotoMessage({ conversationId, family }) {
   const photoUrl = await givenPhoto(world.ctx, { ownerId: family.id, purpose: 'message' });
   await seedMessage(world.ctx, { conversationId, sender: family, photoUrl });
   return photoUrl;
-}
-
-async function getGatewayRefundCents({ paymentId }) {
-  await world.finishJobs();
-  return world.gateway.listCharges().find(({ id }) => id === paymentId).refundedCents;
 }
 
 test('a $300 refund on a $900 booking leaves a $540 payout and a $60 fee', async () => {

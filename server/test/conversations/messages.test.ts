@@ -148,7 +148,7 @@ describe('GET /conversations/:id/messages', async () => {
 
 describe('a non-participant', async () => {
   const { conversationId, family, captain } = await seedRequest(ctx);
-  const stranger = await givenPerson(ctx);
+  const nonParticipant = await givenPerson(ctx);
 
   test.each([
     ['join', conversationId],
@@ -156,26 +156,26 @@ describe('a non-participant', async () => {
     ['message:send', { conversationId, text: 'Hello' }],
     ['message:read', { conversationId, seq: 1 }],
   ])('gets not_found for %s', async (name, payload) => {
-    const response = await (await connectAs(stranger)).emitEvent(name, payload);
+    const response = await (await connectAs(nonParticipant)).emitEvent(name, payload);
     expect(response).toMatchObject({ error: { code: 'not_found' } });
   });
 
   test.each(['getConversation', 'listMessages', 'blockCounterpart', 'unblockCounterpart'])(
     'gets 404 from %s',
     async (name) => {
-      const response = await world.send(stranger, routes[name], { params: { id: conversationId } });
+      const response = await world.send(nonParticipant, routes[name], { params: { id: conversationId } });
       expect(response.status).toBe(404);
     },
   );
 
   test('receives no broadcast after a rejected join', async () => {
-    const [strangerClient, captainClient] = await Promise.all([stranger, captain].map(connectAs));
-    await strangerClient.emitEvent('join', conversationId);
+    const [nonParticipantClient, captainClient] = await Promise.all([nonParticipant, captain].map(connectAs));
+    await nonParticipantClient.emitEvent('join', conversationId);
     await seedMessage(ctx, { conversationId, sender: family, text: 'Private' });
     await expect.poll(() => captainClient.getBroadcasts('message:new')).toHaveLength(1);
     // A round trip flushes any broadcast already written to this socket.
-    await strangerClient.emitEvent('join', conversationId);
-    expect(strangerClient.getBroadcasts('message:new')).toEqual([]);
+    await nonParticipantClient.emitEvent('join', conversationId);
+    expect(nonParticipantClient.getBroadcasts('message:new')).toEqual([]);
   });
 });
 

@@ -6,9 +6,11 @@ import { seedBooking } from '../../../dev/given/payments';
 import { seedRequest } from '../../../dev/given/planning';
 import { seedOrder } from '../../../dev/given/store';
 import { closeDispute } from '../../src/disputes/closeDispute';
+import { createTestClient } from '../testClient';
 import { worldForFile } from '../worldForFile';
 
 const world = await worldForFile();
+const { listDeliveries } = createTestClient(world);
 const DESCRIPTION = 'It was not as agreed.';
 const OUTCOME = { resolution: 'refunded', refundCents: 5000, note: 'We are sorry for the delay.' } as const;
 
@@ -35,8 +37,7 @@ async function seedDispute(subject) {
 }
 
 async function hasOutcomeMail({ email }) {
-  await world.finishJobs();
-  return world.mailbox.sentTo(email).some(({ text }) => text.includes(OUTCOME.note));
+  return (await listDeliveries(email)).some(({ text }) => text.includes(OUTCOME.note));
 }
 
 describe.each(['booking', 'order', 'conversation'])('with subject %s', (subject) => {
@@ -83,8 +84,7 @@ test('a new dispute is announced to the operators by mail', async () => {
     .values({ email, passwordHash: '', createdAt: new Date() })
     .execute();
   await seedDispute('order');
-  await world.finishJobs();
-  expect(world.mailbox.sentTo(email)).toMatchObject([{ subject: 'A problem was reported' }]);
+  expect(await listDeliveries(email)).toMatchObject([{ subject: 'A problem was reported' }]);
 });
 
 test('a second report is refused until the first is closed', async () => {

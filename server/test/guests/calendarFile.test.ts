@@ -1,30 +1,22 @@
 import { bookingRoutes } from '@eight-bells/contract/bookings/routes';
 import { guestRoutes } from '@eight-bells/contract/guests/routes';
-import ICAL from 'ical.js';
 import { describe, expect, test } from 'vitest';
 import { givenPerson } from '../../../dev/given/accounts';
 import { givenBoat, HARBORS } from '../../../dev/given/captains';
 import { seedSharedBooking } from '../../../dev/given/guests';
+import { parseCalendarEvent } from '../../../dev/world/parseCalendarEvent';
 import { loadBooking } from '../../src/bookings/readBooking';
 import { buildCalendarFile } from '../../src/guests/calendarFile';
+import { createTestClient } from '../testClient';
 import { worldForFile } from '../worldForFile';
 
 const world = await worldForFile({ now: '2030-10-10T18:00:00Z' });
-
-function parseEvent(text) {
-  const components = new ICAL.Component(ICAL.parse(text)).getAllSubcomponents('vevent');
-  expect(components).toHaveLength(1);
-  return new ICAL.Event(components[0]);
-}
+const { callAs } = createTestClient(world);
 
 const getProperty = (event, name) => event.component.getFirstPropertyValue(name);
 
 async function fetchFeedEvent({ guestUrl }) {
-  return parseEvent(await (await fetch(`${guestUrl}/calendar.ics`)).text());
-}
-
-function callAs(role, booking, route, body?) {
-  return world.call(booking[role], route, { params: { id: booking.id }, body });
+  return parseCalendarEvent(await (await fetch(`${guestUrl}/calendar.ics`)).text());
 }
 
 describe.each([
@@ -53,7 +45,7 @@ test.each(['family', 'captain'])("the file that the %s downloads has the feed's 
   const booking = await seedSharedBooking(world.ctx);
   const { url } = await callAs(role, booking, guestRoutes.createCalendarLink);
   const response = await fetch(url);
-  expect(parseEvent(await response.text()).uid).toBe((await fetchFeedEvent(booking)).uid);
+  expect(parseCalendarEvent(await response.text()).uid).toBe((await fetchFeedEvent(booking)).uid);
 });
 
 test('a calendar link expires after 10 minutes', async () => {
@@ -115,7 +107,7 @@ describe('a later version has the same UID and a higher SEQUENCE', () => {
 describe('buildCalendarFile', async () => {
   const booking = await loadBooking(world.ctx, (await seedSharedBooking(world.ctx)).id);
   const now = new Date('2030-10-10T18:00:00Z');
-  const buildEvent = (changes) => parseEvent(buildCalendarFile({ ...booking, ...changes }, now));
+  const buildEvent = (changes) => parseCalendarEvent(buildCalendarFile({ ...booking, ...changes }, now));
 
   test('writes DTSTAMP in UTC', () => {
     expect(getProperty(buildEvent({}), 'dtstamp').toString()).toBe('2030-10-10T18:00:00Z');

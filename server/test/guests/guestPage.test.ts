@@ -9,18 +9,16 @@ import { givenPerson } from '../../../dev/given/accounts';
 import { givenBoat, givenCaptain } from '../../../dev/given/captains';
 import { seedSharedBooking } from '../../../dev/given/guests';
 import { givenPhoto } from '../../../dev/given/photos';
+import { createTestClient } from '../testClient';
 import { worldForFile } from '../worldForFile';
 
 const DETAILS_PATTERN = /Shelter Island|Slip 14|Gate code|tel:|Evening Star|Elena/;
 
 const world = await worldForFile();
+const { callAs } = createTestClient(world);
 
 const fetchText = async (url) => (await fetch(url)).text();
 const fetchStatus = async (url) => (await fetch(url)).status;
-
-function callAs(role, booking, route, body?) {
-  return world.call(booking[role], route, { params: { id: booking.id }, body });
-}
 
 function moveClockPastStart(booking, offsetMs) {
   world.clock.moveTo(new Date(new Date(booking.startTime).getTime() + offsetMs));
@@ -47,10 +45,10 @@ describe('the link', () => {
   });
 
   test('is managed only by the family', async () => {
-    const booking = { ...(await seedSharedBooking(world.ctx)), stranger: await givenPerson(world.ctx) };
+    const booking = { ...(await seedSharedBooking(world.ctx)), nonParticipant: await givenPerson(world.ctx) };
     for (const route of [guestRoutes.readLink, guestRoutes.createLink, guestRoutes.revokeLink]) {
       await expect(callAs('captain', booking, route)).rejects.toMatchObject({ status: 404 });
-      await expect(callAs('stranger', booking, route)).rejects.toMatchObject({ status: 404 });
+      await expect(callAs('nonParticipant', booking, route)).rejects.toMatchObject({ status: 404 });
     }
   });
 

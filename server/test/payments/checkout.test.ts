@@ -6,8 +6,8 @@ import { buildCard } from '../../../dev/given/payments';
 import { seedOffer, seedRequest } from '../../../dev/given/planning';
 import { TEST_CARDS } from '../../../dev/standIns/gateway/testNumbers';
 import { suspendCaptain } from '../../src/captains/suspension';
+import { dumpDatabase } from '../dumpDatabase';
 import { worldForFile } from '../worldForFile';
-import { dumpDatabase } from './dumpDatabase';
 import { createPaymentHelpers } from './support';
 
 const world = await worldForFile();

@@ -12,7 +12,7 @@ import { reinstateCaptain, suspendCaptain } from '../../src/captains/suspension'
 import { closeDispute } from '../../src/disputes/closeDispute';
 import { openDispute } from '../../src/disputes/openDispute';
 import { retryPayout } from '../../src/payouts/releasePayout';
-import { dumpDatabase } from '../payments/dumpDatabase';
+import { dumpDatabase } from '../dumpDatabase';
 import { createPaymentHelpers } from '../payments/support';
 import { worldForFile } from '../worldForFile';
 

@@ -7,10 +7,12 @@ import { seedMessage } from '../../../dev/given/conversations';
 import { seedOffer, seedRequest } from '../../../dev/given/planning';
 import { blockDay } from '../../src/calendar/blockDay';
 import { followUpRequests } from '../../src/planning/followUpRequests';
+import { createTestClient } from '../testClient';
 import { worldForFile } from '../worldForFile';
 import { createPlanningClient } from './planningClient';
 
 const world = await worldForFile({ now: '2027-10-06T18:00:00Z' });
+const { listDeliveries } = createTestClient(world);
 const { ctx } = world;
 const { readRequest, changeRequest, listMessages } = createPlanningClient(world);
 
@@ -21,11 +23,6 @@ const EXPIRY_REMINDER = 'Your offer from Elena Marsh is open until';
 async function sweepAfter(hours) {
   world.clock.advance(hours * HOUR_MS);
   await followUpRequests.run(ctx);
-}
-
-async function listDeliveries(recipient, subjectPrefix = '') {
-  await world.finishJobs();
-  return world.mailbox.sentTo(recipient).filter(({ subject }) => subject.startsWith(subjectPrefix));
 }
 
 describe('immediate alerts', () => {

@@ -19,7 +19,7 @@ const CITIES = [
 
 const world = await worldForFile({ now: '2030-06-10T19:00:00Z' });
 
-const arbitraryPosition = (maxOffset) =>
+const buildPositionArbitrary = (maxOffset) =>
   fc
     .tuple(
       fc.constantFrom(...CITIES),
@@ -27,7 +27,7 @@ const arbitraryPosition = (maxOffset) =>
     )
     .map(([home, north, east]) => ({ ...home, lat: home.lat + north / 1e4, lng: home.lng + east / 1e4 }));
 
-const arbitraryPrice = (kind, serviceTypes) =>
+const buildPriceArbitrary = (kind, serviceTypes) =>
   fc.record({
     label: fc.constant('Item'),
     kind: fc.constant(kind),
@@ -36,7 +36,7 @@ const arbitraryPrice = (kind, serviceTypes) =>
     amountCents: fc.integer({ min: 1, max: 20 }).map((step) => step * 5_000),
   });
 
-const docks = fc.sample(arbitraryPosition(4_500), { seed: SEED, numRuns: 24 });
+const docks = fc.sample(buildPositionArbitrary(4_500), { seed: SEED, numRuns: 24 });
 
 const arbitraryListing = fc
   .constantFrom(['scattering'], ['burial'], ['scattering', 'burial'])
@@ -48,8 +48,8 @@ const arbitraryListing = fc
       boarding: fc.constantFrom('rollOn', 'assisted', 'steps'),
       active: fc.nat(9).map((value) => value !== 5),
       prices: fc.tuple(
-        ...serviceTypes.map((service) => arbitraryPrice('package', [service])),
-        ...['package', 'required', 'extra'].map((kind) => arbitraryPrice(kind, [...serviceTypes, null])),
+        ...serviceTypes.map((service) => buildPriceArbitrary('package', [service])),
+        ...['package', 'required', 'extra'].map((kind) => buildPriceArbitrary(kind, [...serviceTypes, null])),
       ),
     }),
   );
@@ -115,7 +115,7 @@ const makeOptional = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq:
 
 const arbitraryQuery = fc
   .record({
-    position: arbitraryPosition(9_000),
+    position: buildPositionArbitrary(9_000),
     guests: makeOptional(fc.integer({ min: 1, max: 20 })),
     type: makeOptional(fc.constantFrom('scattering', 'burial')),
     maxPrice: makeOptional(fc.integer({ min: 2, max: 80 }).map((step) => step * 5_000)),

@@ -5,9 +5,11 @@ import { givenPerson } from '../../../dev/given/accounts';
 import { buildCard } from '../../../dev/given/payments';
 import { editProduct, seedOrder, seedProduct, SHIPPING_ADDRESS } from '../../../dev/given/store';
 import { TEST_CARDS } from '../../../dev/standIns/gateway/testNumbers';
+import { createTestClient } from '../testClient';
 import { worldForFile } from '../worldForFile';
 
 const world = await worldForFile();
+const { listDeliveries } = createTestClient(world);
 
 let buyer, urn, initialChargeCount;
 beforeEach(async () => {
@@ -74,8 +76,7 @@ describe('a successful checkout', () => {
 
   test('mails an itemized receipt', async () => {
     await createOrder({ items: [{ productId: urn.id, qty: 2 }] });
-    await world.finishJobs();
-    const [receipt] = world.mailbox.sentTo(buyer.email);
+    const [receipt] = await listDeliveries(buyer.email);
     expect(receipt.text).toMatch(/2 × Sand urn: \$438.*Total paid: \$438.*418 Alder Street/s);
   });
 

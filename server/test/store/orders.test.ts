@@ -5,9 +5,11 @@ import { givenPerson } from '../../../dev/given/accounts';
 import { seedOrder, SHIPPING_ADDRESS } from '../../../dev/given/store';
 import { markOrderDelivered, refundOrder, shipOrder } from '../../src/store/orderStatus';
 import { requestCode } from '../accounts/support';
+import { createTestClient } from '../testClient';
 import { worldForFile } from '../worldForFile';
 
 const world = await worldForFile();
+const { listDeliveries } = createTestClient(world);
 const SHIPMENT = { carrier: 'UPS', trackingNumber: '1Z999AA10123456784' };
 
 let order;
@@ -20,8 +22,7 @@ const readOrder = (caller = order.buyer) =>
   world.call(caller, routes.readOrder, { params: { id: order.id } });
 
 async function readLatestMail({ email } = order.buyer) {
-  await world.finishJobs();
-  return world.mailbox.sentTo(email).at(-1).text;
+  return (await listDeliveries(email)).at(-1).text;
 }
 
 test("another user's order is a 404", async () => {

@@ -1,4 +1,4 @@
-import { getOppositeRole } from '@eight-bells/contract/conversations/conversation';
+import { getOppositeRole } from '@eight-bells/contract/core/roles';
 
 /** A case for a route on the record that `fixtures[seederName]` creates. `allowedRole` is a role or `either`. */
 export function createRecordCase(seederName, allowedRole, buildInput = () => ({})) {
