@@ -16,7 +16,7 @@ export const coreErrors = {
   state_invalid: [400, 'Give the name or code of a US state or territory.'],
   zip_invalid: [400, 'Give a ZIP code of 5 or 9 digits.'],
   amount_invalid: [400, 'Write the amount like 1,250 or 1250.00.'],
-  malformed_request: [400, 'The request could not be read.'],
+  malformed_request: [400, 'The request could not be read. Check its URL, Content-Type and body syntax.'],
   signed_out: [401, 'Sign in to continue.'],
   captains_only: [403, 'Only captains can do this.'],
   not_found: [404, 'Nothing was found here.'],

@@ -105,7 +105,15 @@ export const BOOKING_CASES = [
   [guestRoutes.readLink, createBookingCase('family')],
   [guestRoutes.createLink, createBookingCase('family')],
   [guestRoutes.revokeLink, createBookingCase('family')],
-  [guestRoutes.readCalendarFile, createBookingCase('either')],
+  [guestRoutes.createCalendarLink, createBookingCase('either')],
+  [
+    guestRoutes.readCalendarFile,
+    async ({ world, seedBooking }) => {
+      const { id, family } = await seedBooking();
+      const { url } = await world.call(family, guestRoutes.createCalendarLink, { params: { id } });
+      return { params: { token: url.split('/').at(-2) } };
+    },
+  ],
   [guestRoutes.readPage, seedGuestCase],
   [guestRoutes.readCalendarFeed, seedGuestCase],
   [guestRoutes.readDockPhoto, seedGuestCase],

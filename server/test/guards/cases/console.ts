@@ -1,19 +1,15 @@
 import { consoleRoutes as routes } from '@eight-bells/contract/console/routes';
-import { paymentRoutes } from '@eight-bells/contract/payments/routes';
 import { givenCaptain } from '../../../../dev/given/captains';
+import { seedFailedPayout, seedOwedRefund, seedUnknownPayment } from '../../../../dev/given/console';
 import { seedMessage } from '../../../../dev/given/conversations';
-import { buildCard } from '../../../../dev/given/payments';
-import { seedCompletedBooking, seedPayoutAccount } from '../../../../dev/given/payouts';
 import { givenPhoto, plainJpeg } from '../../../../dev/given/photos';
 import { seedProduct } from '../../../../dev/given/store';
-import { TEST_BANK } from '../../../../dev/standIns/gateway/testNumbers';
 import { issueCode } from '../../../src/accounts/codes';
 import { readCaptain } from '../../../src/captains/readCaptain';
 import { startOperatorSession } from '../../../src/console/operatorSessions';
 import { openDispute } from '../../../src/disputes/openDispute';
-import { releaseDuePayouts } from '../../../src/payouts/releasePayout';
 import { getPhotoId } from '../../../src/photos/photos';
-import { refundOrder, shipOrder } from '../../../src/store/orderStatus';
+import { shipOrder } from '../../../src/store/orderStatus';
 
 const SEARCH = { q: 'Ruth' };
 const QUEUE_SEARCH = { ...SEARCH, view: 'all' };
@@ -57,20 +53,12 @@ async function seedDisputePhotoParams({ ctx, seedBooking }) {
 
 const seedDisputeParams = async (fixtures) => ({ id: (await seedDisputePhotoParams(fixtures)).id });
 
-async function seedOpenPaymentParams({ world, ctx, seedOffer }) {
-  const { id, family } = await seedOffer();
-  world.gateway.injectFault('createCharge', { overrides: { status: 'processing' } });
-  await world.send(family, paymentRoutes.acceptOffer, { params: { id }, body: { card: buildCard() } });
-  return ctx.db.selectFrom('payments').select('id').where('offerId', '=', id).executeTakeFirstOrThrow();
+async function seedOpenPaymentParams({ world, ctx }) {
+  return { id: (await seedUnknownPayment(ctx, world.gateway)).paymentId };
 }
 
-async function seedFailedRefundParams({ world, ctx, seedOrder }) {
-  const { id, paymentId } = await seedOrder();
-  // Earlier refund jobs would consume the injected fault.
-  await world.finishJobs();
-  world.gateway.injectFault('createRefund', { overrides: { status: 'failed' } });
-  await refundOrder(ctx, id);
-  await world.finishJobs();
+async function seedFailedRefundParams({ world, ctx }) {
+  const { paymentId } = await seedOwedRefund(ctx, world.gateway);
   return ctx.db
     .selectFrom('refunds')
     .select('id')
@@ -78,11 +66,8 @@ async function seedFailedRefundParams({ world, ctx, seedOrder }) {
     .executeTakeFirstOrThrow();
 }
 
-async function seedFailedPayoutParams({ world, ctx }) {
-  const { id, captain } = await seedCompletedBooking(ctx);
-  await seedPayoutAccount(ctx, captain.id, { accountNumber: TEST_BANK.closedAccountNumber });
-  await releaseDuePayouts(ctx);
-  await world.finishJobs();
+async function seedFailedPayoutParams({ ctx }) {
+  const { id } = await seedFailedPayout(ctx);
   return ctx.db.selectFrom('payouts').select('id').where('bookingId', '=', id).executeTakeFirstOrThrow();
 }
 
