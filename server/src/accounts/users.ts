@@ -1,5 +1,5 @@
 import type { User } from '@eight-bells/contract/accounts/user';
-import type { Selectable, Updateable } from 'kysely';
+import { type Selectable, sql, type Updateable } from 'kysely';
 import { lockCaptain } from '../captains/lockCaptain';
 import type { Context, Viewer } from '../core/context';
 import { violates } from '../core/database';
@@ -51,6 +51,10 @@ export const selectUsers = (ctx: Context) => ctx.db.selectFrom('users').selectAl
 /** A subquery that yields `userId` if that account is deleted, and no row otherwise. */
 export const selectDeletedUserId = (ctx: Context, userId: string) =>
   ctx.db.selectFrom('users').select('id').where('id', '=', userId).where('deletedAt', 'is not', null);
+
+/** A subquery rather than a join, so that it runs only for the rows of the page. */
+export const selectUserName = (idColumn: string) =>
+  sql<string>`(select name from users where id = ${sql.ref(idColumn)})`;
 
 export const readUser = (ctx: Context, userId: string): Promise<UserRow> =>
   selectUsers(ctx).where('id', '=', userId).executeTakeFirstOrThrow();

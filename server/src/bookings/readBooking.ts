@@ -14,3 +14,13 @@ export async function readBooking(ctx: Context, userId: string, bookingId: strin
   const booking = await loadBooking(ctx, bookingId);
   return userId === booking.familyId || userId === booking.captainId ? booking : refuse('not_found');
 }
+
+/** Refuses with `not_found` unless `familyId` is the booking's family. */
+export async function requireFamilyBooking(
+  ctx: Context,
+  familyId: string,
+  bookingId: string,
+): Promise<Booking> {
+  const booking = await loadBooking(ctx, bookingId);
+  return booking.familyId === familyId ? booking : refuse('not_found');
+}

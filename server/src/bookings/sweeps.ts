@@ -3,8 +3,8 @@ import { DAY_MS, HOUR_MS } from '@eight-bells/contract/core/time';
 import { type RawBuilder, sql } from 'kysely';
 import { applyQuietHours } from '../alerts/quietHours';
 import { lockCaptain } from '../captains/lockCaptain';
-import { type Context, transact } from '../core/context';
-import { eachDue, type Sweep } from '../core/jobs';
+import type { Context } from '../core/context';
+import { type Sweep, transactEach } from '../core/jobs';
 import { cancelBooking } from './cancelBooking';
 import { completeBooking } from './completeBooking';
 import { sendReminders } from './notifications';
@@ -27,12 +27,10 @@ function defineBookingSweep({ name, buildCondition, handler }: BookingSweepOptio
   return {
     name,
     run: async (ctx) =>
-      eachDue(await selectDue(ctx).execute(), ({ id, captainId }) =>
-        transact(applyQuietHours(ctx), async (tx) => {
-          await lockCaptain(tx, captainId);
-          if (await selectDue(tx).where('id', '=', id).executeTakeFirst()) await handler(tx, id);
-        }),
-      ),
+      transactEach(applyQuietHours(ctx), await selectDue(ctx).execute(), async (tx, { id, captainId }) => {
+        await lockCaptain(tx, captainId);
+        if (await selectDue(tx).where('id', '=', id).executeTakeFirst()) await handler(tx, id);
+      }),
   };
 }
 

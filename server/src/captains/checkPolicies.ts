@@ -3,8 +3,8 @@ import { dayOf, shiftDay } from '@eight-bells/contract/core/time';
 import { sql } from 'kysely';
 import { alertUser } from '../alerts/alertUser';
 import { applyQuietHours } from '../alerts/quietHours';
-import { type Context, transact } from '../core/context';
-import { eachDue, type Sweep } from '../core/jobs';
+import type { Context } from '../core/context';
+import { type Sweep, transactEach } from '../core/jobs';
 import { policyEndedAlert, policyEndingAlert } from './alerts';
 import { changeCaptain, requireLockedCaptain } from './captainRow';
 import { captainToday } from './captainToday';
@@ -34,13 +34,13 @@ export const checkPolicies: Sweep = {
   run: async (ctx) => {
     // No harbor's date is later than this, which lets the index pass over everyone else.
     const latestDate = shiftDay(dayOf(ctx.clock.now().toISOString()), 1);
-    const due = await ctx.db
+    const dueCaptains = await ctx.db
       .selectFrom('captains')
       .select('userId')
       .where('verification', '=', sql.lit('verified'))
       .where('policyCheckOn', '<=', latestDate)
       .where('policyCheckOn', '<=', captainToday(ctx))
       .execute();
-    await eachDue(due, ({ userId }) => transact(applyQuietHours(ctx), (tx) => checkPolicy(tx, userId)));
+    await transactEach(applyQuietHours(ctx), dueCaptains, (tx, { userId }) => checkPolicy(tx, userId));
   },
 };

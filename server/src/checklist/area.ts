@@ -5,7 +5,7 @@ import { readChecklist } from './readChecklist';
 import { updateChecklist } from './updateChecklist';
 
 // Bounds the growth of tombstones. Ticks need no limit: there is one row per item.
-const ITEM_CHANGES: RateLimit = { name: 'checklist-items', tries: 100, minutes: 10 };
+const ITEM_RATE_LIMIT: RateLimit = { name: 'checklist-items', tries: 100, minutes: 10 };
 
 export const checklistArea: Area = {
   routes: [
@@ -13,7 +13,7 @@ export const checklistArea: Area = {
       readChecklist(ctx, viewer.userId, params.id),
     ),
     serve(checklistRoutes.updateChecklist, async (ctx, { viewer, params, body }) => {
-      if (body.items.length > 0) await throttle(ctx, ITEM_CHANGES, viewer.userId);
+      if (body.items.length > 0) await throttle(ctx, ITEM_RATE_LIMIT, viewer.userId);
       return updateChecklist(ctx, viewer.userId, params.id, body);
     }),
   ],

@@ -2,10 +2,11 @@ import type { Booking } from '@eight-bells/contract/bookings/booking';
 import { disclosesDetails } from '@eight-bells/contract/bookings/rules';
 import type { Checklist, ChecklistItem } from '@eight-bells/contract/checklist/checklist';
 import { createItem } from '@eight-bells/contract/checklist/itemKey';
-import { loadBooking } from '../bookings/readBooking';
+import { requireFamilyBooking } from '../bookings/readBooking';
 import type { Context } from '../core/context';
 import { refuse } from '../core/refusal';
-import { buildDerivedItems, removeDuplicates } from './buildItems';
+import { buildDerivedItems } from './buildItems';
+import { removeDuplicates } from './mergeItems';
 
 /** Refuses with `not_found` unless `familyId` is the booking's family and the booking is not cancelled. */
 export async function requireChecklistBooking(
@@ -13,8 +14,8 @@ export async function requireChecklistBooking(
   familyId: string,
   bookingId: string,
 ): Promise<Booking> {
-  const booking = await loadBooking(ctx, bookingId);
-  return booking.familyId === familyId && disclosesDetails(booking.status) ? booking : refuse('not_found');
+  const booking = await requireFamilyBooking(ctx, familyId, bookingId);
+  return disclosesDetails(booking.status) ? booking : refuse('not_found');
 }
 
 /** Every item of the booking's checklist, unticked. */

@@ -152,3 +152,5 @@ export const STANDARD_ITEMS: readonly StandardItem[] = [
     url: EPA_REPORT_URL,
   },
 ];
+
+export const STANDARD_ITEMS_BY_KEY = new Map(STANDARD_ITEMS.map((item) => [item.key, item]));

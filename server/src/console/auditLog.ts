@@ -2,11 +2,11 @@ import type { AuditAction } from '@eight-bells/contract/console/audit';
 import { consoleRoutes as routes } from '@eight-bells/contract/console/routes';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
+import { selectUserName } from '../accounts/users';
 import { serve } from '../core/area';
 import type { Context } from '../core/context';
 import { createOnce } from '../core/once';
 import { mapPage, pageByTime } from '../core/paging';
-import { selectUserName } from './contacts';
 import { matchText, matchUser } from './search';
 
 export interface NewAuditEntry {

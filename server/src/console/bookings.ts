@@ -3,12 +3,13 @@ import type { BookingDetail, BookingSummary } from '@eight-bells/contract/consol
 import { consoleRoutes as routes } from '@eight-bells/contract/console/routes';
 import { formatDollars } from '@eight-bells/contract/core/money';
 import { sql } from 'kysely';
+import { selectUserName } from '../accounts/users';
 import { type Alert, alertUser } from '../alerts/alertUser';
 import { loadBooking } from '../bookings/readBooking';
 import { serve } from '../core/area';
 import type { Context } from '../core/context';
 import { pageByTime } from '../core/paging';
-import { readContact, selectUserName } from './contacts';
+import { readContact } from './contacts';
 import { QUEUE_CONDITIONS } from './queues';
 import { applyBookingRefund, applyCancellation, describeRefund } from './refunds';
 import { getSortDirection, matchUser } from './search';

@@ -1,6 +1,7 @@
 import type { QueueQuery, SettlementInput } from '@eight-bells/contract/console/input';
 import type { DisputeDetail } from '@eight-bells/contract/console/records';
 import { consoleRoutes as routes } from '@eight-bells/contract/console/routes';
+import { selectUserName } from '../accounts/users';
 import { listMessages } from '../conversations/listMessages';
 import { serve } from '../core/area';
 import type { Context } from '../core/context';
@@ -12,7 +13,7 @@ import { photoBytes, photoUrlOf } from '../photos/photos';
 import { listRequestOffers } from '../planning/readOffers';
 import { writeAuditEntry } from './auditLog';
 import { readBookingDetail } from './bookings';
-import { readContact, selectUserName } from './contacts';
+import { readContact } from './contacts';
 import { readOrderDetail } from './orders';
 import { QUEUE_CONDITIONS } from './queues';
 import { applyBookingRefund, applyCancellation, applyOrderRefund, describeRefund } from './refunds';

@@ -6,7 +6,10 @@ import { digest, newToken } from '../core/secrets';
 
 const SESSION_LIFETIME_MS = 12 * HOUR_MS;
 
-export const operatorOf = (ctx: Context, token: string): Promise<{ operatorId: string } | undefined> =>
+export const findOperatorSession = (
+  ctx: Context,
+  token: string,
+): Promise<{ operatorId: string } | undefined> =>
   ctx.db
     .selectFrom('operatorSessions')
     .select('operatorId')

@@ -3,6 +3,7 @@ import type { SearchQuery } from '@eight-bells/contract/console/input';
 import { consoleRoutes as routes } from '@eight-bells/contract/console/routes';
 import { formatDollars } from '@eight-bells/contract/core/money';
 import { sql } from 'kysely';
+import { selectUserName } from '../accounts/users';
 import { serve } from '../core/area';
 import type { Context } from '../core/context';
 import { mapPage, pageByTime } from '../core/paging';
@@ -12,7 +13,6 @@ import { confirmManualRefund, syncRefund } from '../payments/syncRefund';
 import { retryPayout } from '../payouts/releasePayout';
 import { syncPayout } from '../payouts/syncPayout';
 import { writeAuditEntry } from './auditLog';
-import { selectUserName } from './contacts';
 import { QUEUE_CONDITIONS } from './queues';
 import { matchUser } from './search';
 

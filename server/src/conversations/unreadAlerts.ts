@@ -2,8 +2,8 @@ import { getOppositeRole } from '@eight-bells/contract/core/roles';
 import { MINUTE_MS } from '@eight-bells/contract/core/time';
 import { type Role, role as roleSchema } from '@eight-bells/contract/core/wire';
 import { type Alert, alertUser } from '../alerts/alertUser';
-import { type Context, transact } from '../core/context';
-import { eachDue, type Sweep } from '../core/jobs';
+import type { Context } from '../core/context';
+import { eachDue, type Sweep, transactEach } from '../core/jobs';
 import { isBlocked } from './isBlocked';
 
 /** Equals the interval in the `advance_conversation` SQL function. */
@@ -34,15 +34,17 @@ const formatQuote = ({ text, photoUrl }: UnreadMessage) =>
 function buildAlert(
   conversationId: string,
   { senderName, batchSize }: UnreadMessage,
-  quoted: UnreadMessage[],
+  quotedMessages: UnreadMessage[],
 ): Alert {
   const summary = batchSize === 1 ? 'a new message' : `${batchSize} new messages`;
   return {
     subject: `${senderName} has sent you ${summary}`,
     paragraphs: [
       `${senderName} wrote:`,
-      ...quoted.map(formatQuote),
-      batchSize > quoted.length ? 'You can read the rest and reply in the app.' : 'You can reply in the app.',
+      ...quotedMessages.map(formatQuote),
+      batchSize > quotedMessages.length
+        ? 'You can read the rest and reply in the app.'
+        : 'You can reply in the app.',
     ],
     sms: `You have ${summary}.`,
     path: `/conversations/${conversationId}`,
@@ -63,17 +65,17 @@ async function sendUnreadAlert(tx: Context, conversationId: string, role: Role):
   const recipientId = conversation[`${role}Id`];
   const senderId = conversation[`${getOppositeRole(role)}Id`];
   const batch = await listUnreadBatch(tx, conversationId, senderId, conversation[`${role}ReadSeq`]);
-  const [oldest] = batch;
-  if (!oldest || (await isBlocked(tx, recipientId, senderId))) return;
+  const [oldestMessage] = batch;
+  if (!oldestMessage || (await isBlocked(tx, recipientId, senderId))) return;
 
   // The message that set the due time may have been read since, leaving only more recent ones.
-  const dueAt = new Date(oldest.sentAt.getTime() + ALERT_DELAY_MS);
+  const dueAt = new Date(oldestMessage.sentAt.getTime() + ALERT_DELAY_MS);
   if (dueAt > now) {
     await update.set(`${role}AlertDueAt`, dueAt).execute();
     return;
   }
   await update.set(`${role}AlertedAt`, now).execute();
-  await alertUser(tx, recipientId, buildAlert(conversationId, oldest, batch));
+  await alertUser(tx, recipientId, buildAlert(conversationId, oldestMessage, batch));
 }
 
 async function sendDueAlerts(ctx: Context, role: Role): Promise<void> {
@@ -82,7 +84,7 @@ async function sendDueAlerts(ctx: Context, role: Role): Promise<void> {
     .select('id')
     .where(`${role}AlertDueAt`, '<=', ctx.clock.now())
     .execute();
-  await eachDue(dueConversations, ({ id }) => transact(ctx, (tx) => sendUnreadAlert(tx, id, role)));
+  await transactEach(ctx, dueConversations, (tx, { id }) => sendUnreadAlert(tx, id, role));
 }
 
 export const sendUnreadAlerts: Sweep = {

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Context } from './context';
+import { type Context, transact } from './context';
 
 export const MESSAGING_SERVICES = ['mail', 'sms'] as const;
 
@@ -42,4 +42,13 @@ export async function eachDue<Row>(
   if (failures.length > 0) {
     throw new Error(`${failures.length} of ${rows.length} due rows failed`, { cause: failures[0] });
   }
+}
+
+/** Like `eachDue`, with one transaction per row. `handler` must lock its row and recheck that it is due. */
+export function transactEach<Row>(
+  ctx: Context,
+  rows: readonly Row[],
+  handler: (tx: Context, row: Row) => Promise<unknown>,
+): Promise<void> {
+  return eachDue(rows, (row) => transact(ctx, (tx) => handler(tx, row)));
 }

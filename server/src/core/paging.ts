@@ -59,3 +59,6 @@ export const mapPage = <Row, Item>(page: Page<Row>, present: (row: Row) => Item)
   items: page.items.map(present),
   nextCursor: page.nextCursor,
 });
+
+/** For a bounded list that is returned whole. */
+export const buildSinglePage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });

@@ -3,7 +3,7 @@ import type { Booking } from '@eight-bells/contract/bookings/booking';
 import { fillPath } from '@eight-bells/contract/core/route';
 import { guestRoutes } from '@eight-bells/contract/guests/routes';
 import { getTripStatus, isClosedToGuests } from '@eight-bells/contract/guests/tripSummary';
-import { loadBooking } from '../bookings/readBooking';
+import { loadBooking, requireFamilyBooking } from '../bookings/readBooking';
 import type { Context } from '../core/context';
 import { announceChange } from '../core/live';
 import { refuse } from '../core/refusal';
@@ -19,11 +19,6 @@ export interface GuestLink {
 
 export function buildGuestUrl(ctx: Context, token: string): string {
   return ctx.addresses.server + fillPath(guestRoutes.readPage, { token });
-}
-
-async function requireFamilyBooking(ctx: Context, familyId: string, bookingId: string): Promise<Booking> {
-  const booking = await loadBooking(ctx, bookingId);
-  return booking.familyId === familyId ? booking : refuse('not_found');
 }
 
 function announceLinkChange(ctx: Context, { id, familyId }: Booking): void {

@@ -1,7 +1,7 @@
 import type { Access } from '@eight-bells/contract/core/route';
 import type { FastifyRequest } from 'fastify';
 import { viewerOf } from '../accounts/sessions';
-import { operatorOf } from '../console/operatorSessions';
+import { findOperatorSession } from '../console/operatorSessions';
 import type { Caller } from '../core/area';
 import type { Context } from '../core/context';
 import { refuse } from '../core/refusal';
@@ -12,7 +12,7 @@ export const bearerToken = (request: FastifyRequest): string | undefined =>
 /** Applies a route's access rule. Whose record it is, is for the handler's own query to check. */
 export async function admit(ctx: Context, access: Access, token: string | undefined): Promise<Caller> {
   if (token === undefined) return access === 'public' ? { viewer: null } : refuse('signed_out');
-  if (access === 'operator') return (await operatorOf(ctx, token)) ?? refuse('signed_out');
+  if (access === 'operator') return (await findOperatorSession(ctx, token)) ?? refuse('signed_out');
 
   const viewer = (await viewerOf(ctx, token)) ?? refuse('signed_out');
   if (access === 'captain' && !viewer.isCaptain) refuse('captains_only');

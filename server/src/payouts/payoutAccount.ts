@@ -1,4 +1,5 @@
 import type { PayoutAccount, PayoutAccountInput } from '@eight-bells/contract/payouts/account';
+import { selectDeletedUserId } from '../accounts/users';
 import { alertUser } from '../alerts/alertUser';
 import { requireLockedCaptain } from '../captains/captainRow';
 import { type Context, transact } from '../core/context';
@@ -8,7 +9,7 @@ import { type RateLimit, throttle } from '../core/throttle';
 import { alertOperators } from '../payments/alertOperators';
 import { buildAccountChangedAlert } from './alerts';
 
-const ACCOUNT_CHANGES: RateLimit = { name: 'payout-account-changes', tries: 20, minutes: 60 };
+const ACCOUNT_RATE_LIMIT: RateLimit = { name: 'payout-account-changes', tries: 20, minutes: 60 };
 
 export const findPayoutAccount = (ctx: Context, captainId: string) =>
   ctx.db.selectFrom('payoutAccounts').selectAll().where('captainId', '=', captainId).executeTakeFirst();
@@ -31,17 +32,21 @@ export async function savePayoutAccount(
   input: PayoutAccountInput,
 ): Promise<PayoutAccount> {
   const gateway = ctx.gateway ?? refuse('payouts_unavailable');
-  await throttle(ctx, ACCOUNT_CHANGES, captainId);
-  const stored = await gateway.storeBankAccount({ ...input, captainId });
-  if (stored === 'invalid') refuse('bank_account_rejected');
-  if (stored === 'unavailable') refuse('payouts_unavailable');
+  await throttle(ctx, ACCOUNT_RATE_LIMIT, captainId);
+  const gatewayAccount = await gateway.storeBankAccount({ ...input, captainId });
+  if (gatewayAccount === 'invalid') refuse('bank_account_rejected');
+  if (gatewayAccount === 'unavailable') refuse('payouts_unavailable');
 
   const account = {
     holderName: input.holderName,
     lastFour: input.accountNumber.slice(-4),
     address: input.address,
   };
-  const columns = { ...account, address: JSON.stringify(account.address), payoutAccountId: stored.id };
+  const columns = {
+    ...account,
+    address: JSON.stringify(account.address),
+    payoutAccountId: gatewayAccount.id,
+  };
   await transact(ctx, async (tx) => {
     await requireLockedCaptain(tx, captainId);
     await tx.db
@@ -64,11 +69,6 @@ export async function savePayoutAccount(
 
 /** Deletes the payout account of a deleted user. It is kept while any payout is still owed to them. */
 export async function deleteUnusedPayoutAccount(tx: Context, userId: string): Promise<void> {
-  const deletedUser = tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .where('deletedAt', 'is not', null);
   const unpaidPayouts = tx.db
     .selectFrom('payouts')
     .select('id')
@@ -76,7 +76,7 @@ export async function deleteUnusedPayoutAccount(tx: Context, userId: string): Pr
     .where('paidAt', 'is', null);
   await tx.db
     .deleteFrom('payoutAccounts')
-    .where('captainId', 'in', deletedUser)
+    .where('captainId', 'in', selectDeletedUserId(tx, userId))
     .where((eb) => eb.not(eb.exists(unpaidPayouts)))
     .execute();
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@eight-bells/contract/core/wire';
 import type { Payout, PayoutListQuery, PayoutSummary } from '@eight-bells/contract/payouts/payout';
-import { type InferResult, sql } from 'kysely';
+import type { InferResult } from 'kysely';
+import { selectUserName } from '../accounts/users';
 import type { Context } from '../core/context';
 import { instantIn } from '../core/harborTime';
 import { mapPage, pageByTime } from '../core/paging';
@@ -11,7 +12,7 @@ const selectCaptainPayouts = (ctx: Context, captainId: string) =>
   selectPayouts(ctx)
     .select(['bookings.status as bookingStatus', 'bookings.amountCents as fareCents'])
     .select(['bookings.boatName', 'bookings.timeZone'])
-    .select(sql<string>`(select name from users where id = bookings.family_id)`.as('familyName'))
+    .select(selectUserName('bookings.familyId').as('familyName'))
     .where('payouts.captainId', '=', captainId);
 
 function serializePayout(row: InferResult<ReturnType<typeof selectCaptainPayouts>>[number]): Payout {

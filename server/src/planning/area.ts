@@ -1,6 +1,7 @@
 import { planningRoutes as routes } from '@eight-bells/contract/planning/routes';
 import { type Area, serve } from '../core/area';
 import { createOnce } from '../core/once';
+import { buildSinglePage } from '../core/paging';
 import { type RateLimit, throttle } from '../core/throttle';
 import { changeRequest } from './changeRequest';
 import { closeOtherRequests, endRequestAsUser } from './closeRequest';
@@ -62,10 +63,9 @@ export const planningArea: Area = {
       return readOffer(ctx, params.id, userId);
     }),
 
-    serve(routes.savedReplies, async (ctx, { viewer }) => ({
-      items: await listSavedReplies(ctx, viewer.userId),
-      nextCursor: null,
-    })),
+    serve(routes.savedReplies, async (ctx, { viewer }) =>
+      buildSinglePage(await listSavedReplies(ctx, viewer.userId)),
+    ),
     serve(routes.saveReply, (ctx, { viewer, body }) => saveReply(ctx, viewer.userId, body.text)),
     serve(routes.removeReply, (ctx, { viewer, params }) => removeReply(ctx, viewer.userId, params.id)),
   ],

@@ -53,12 +53,12 @@ export async function closeOpenRequests(
 
 /** Uses one transaction per request, because each locks a different captain. Returns the number closed. */
 export async function closeOtherRequests(ctx: Context, familyId: string, bookedId: string): Promise<number> {
-  const booked = await ctx.db
+  const bookedRequest = await ctx.db
     .selectFrom('requests')
     .select('status')
     .where((request) => request.and({ id: bookedId, familyId }))
     .executeTakeFirst();
-  if (booked?.status !== 'booked') refuse(booked ? 'request_not_booked' : 'not_found');
+  if (bookedRequest?.status !== 'booked') refuse(bookedRequest ? 'request_not_booked' : 'not_found');
 
   let closedCount = 0;
   for (const { id } of await listOpenRequestIds(ctx, { familyId })) {

@@ -11,8 +11,10 @@ import { type EventSource, recordEvent } from './announce';
 import { type Actor, lockOffer, type OfferRow } from './rows';
 import { setRequestStatus } from './setRequestStatus';
 
-const getStatusForReason = (reason: OfferReason): OfferStatus =>
-  reason === 'offerDeclined' ? 'declined' : reason === 'offerExpired' ? 'expired' : 'withdrawn';
+function getStatusForReason(reason: OfferReason): OfferStatus {
+  if (reason === 'offerDeclined') return 'declined';
+  return reason === 'offerExpired' ? 'expired' : 'withdrawn';
+}
 
 export function requireOpenOffer(ctx: Context, offer: OfferRow): void {
   const status = getOfferStatus(offer, ctx.clock.now().getTime());

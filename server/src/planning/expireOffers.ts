@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { type Context, transact } from '../core/context';
-import { eachDue } from '../core/jobs';
+import type { Context } from '../core/context';
+import { transactEach } from '../core/jobs';
 import { endOffer } from './endOffer';
 import { hasParticipant, isHeld, lockOffer } from './rows';
 
@@ -16,10 +16,8 @@ export async function expireDueOffers(ctx: Context, userId?: string): Promise<vo
     ? dueOffers.innerJoin('requests', 'requests.id', 'offers.requestId').where(hasParticipant(userId))
     : dueOffers;
 
-  await eachDue(await query.execute(), ({ id }) =>
-    transact(ctx, async (tx) => {
-      const offer = await lockOffer(tx, id);
-      if (offer.status === 'open' && !offer.held) await endOffer(tx, offer, 'offerExpired');
-    }),
-  );
+  await transactEach(ctx, await query.execute(), async (tx, { id }) => {
+    const offer = await lockOffer(tx, id);
+    if (offer.status === 'open' && !offer.held) await endOffer(tx, offer, 'offerExpired');
+  });
 }

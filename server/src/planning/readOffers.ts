@@ -68,10 +68,14 @@ export async function listRequestOffers(ctx: Context, requestId: string): Promis
 }
 
 export async function listOpenOffers(ctx: Context, familyId: string, query: PageQuery): Promise<Page<Offer>> {
-  const open = selectOffersWithPrevious(ctx)
+  const openOffers = selectOffersWithPrevious(ctx)
     .where('requests.familyId', '=', familyId)
     .where('offers.status', '=', 'open')
     .where((eb) => eb('offers.expiresAt', '>', ctx.clock.now()).or(isHeld));
-  const page = await pageByTime(open, { time: 'offers.createdAt', id: 'offers.id', direction: 'asc' }, query);
+  const page = await pageByTime(
+    openOffers,
+    { time: 'offers.createdAt', id: 'offers.id', direction: 'asc' },
+    query,
+  );
   return mapPage(page, (row) => serializeOffer(ctx, row));
 }

@@ -38,9 +38,9 @@ export async function listOpenRequests(
   query: PageQuery,
 ): Promise<Page<RequestSummary>> {
   await expireDueOffers(ctx, familyId);
-  const open = selectRequests(ctx)
+  const openRequests = selectRequests(ctx)
     .where('requests.familyId', '=', familyId)
     .where('requests.status', 'in', OPEN_STATUSES);
   const order = { time: 'requests.createdAt', id: 'requests.id', direction: 'desc' } as const;
-  return mapPage(await pageByTime(open, order, query), serializeSummary);
+  return mapPage(await pageByTime(openRequests, order, query), serializeSummary);
 }

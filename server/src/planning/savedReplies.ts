@@ -15,10 +15,10 @@ export const listSavedReplies = (ctx: Context, captainId: string): Promise<Saved
 export const saveReply = (ctx: Context, captainId: string, text: string): Promise<SavedReply> =>
   transact(ctx, async (tx) => {
     await lockCaptain(tx, captainId);
-    const saved = await listSavedReplies(tx, captainId);
-    const duplicate = saved.find((reply) => reply.text === text);
+    const replies = await listSavedReplies(tx, captainId);
+    const duplicate = replies.find((reply) => reply.text === text);
     if (duplicate) return duplicate;
-    if (saved.length >= MAX_SAVED_REPLIES) refuse('too_many_replies', { limit: MAX_SAVED_REPLIES });
+    if (replies.length >= MAX_SAVED_REPLIES) refuse('too_many_replies', { limit: MAX_SAVED_REPLIES });
     announceChange(tx, [captainId], ['/captain/replies']);
     return tx.db
       .insertInto('savedReplies')

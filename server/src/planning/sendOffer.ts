@@ -52,8 +52,8 @@ export const sendOffer = (ctx: Context, captainId: string, terms: NewOffer): Pro
     const request = await lockRequest(tx, requestId, { userId: captainId, role: 'captain' });
     if (!isOpenRequest(request)) refuse('request_not_open');
     if ((terms.requestRevision ?? request.revision) !== request.revision) refuse('request_changed');
-    const replaced = await findOpenOffer(tx, requestId);
-    if (replaced) await setOfferEnded(tx, replaced, 'offerReplaced');
+    const previousOffer = await findOpenOffer(tx, requestId);
+    if (previousOffer) await setOfferEnded(tx, previousOffer, 'offerReplaced');
     requireMatchingBoat(request);
     const schedule = buildSchedule(tx, request, terms);
     await requireFreeDay(tx, captainId, schedule.date);

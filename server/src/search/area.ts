@@ -1,5 +1,6 @@
 import { searchRoutes } from '@eight-bells/contract/search/routes';
 import { type Area, serve } from '../core/area';
+import { buildSinglePage } from '../core/paging';
 import { findAlternatives } from './alternatives';
 import { currentCensus, withBoatCount } from './census';
 import { citiesByCoast } from './coasts';
@@ -13,8 +14,6 @@ const SUGGESTION_LIMIT = 8;
 
 /** A position farther than this from every US place is taken to be abroad. */
 const ABROAD_MILES = 30;
-
-const buildSinglePage = <Item>(items: Item[]) => ({ items, nextCursor: null });
 
 export const searchArea: Area = {
   routes: [

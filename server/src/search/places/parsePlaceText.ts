@@ -79,11 +79,15 @@ function matchState(key: string): StateMatch | undefined {
 
 function buildTownQueries(words: string[]): TownQuery[] {
   const queries: TownQuery[] = words.length > 0 ? [{ name: words.join('') }] : [];
-  for (let split = Math.max(1, words.length - MAX_STATE_WORD_COUNT); split < words.length; split++) {
-    const stateKey = words.slice(split).join('');
+  for (
+    let splitIndex = Math.max(1, words.length - MAX_STATE_WORD_COUNT);
+    splitIndex < words.length;
+    splitIndex++
+  ) {
+    const stateKey = words.slice(splitIndex).join('');
     const exactCode = STATE_CODES.get(stateKey);
     const states = exactCode ? [exactCode] : findStateCandidates(stateKey).map(({ code }) => code);
-    if (states.length > 0) queries.push({ name: words.slice(0, split).join(''), states });
+    if (states.length > 0) queries.push({ name: words.slice(0, splitIndex).join(''), states });
   }
   return queries;
 }
