@@ -2,7 +2,7 @@ import { boatRoutes } from '@eight-bells/contract/boats/routes';
 import { calendarRoutes } from '@eight-bells/contract/calendar/routes';
 import { captainRoutes } from '@eight-bells/contract/captains/routes';
 import { photoRoutes } from '@eight-bells/contract/photos/routes';
-import { cleanup, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { describeCaptainStatus } from '../../src/features/captains/captainStatus';
 import { NO_ANSWER, page, refusal } from '../support/fakeServer';
@@ -10,15 +10,6 @@ import { CAPTAIN, FAMILY } from '../support/people';
 import { renderApp, settle } from '../support/renderApp';
 import { fillFields, pressControl } from '../support/userActions';
 import { BOAT, MONTH, PROFILE } from './fixtures';
-
-const SHEET_DISMISSAL_MS = 1000;
-
-// Unmounting an open sheet starts a dismissal timer, and no sheet in a later test opens until it has fired.
-jest.useFakeTimers();
-afterEach(() => {
-  cleanup();
-  jest.advanceTimersByTime(SHEET_DISMISSAL_MS);
-});
 
 const renderAsCaptain = (link) =>
   renderApp({

@@ -12,17 +12,21 @@ export function ConfirmHost({ layer }: { layer?: string }) {
   const question = useQuestion((state) => state.question);
   if (!question || !inFront) return null;
 
-  const { title, body, confirmLabel, cancelLabel = t('ui.cancel'), danger, answer } = question;
-  const decline = () => answer(false);
+  const { title, body, confirmLabel, cancelLabel = t('ui.cancel'), danger, resolveConfirmation } = question;
+  const handleCancel = () => resolveConfirmation(false);
   const buttons = (
     <>
-      <ActionButton kind={danger ? 'danger' : 'primary'} label={confirmLabel} onPress={() => answer(true)} />
-      <ActionButton kind="secondary" label={cancelLabel} onPress={decline} />
+      <ActionButton
+        kind={danger ? 'danger' : 'primary'}
+        label={confirmLabel}
+        onPress={() => resolveConfirmation(true)}
+      />
+      <ActionButton kind="secondary" label={cancelLabel} onPress={handleCancel} />
     </>
   );
   return (
-    <ClearModal label={title} onClose={decline}>
-      <SheetPanel title={title} onClose={decline} footer={buttons}>
+    <ClearModal label={title} onClose={handleCancel}>
+      <SheetPanel title={title} onClose={handleCancel} footer={buttons}>
         {body ? <Words>{body}</Words> : null}
       </SheetPanel>
     </ClearModal>

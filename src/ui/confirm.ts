@@ -10,13 +10,13 @@ interface Question {
   danger?: boolean;
 }
 
-export const useQuestion = create<{ question?: Question & { answer: (isConfirmed: boolean) => void } }>(
-  () => ({}),
-);
+export const useQuestion = create<{
+  question?: Question & { resolveConfirmation: (isConfirmed: boolean) => void };
+}>(() => ({}));
 
 /** Resolves the pending `confirm` call, if there is one, with false. */
 export function cancelConfirmation(): void {
-  useQuestion.getState().question?.answer(false);
+  useQuestion.getState().question?.resolveConfirmation(false);
 }
 
 /** Shows `question` in a sheet. Resolves with false if the sheet is closed or replaced. */
@@ -24,10 +24,10 @@ export function confirm(question: Question): Promise<boolean> {
   cancelConfirmation();
   Keyboard.dismiss();
   return new Promise((resolve) => {
-    const answer = (isConfirmed: boolean) => {
+    const resolveConfirmation = (isConfirmed: boolean) => {
       useQuestion.setState({ question: undefined });
       afterDismissal(() => resolve(isConfirmed));
     };
-    useQuestion.setState({ question: { ...question, answer } });
+    useQuestion.setState({ question: { ...question, resolveConfirmation } });
   });
 }

@@ -20,22 +20,22 @@ export function PinField<Values extends FieldValues>({
   longitudeName,
   near,
   milesAcross,
-  ...wording
+  ...labelProps
 }: PinFieldProps<Values>) {
   const { value: lat, onChange: setLatitude, attach, error } = useField(control, latitudeName);
   const { value: lng, onChange: setLongitude } = useField(control, longitudeName);
   const position = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
 
-  function setPosition(next: Position): void {
+  function setPosition(nextPosition: Position): void {
     // Latitude goes last, so that its validation sees both new coordinates.
-    setLongitude(next.lng);
-    setLatitude(next.lat);
+    setLongitude(nextPosition.lng);
+    setLatitude(nextPosition.lat);
   }
 
   return (
-    <FieldFrame {...wording} ref={attach} error={error}>
+    <FieldFrame {...labelProps} ref={attach} error={error}>
       <PinPicker
-        label={wording.label}
+        label={labelProps.label}
         value={position}
         onChange={setPosition}
         near={near}

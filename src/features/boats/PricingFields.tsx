@@ -12,9 +12,8 @@ import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { useField } from '../../ui/useField';
 import { formatService } from '../search/formatters';
+import { SERVICE_TYPES } from '../search/serviceOptions';
 import { PriceItemSheet } from './PriceItemSheet';
-
-const SERVICE_TYPES: ServiceType[] = ['scattering', 'burial'];
 
 function PriceItemRow({ item, onPress }: { item: PriceItem; onPress: () => void }) {
   const amount = formatDollars(item.amountCents);

@@ -1,7 +1,6 @@
 import type { Booking } from '@eight-bells/contract/bookings/booking';
 import type { ReactNode } from 'react';
-import { NotLoaded } from '../../ui/NotLoaded';
-import { Page } from '../../ui/Page';
+import { NotLoadedPage } from '../../ui/NotLoadedPage';
 import { useBooking } from './bookingQueries';
 
 export type BookingQuery = ReturnType<typeof useBooking>;
@@ -16,9 +15,5 @@ interface BookingLoaderProps {
 export function BookingLoader({ bookingId, title, children }: BookingLoaderProps) {
   const query = useBooking(bookingId);
   if (query.data) return children(query.data, query);
-  return (
-    <Page title={title}>
-      <NotLoaded query={query} />
-    </Page>
-  );
+  return <NotLoadedPage title={title} query={query} />;
 }

@@ -13,7 +13,8 @@ import { formatTrip } from '../planning/formatRequest';
 import { BoatThumbnail } from './BoatThumbnail';
 import { formatCountdown, getBookingPhase, isScheduled } from './bookingPhase';
 import { BookingStatusTag } from './BookingStatusTag';
-import { FieldLabel, hasUnseenChange } from './FieldLabel';
+import { FieldLabel } from './FieldLabel';
+import { hasUnseenChange } from './hasUnseenChange';
 import { PassDivider } from './PassDivider';
 
 /** Longer text would wrap at readout size on a small phone. */

@@ -9,13 +9,13 @@ import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Sheet } from '../../ui/Sheet';
+import { SheetRow } from '../../ui/SheetRow';
 import { Stack } from '../../ui/Stack';
 import { ProblemReports } from '../disputes/ProblemReports';
 import { RefundDeadlineList } from '../planning/RefundDeadlineList';
 import { useViewerRole } from '../planning/useViewerRole';
 import { CancelSheet } from './CancelSheet';
 import { ReceiptSheet } from './ReceiptSheet';
-import { SheetRow } from './SheetRow';
 import { TermsSheet } from './TermsSheet';
 
 function ReferenceRows({ booking }: { booking: Booking }) {

@@ -5,10 +5,10 @@ import { t } from '../../i18n/t';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionTitle } from '../../ui/SectionTitle';
+import { SheetRow } from '../../ui/SheetRow';
 import { Stack } from '../../ui/Stack';
 import { BackupContactSheet } from './BackupContactSheet';
 import type { BookingPhase } from './bookingPhase';
-import { SheetRow } from './SheetRow';
 import { WeatherSheet } from './WeatherSheet';
 
 /** What the captain can change on a confirmed booking. */

@@ -11,13 +11,13 @@ import { Readout } from '../../ui/Readout';
 import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionTitle } from '../../ui/SectionTitle';
+import { SheetRow } from '../../ui/SheetRow';
 import { Stack } from '../../ui/Stack';
 import { Words } from '../../ui/Words';
 import { useViewerRole } from '../planning/useViewerRole';
 import { FamilyPhoneSheet } from './FamilyPhoneSheet';
 import { FieldLabel } from './FieldLabel';
 import { PhoneActions } from './PhoneActions';
-import { SheetRow } from './SheetRow';
 
 function PrimaryContact({ name, phone }: Booking['captain']) {
   if (!phone) {

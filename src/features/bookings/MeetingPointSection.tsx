@@ -13,7 +13,8 @@ import { Words } from '../../ui/Words';
 import { useKeptPhotoSource } from '../photos/useKeptPhotoSource';
 import { usePhotoSource } from '../photos/usePhotoSource';
 import { getDockPhotoFileName } from './dockPhotos';
-import { FieldLabel, hasUnseenChange } from './FieldLabel';
+import { FieldLabel } from './FieldLabel';
+import { hasUnseenChange } from './hasUnseenChange';
 import { LocationMap } from './LocationMap';
 
 const MAP_MILES_ACROSS = 2;

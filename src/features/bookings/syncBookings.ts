@@ -6,7 +6,7 @@ import { LIMITS } from '@eight-bells/contract/core/limits';
 import { runtime } from '../../services/runtime';
 import { prefetchChecklist } from '../checklist/useChecklist';
 import { prefetchConversation } from '../conversations/prefetchConversation';
-import { prefetchGuide } from '../guides/useGuides';
+import { prefetchGuides } from '../guides/useGuides';
 import { cacheBooking, evictBooking, listCachedBookings, prefetchBookingList } from './bookingQueries';
 import { downloadDockPhoto, pruneDockPhotos } from './dockPhotos';
 import { scheduleReminders } from './reminders';
@@ -50,7 +50,7 @@ export async function syncBookings(user: Pick<User, 'id' | 'roles'>, signal: Abo
   await Promise.all([
     scheduleReminders(),
     pruneDockPhotos(upcoming),
-    upcoming.length > 0 && prefetchGuide(),
+    upcoming.length > 0 && prefetchGuides(),
     ...user.roles.flatMap((role) => bookingPeriod.options.map((period) => prefetchBookingList(role, period))),
   ]);
 

@@ -8,14 +8,14 @@ import { usePapersDraft } from './papersDraft';
 import type { DocumentPhotoName, PapersFormValues } from './papersForm';
 import { useDocumentSource } from './useDocumentSource';
 
-export function DocumentPhotoField({ name, ...wording }: FieldWording & { name: DocumentPhotoName }) {
+export function DocumentPhotoField({ name, ...labelProps }: FieldWording & { name: DocumentPhotoName }) {
   const { control } = useFormContext<PapersFormValues>();
   const { onChange, attach, error } = useField(control, name);
   const source = useDocumentSource(useWatch({ control, name }));
   const [isChooserOpen, setIsChooserOpen] = useState(false);
   return (
-    <FieldFrame {...wording} ref={attach} error={error}>
-      <PhotoSlot label={wording.label} source={source} onChoose={() => setIsChooserOpen(true)} />
+    <FieldFrame {...labelProps} ref={attach} error={error}>
+      <PhotoSlot label={labelProps.label} source={source} onChoose={() => setIsChooserOpen(true)} />
       <PhotoChooser
         open={isChooserOpen}
         onClose={() => setIsChooserOpen(false)}

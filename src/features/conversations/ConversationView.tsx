@@ -1,14 +1,12 @@
 import type { Conversation } from '@eight-bells/contract/conversations/conversation';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { t } from '../../i18n/t';
-import { useUser } from '../../store/session';
-import { size, space, textGrowth } from '../../theme/tokens';
+import { size, space } from '../../theme/tokens';
 import { useIsInFront } from '../../ui/layers';
-import { NotLoaded } from '../../ui/NotLoaded';
+import { NotLoadedPage } from '../../ui/NotLoadedPage';
 import { Page } from '../../ui/Page';
 import { Spinner } from '../../ui/Spinner';
 import { StatusPanel } from '../../ui/StatusPanel';
@@ -17,44 +15,11 @@ import { useRequest } from '../planning/useRequest';
 import { Composer } from './Composer';
 import { ConversationMenu } from './ConversationMenu';
 import { MessageList } from './MessageList';
-import { buildConversationQuery, buildThreadQuery, refetchThread } from './queries';
+import { buildConversationQuery, buildThreadQuery } from './queries';
+import { RestrictionPanel } from './RestrictionPanel';
 import type { Thread } from './thread';
-import { useBlockActions } from './useBlockActions';
+import { useErasedMessagePurge } from './useErasedMessagePurge';
 import { useJoinConversation } from './useThreadPresence';
-
-function RestrictionPanel({ conversation }: { conversation: Conversation }) {
-  const { restriction, counterpartName: name } = conversation;
-  const { removeBlock, isUnblocking } = useBlockActions(conversation);
-  if (restriction !== 'blockedByViewer') {
-    const key = restriction === 'counterpartDeleted' ? 'deleted' : 'unavailable';
-    return <StatusPanel tone="neutral" body={t(`conversations.restriction.${key}`)} />;
-  }
-  return (
-    <StatusPanel
-      tone="neutral"
-      icon="block"
-      maxFontSizeMultiplier={textGrowth.large}
-      body={t('conversations.restriction.blocked', { name })}
-      action={{ label: t('conversations.restriction.unblock'), busy: isUnblocking, onPress: removeBlock }}
-    />
-  );
-}
-
-/** A sync never refetches old messages, so the cache is reset if it holds any that account deletion erased. */
-function useErasedMessagePurge({ id, restriction }: Conversation, thread: Thread = []): void {
-  const queryClient = useQueryClient();
-  const userId = useUser()?.id;
-  const hasErasedMessages =
-    restriction === 'counterpartDeleted' &&
-    thread.some(
-      ({ senderId, text, photoUrl }) => senderId !== null && senderId !== userId && (text || photoUrl),
-    );
-  useEffect(() => {
-    if (!hasErasedMessages) return;
-    queryClient.setQueryData(buildThreadQuery(id).queryKey, []);
-    void refetchThread(id);
-  }, [hasErasedMessages, id, queryClient]);
-}
 
 function LoadedConversation({
   conversation,
@@ -119,11 +84,7 @@ export function ConversationView({ conversationId }: { conversationId: string })
 
   if (conversationQuery.data)
     return <LoadedConversation conversation={conversationQuery.data} threadQuery={threadQuery} />;
-  return (
-    <Page title={t('conversations.title')}>
-      <NotLoaded query={conversationQuery} />
-    </Page>
-  );
+  return <NotLoadedPage title={t('conversations.title')} query={conversationQuery} />;
 }
 
 const styles = StyleSheet.create({

@@ -22,7 +22,7 @@ interface StoredMessageProps {
 export function StoredMessage({ conversation, message, isOwn, onOpenPhoto }: StoredMessageProps) {
   const { text, photoUrl, seq } = message;
   const thumbnail = usePhotoSource(photoUrl, 'thumb');
-  const full = usePhotoSource(photoUrl, 'full');
+  const fullSizeSource = usePhotoSource(photoUrl, 'full');
   const status = seq <= conversation.counterpartReadSeq ? 'seen' : 'sent';
   return (
     <Stack gap="xs">
@@ -30,7 +30,7 @@ export function StoredMessage({ conversation, message, isOwn, onOpenPhoto }: Sto
         variant={isOwn ? 'outgoing' : 'incoming'}
         senderName={isOwn ? t('conversations.you') : conversation.counterpartName}
         text={text || photoUrl ? text : t('conversations.removed')}
-        photo={photoUrl ? { thumbnail, full, onOpen: onOpenPhoto } : undefined}
+        photo={photoUrl ? { thumbnail, full: fullSizeSource, onOpen: onOpenPhoto } : undefined}
         time={formatTime(message.sentAt, message.sentAtZone)}
         status={
           isOwn ? { icon: STATUS_ICONS[status], label: t(`conversations.status.${status}`) } : undefined

@@ -25,8 +25,10 @@ export function mergeMessages(thread: Thread, messages: Thread): Thread {
 /** Each run of missing messages, newest first. A run ends just below `beforeSeq`. */
 export function findGaps(thread: Thread): { beforeSeq: number; size: number }[] {
   return thread.flatMap(({ seq }, index) => {
-    const older = thread[index + 1];
-    return older && seq - older.seq > 1 ? [{ beforeSeq: seq, size: seq - older.seq - 1 }] : [];
+    const olderMessage = thread[index + 1];
+    return olderMessage && seq - olderMessage.seq > 1
+      ? [{ beforeSeq: seq, size: seq - olderMessage.seq - 1 }]
+      : [];
   });
 }
 
@@ -40,9 +42,9 @@ export const hasOlderMessages = (thread: Thread): boolean => (thread.at(-1)?.seq
 
 /** Fetches the newest page and every missing message down to the cached ones. The result has no gaps. */
 export async function syncThread({ fetchPage, getCached }: ThreadSource): Promise<Thread> {
-  let fetched: Thread = await fetchPage({ limit: PAGE_SIZE });
+  let fetchedMessages: Thread = await fetchPage({ limit: PAGE_SIZE });
   for (;;) {
-    const thread = mergeMessages(getCached(), fetched);
+    const thread = mergeMessages(getCached(), fetchedMessages);
     const [gap] = findGaps(thread);
     if (!gap) return thread;
 
@@ -50,6 +52,6 @@ export async function syncThread({ fetchPage, getCached }: ThreadSource): Promis
     const page =
       size > MAX_GAP_SIZE ? [] : await fetchPage({ beforeSeq, limit: Math.min(size, LIMITS.pageSize) });
     if (page.length === 0) return thread.filter(({ seq }) => seq >= beforeSeq);
-    fetched = [...fetched, ...page];
+    fetchedMessages = [...fetchedMessages, ...page];
   }
 }

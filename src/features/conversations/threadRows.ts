@@ -16,6 +16,11 @@ interface ThreadRowOptions {
   firstUnreadSeq: number | undefined;
 }
 
+function getMessageRowType({ event, offerId }: Message) {
+  if (event) return 'event';
+  return offerId ? 'offer' : 'message';
+}
+
 /** Oldest first, with outbox entries last. An entry and its stored message share a key, so only one is shown. */
 export function buildThreadRows({ thread, entries, userId, firstUnreadSeq }: ThreadRowOptions): ThreadRow[] {
   const rows: ThreadRow[] = [];
@@ -30,7 +35,7 @@ export function buildThreadRows({ thread, entries, userId, firstUnreadSeq }: Thr
     if (previous && seq === firstUnreadSeq) rows.push({ type: 'unread', key: `unread-${seq}` });
 
     const isOwn = message.senderId === userId;
-    const type = message.event ? 'event' : message.offerId ? 'offer' : 'message';
+    const type = getMessageRowType(message);
     rows.push({ type, key: (isOwn && message.clientId) || message.id, message, isOwn });
     if (seq === 1) rows.push({ type: 'request', key: 'request' });
     previous = message;

@@ -2,7 +2,7 @@ import { STATE_NAMES } from '@eight-bells/contract/core/states';
 import { formatDay } from '@eight-bells/contract/core/time';
 import { GENERAL_GUIDE_CODE } from '@eight-bells/contract/guides/guide';
 import { t } from '../../i18n/t';
-import { NotLoaded } from '../../ui/NotLoaded';
+import { NotLoadedPage } from '../../ui/NotLoadedPage';
 import { Page } from '../../ui/Page';
 import { StatusPanel } from '../../ui/StatusPanel';
 import { GuideArticle } from './GuideArticle';
@@ -21,11 +21,7 @@ export function GuidePage({ stateCode, onOpenGuide }: GuidePageProps) {
   const stateName = STATE_NAMES[stateCode];
 
   if (!guide) {
-    return (
-      <Page title={stateName ?? t('guides.guide')}>
-        <NotLoaded query={query} />
-      </Page>
-    );
+    return <NotLoadedPage title={stateName ?? t('guides.guide')} query={query} />;
   }
   return (
     <Page

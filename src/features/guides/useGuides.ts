@@ -10,7 +10,7 @@ export function useGuides() {
 }
 
 /** Saves the guides on the device. Never rejects. */
-export function prefetchGuide(): Promise<void> {
+export function prefetchGuides(): Promise<void> {
   const options = readOptions(guideRoutes.listGuides, {}, { saved: 'always' });
   return runtime().queryClient.prefetchQuery({ ...options, staleTime: HOUR_MS });
 }

@@ -7,7 +7,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t, wordProblem } from '../../i18n/t';
 import { ActionButton } from '../../ui/ActionButton';
-import { NotLoaded } from '../../ui/NotLoaded';
+import { NotLoadedPage } from '../../ui/NotLoadedPage';
 import { Page } from '../../ui/Page';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Stack } from '../../ui/Stack';
@@ -51,11 +51,7 @@ export function OfferCheckout({ offer, onPaid, onOpenConversation }: OfferChecko
 
   const title = t('payments.checkout.title');
   if (!payment.progress.data) {
-    return (
-      <Page title={title}>
-        <NotLoaded query={payment.progress} />
-      </Page>
-    );
+    return <NotLoadedPage title={title} query={payment.progress} />;
   }
   if (!canPay) {
     return (

@@ -1,5 +1,4 @@
 import { formatDollars } from '@eight-bells/contract/core/money';
-import { formatDay, formatDuration, formatTime } from '@eight-bells/contract/core/time';
 import type { Offer } from '@eight-bells/contract/planning/offer';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
@@ -16,50 +15,8 @@ import { Stack } from '../../ui/Stack';
 import { Tag } from '../../ui/Tag';
 import { Words } from '../../ui/Words';
 import { usePhotoSource } from '../photos/usePhotoSource';
+import { type ComparedField, listComparedFields } from './comparedFields';
 import { IconLine } from './IconLine';
-import { splitInclusions } from './offerChanges';
-
-interface ComparedField {
-  label: string;
-  getLines: (offer: Offer) => string[];
-}
-
-function listComparedFields(): ComparedField[] {
-  return [
-    {
-      label: t('planning.compare.when'),
-      getLines: ({ date, requestedDate, startTime, startTimeZone }) => [
-        `${formatDay(date, 'short')}\n${formatTime(startTime, startTimeZone)}`,
-        ...(date === requestedDate ? [] : [t('planning.compare.otherDate')]),
-      ],
-    },
-    { label: t('planning.field.duration'), getLines: ({ durationMin }) => [formatDuration(durationMin)] },
-    {
-      label: t('planning.compare.boarding'),
-      getLines: ({ boat }) => [t(`search.boarding.${boat.boarding}`)],
-    },
-    {
-      label: t('planning.field.boat'),
-      getLines: ({ boat }) => [
-        t('search.capacity', { count: boat.capacity }),
-        t(boat.hasRestroom ? 'planning.compare.restroom' : 'planning.compare.noRestroom'),
-        t(boat.hasShade ? 'planning.compare.shade' : 'planning.compare.noShade'),
-      ],
-    },
-    { label: t('planning.compare.departure'), getLines: ({ boat }) => [boat.departureName] },
-    {
-      label: t('planning.field.inclusions'),
-      getLines: ({ inclusions }) =>
-        inclusions ? splitInclusions(inclusions) : [t('planning.compare.noInclusions')],
-    },
-    {
-      label: t('planning.field.expiry'),
-      getLines: ({ expiresAt, expiresAtZone }) => [
-        `${formatDay(expiresAt, 'short')}\n${formatTime(expiresAt, expiresAtZone)}`,
-      ],
-    },
-  ];
-}
 
 function HeaderCell({ offer }: { offer: Offer }) {
   const styles = useStyles();

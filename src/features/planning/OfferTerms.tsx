@@ -2,7 +2,7 @@ import { formatDay, formatDuration, formatTime } from '@eight-bells/contract/cor
 import type { Offer } from '@eight-bells/contract/planning/offer';
 import { t } from '../../i18n/t';
 import { Stack } from '../../ui/Stack';
-import { formatGuests, formatService } from '../search/formatters';
+import { formatServiceForGuests } from './formatRequest';
 import { IconLine } from './IconLine';
 import { InclusionList } from './InclusionList';
 
@@ -11,10 +11,6 @@ export function OfferTerms({ offer }: { offer: Offer }) {
   const schedule = t('planning.offer.timeAndDuration', {
     time: formatTime(offer.startTime, offer.startTimeZone),
     duration: formatDuration(offer.durationMin),
-  });
-  const service = t('planning.offer.serviceForGuests', {
-    service: formatService(offer.serviceType),
-    guests: formatGuests(offer.groupSize),
   });
   return (
     <Stack>
@@ -28,7 +24,7 @@ export function OfferTerms({ offer }: { offer: Offer }) {
           />
         )}
         <IconLine icon="schedule" text={schedule} />
-        <IconLine icon="people-outline" text={service} />
+        <IconLine icon="people-outline" text={formatServiceForGuests(offer)} />
       </Stack>
       <InclusionList inclusions={offer.inclusions} />
     </Stack>

@@ -11,7 +11,6 @@ import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n/t';
 import { themedStyles } from '../../theme/themedStyles';
 import { size, space, stroke, textGrowth } from '../../theme/tokens';
-import { ActionButton } from '../../ui/ActionButton';
 import { Glyph } from '../../ui/Glyph';
 import { Row } from '../../ui/Row';
 import { Tappable } from '../../ui/Tappable';
@@ -19,54 +18,14 @@ import { TappableRow } from '../../ui/TappableRow';
 import { Words } from '../../ui/Words';
 import { formatService } from '../search/formatters';
 import { formatRequestStatus, formatTrip, getTripDate } from './formatRequest';
+import { NextActionButton } from './NextActionButton';
 import { RequestSheet } from './RequestSheet';
 import { useCurrentRequest } from './useOfferStatus';
-import { useOpenOffers } from './useOpenOffers';
 import { useRequest } from './useRequest';
 import { useViewerRole } from './useViewerRole';
 
 /** Reasons that leave the family without a boat for their date. */
 const NO_BOAT_REASONS: RequestReason[] = ['declined', 'dayTaken', 'boatRemoved'];
-
-function CompareButton() {
-  const navigation = useNavigation();
-  const { offers } = useOpenOffers();
-  if (offers.length < 2) return null;
-  return (
-    <ActionButton
-      compact
-      kind="secondary"
-      label={t('planning.compare.short')}
-      aria-label={t('planning.compare.prompt', { count: offers.length })}
-      onPress={() => navigation.navigate('CompareOffers')}
-    />
-  );
-}
-
-function NextActionButton({ request }: { request: TripRequest }) {
-  const navigation = useNavigation();
-  const viewerRole = useViewerRole(request);
-  const { id: requestId, bookingId, status } = request;
-  if (bookingId) {
-    return (
-      <ActionButton
-        compact
-        kind="secondary"
-        label={t('planning.request.viewBooking')}
-        onPress={() => navigation.navigate('BookingDetail', { bookingId })}
-      />
-    );
-  }
-  if (viewerRole === 'family') return status === 'offered' ? <CompareButton /> : null;
-  if (status !== 'new' || !request.boat.listed) return null;
-  return (
-    <ActionButton
-      compact
-      label={t('planning.offerForm.send')}
-      onPress={() => navigation.navigate('OfferForm', { requestId })}
-    />
-  );
-}
 
 function OtherBoatsRow({ request: { id, reason, unansweredSince } }: { request: TripRequest }) {
   const styles = useStyles();

@@ -17,7 +17,7 @@ import { Stack } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 import { Words } from '../../ui/Words';
-import { formatService } from '../search/formatters';
+import { buildServiceOptions } from '../search/serviceOptions';
 import { BoatDayField } from './BoatDayField';
 import { IconLine } from './IconLine';
 import { buildRequestSchema, type RequestFormValues } from './requestFormValues';
@@ -49,11 +49,6 @@ export function RequestEditor(props: RequestEditorProps) {
     unavailableDate && !date
       ? t('planning.form.dateUnavailable', { date: formatDay(unavailableDate, 'long') })
       : undefined;
-  const serviceOptions = boat.serviceTypes.map((value) => ({
-    value,
-    label: formatService(value),
-    detail: t(`search.serviceMeaning.${value}`),
-  }));
   function markSaved(): void {
     clearDraft();
     allowLeaving();
@@ -101,7 +96,7 @@ export function RequestEditor(props: RequestEditorProps) {
           control={control}
           name="serviceType"
           label={t('planning.field.service')}
-          options={serviceOptions}
+          options={buildServiceOptions(boat.serviceTypes)}
         />
       </Stack>
       <Stack gap="lg">

@@ -3,8 +3,7 @@ import type { TripRequest } from '@eight-bells/contract/planning/request';
 import { t } from '../../i18n/t';
 import { FactRow } from '../../ui/FactRow';
 import { Stack } from '../../ui/Stack';
-import { formatGuests, formatService } from '../search/formatters';
-import { getTripDate } from './formatRequest';
+import { formatServiceForGuests, getTripDate } from './formatRequest';
 import { IconLine } from './IconLine';
 
 const NOTE_FIELDS = [
@@ -15,10 +14,6 @@ const NOTE_FIELDS = [
 
 export function RequestFacts({ request }: { request: TripRequest }) {
   const date = formatDay(getTripDate(request));
-  const service = t('planning.offer.serviceForGuests', {
-    service: formatService(request.serviceType),
-    guests: formatGuests(request.groupSize),
-  });
   const boat = t('planning.request.boatAt', { boat: request.boat.name, harbor: request.boat.departureName });
   return (
     <Stack>
@@ -29,7 +24,7 @@ export function RequestFacts({ request }: { request: TripRequest }) {
             request.flexibleDates && !request.bookingId ? t('planning.request.flexibleDate', { date }) : date
           }
         />
-        <IconLine icon="people-outline" text={service} />
+        <IconLine icon="people-outline" text={formatServiceForGuests(request)} />
         <IconLine icon="sailing" text={boat} />
       </Stack>
       {NOTE_FIELDS.filter(({ name }) => request[name]).map(({ name, icon }) => (

@@ -14,6 +14,12 @@ export function formatTrip({ serviceType, date, groupSize }: Partial<TripBasics>
   return parts.filter(Boolean).join(' · ');
 }
 
+export const formatServiceForGuests = ({ serviceType, groupSize }: Omit<TripBasics, 'date'>): string =>
+  t('planning.offer.serviceForGuests', {
+    service: formatService(serviceType),
+    guests: formatGuests(groupSize),
+  });
+
 /** The booked date once there is a booking, because an offer or a reschedule can change it. */
 export const getTripDate = ({ bookingStartTime, date }: TripRequest): string =>
   bookingStartTime ? dayOf(bookingStartTime) : date;

@@ -1,4 +1,5 @@
 import { estimatePrice } from '@eight-bells/contract/boats/price';
+import { getLocalTime } from '@eight-bells/contract/core/time';
 import type { ServiceType } from '@eight-bells/contract/core/wire';
 import { typedCount, typedDollars } from '@eight-bells/contract/input/amount';
 import { newOffer } from '@eight-bells/contract/planning/offer';
@@ -36,20 +37,19 @@ function parseDurationMin(label = ''): number | undefined {
 
 /** Reuses each part of the latest offer that still matches the request, and otherwise the boat's price list. */
 export function buildOfferDefaults(request: TripRequest): OfferFormValues {
-  const [latest] = request.offers;
-  const sameService = latest?.serviceType === request.serviceType ? latest : undefined;
-  const sameGroup = sameService?.groupSize === request.groupSize ? sameService : undefined;
+  const [latestOffer] = request.offers;
+  const sameServiceOffer = latestOffer?.serviceType === request.serviceType ? latestOffer : undefined;
+  const sameGroupOffer = sameServiceOffer?.groupSize === request.groupSize ? sameServiceOffer : undefined;
   const estimate = estimateRequest(request);
-  const amountCents = sameGroup?.amountCents ?? estimate?.totalCents;
+  const amountCents = sameGroupOffer?.amountCents ?? estimate?.totalCents;
   const packageDurationMin = parseDurationMin(estimate?.lines[0]?.item.label);
   return {
     amountCents: amountCents === undefined ? '' : formatAmountInput(amountCents),
-    inclusions: sameGroup?.inclusions ?? estimate?.lines.map(({ item }) => item.label).join('\n') ?? '',
-    date: latest?.requestedDate === request.date ? latest.date : request.date,
-    // `startTime` carries the departure point's offset, so its HH:MM is the local time there.
-    localTime: latest?.startTime.slice(11, 16) ?? DEFAULT_LOCAL_TIME,
+    inclusions: sameGroupOffer?.inclusions ?? estimate?.lines.map(({ item }) => item.label).join('\n') ?? '',
+    date: latestOffer?.requestedDate === request.date ? latestOffer.date : request.date,
+    localTime: latestOffer ? getLocalTime(latestOffer.startTime) : DEFAULT_LOCAL_TIME,
     durationMin: String(
-      sameService?.durationMin ?? packageDurationMin ?? DEFAULT_DURATION_MIN[request.serviceType],
+      sameServiceOffer?.durationMin ?? packageDurationMin ?? DEFAULT_DURATION_MIN[request.serviceType],
     ),
     expiresInDays: DEFAULT_EXPIRY_DAYS,
   };

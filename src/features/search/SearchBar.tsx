@@ -42,7 +42,7 @@ export function SearchBar({ input, nearMe }: { input: PlaceInput; nearMe: NearMe
   function searchNearMe(): void {
     input.discardDraft();
     Keyboard.dismiss();
-    void nearMe.start();
+    void nearMe.startLocating();
   }
 
   useAnnouncement(isLocating ? t('search.nearMe.locating') : failureText);
@@ -81,7 +81,7 @@ export function SearchBar({ input, nearMe }: { input: PlaceInput; nearMe: NearMe
           icon="location-off"
           body={failureText}
           action={failure.reason === 'blocked' ? settingsAction : undefined}
-          onDismiss={nearMe.cancel}
+          onDismiss={nearMe.cancelLocating}
         />
       )}
     </Stack>

@@ -4,13 +4,13 @@ import { showNotice } from '../../ui/notice';
 import { locateDevice, type LocationFailure } from './locateDevice';
 import { setOrigin, useSearchStore } from './searchStore';
 
-/** Runs one location request at a time. After `cancel`, its result is discarded whenever it arrives. */
+/** Runs one location request at a time. After `cancelLocating`, its result is discarded whenever it arrives. */
 export function useNearMe() {
   const [isLocating, setLocating] = useState(false);
   const [failure, setFailure] = useState<{ reason: LocationFailure }>();
   const activeRequest = useRef<AbortController>(null);
 
-  const cancel = useCallback(() => {
+  const cancelLocating = useCallback(() => {
     activeRequest.current?.abort();
     setLocating(false);
     setFailure(undefined);
@@ -18,10 +18,10 @@ export function useNearMe() {
 
   // Any other search supersedes a pending request, and so does unmounting.
   const origin = useSearchStore((state) => state.origin);
-  useEffect(() => cancel, [origin, cancel]);
+  useEffect(() => cancelLocating, [origin, cancelLocating]);
 
-  async function start(): Promise<void> {
-    cancel();
+  async function startLocating(): Promise<void> {
+    cancelLocating();
     activeRequest.current = new AbortController();
     const { signal } = activeRequest.current;
     setLocating(true);
@@ -35,7 +35,7 @@ export function useNearMe() {
     else if (result) setOrigin(result);
   }
 
-  return { isLocating, failure, start, cancel };
+  return { isLocating, failure, startLocating, cancelLocating };
 }
 
 export type NearMe = ReturnType<typeof useNearMe>;

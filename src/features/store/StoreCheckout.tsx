@@ -8,7 +8,7 @@ import { t } from '../../i18n/t';
 import { CallFailure, refusalCode } from '../../services/callFailure';
 import { markCartSubmitted, useCartItems } from '../../store/cart';
 import { useUser } from '../../store/session';
-import { NotLoaded } from '../../ui/NotLoaded';
+import { NotLoadedPage } from '../../ui/NotLoadedPage';
 import { Page } from '../../ui/Page';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Stack } from '../../ui/Stack';
@@ -58,11 +58,7 @@ export function StoreCheckout({ onPaid }: { onPaid: (orderId: string) => void })
 
   const title = t('payments.checkout.title');
   if (!payment.progress.data) {
-    return (
-      <Page title={title}>
-        <NotLoaded query={payment.progress} />
-      </Page>
-    );
+    return <NotLoadedPage title={title} query={payment.progress} />;
   }
   if (!canPay) {
     return (

@@ -9,8 +9,7 @@ import { useRead } from '../../hooks/useRead';
 import { useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../lib/screenParams';
-import { NotLoaded } from '../../ui/NotLoaded';
-import { Page } from '../../ui/Page';
+import { NotLoadedPage } from '../../ui/NotLoadedPage';
 import { useLeaveGuard } from '../../ui/useLeaveGuard';
 
 /** The meeting point must stay near the departure point, so a change of harbor saves both together. */
@@ -31,11 +30,7 @@ export function EditBoatScreen({ navigation, route }: ScreenProps<'EditBoat'>) {
   const boat = query.data;
 
   if (!boat) {
-    return (
-      <Page title={t('boats.overview.title')}>
-        <NotLoaded query={query} />
-      </Page>
-    );
+    return <NotLoadedPage title={t('boats.overview.title')} query={query} />;
   }
 
   const updateBoat = async (listing: BoatInput) => {

@@ -4,8 +4,7 @@ import { useCaptainProfile } from '../../features/captains/useCaptainProfile';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../lib/screenParams';
 import { showNotice } from '../../ui/notice';
-import { NotLoaded } from '../../ui/NotLoaded';
-import { Page } from '../../ui/Page';
+import { NotLoadedPage } from '../../ui/NotLoadedPage';
 
 const STEP_NAMES: PapersStepName[] = ['license', 'insurance', 'review'];
 
@@ -19,11 +18,7 @@ export function CaptainPapersScreen({ navigation }: ScreenProps<'CaptainPapers'>
   }
 
   if (!query.data) {
-    return (
-      <Page title={t('captains.title')}>
-        <NotLoaded query={query} />
-      </Page>
-    );
+    return <NotLoadedPage title={t('captains.title')} query={query} />;
   }
   return (
     <PapersEditor

@@ -9,7 +9,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../lib/screenParams';
 import { space } from '../../theme/tokens';
-import { NotLoaded } from '../../ui/NotLoaded';
+import { NotLoadedPage } from '../../ui/NotLoadedPage';
 import { Page } from '../../ui/Page';
 import { Words } from '../../ui/Words';
 
@@ -28,11 +28,7 @@ export function ChecklistScreen({ route }: ScreenProps<'Checklist'>) {
   }
 
   if (!items) {
-    return (
-      <Page title={t('checklist.title')}>
-        <NotLoaded query={query} />
-      </Page>
-    );
+    return <NotLoadedPage title={t('checklist.title')} query={query} />;
   }
   return (
     <Page

@@ -4,18 +4,13 @@ import { useRead } from '../../hooks/useRead';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../lib/screenParams';
 import { refreshPaths } from '../../services/reads';
-import { NotLoaded } from '../../ui/NotLoaded';
-import { Page } from '../../ui/Page';
+import { NotLoadedPage } from '../../ui/NotLoadedPage';
 
 export function CheckoutScreen({ navigation, route }: ScreenProps<'Checkout'>) {
   const query = useRead(planningRoutes.readOffer, { params: { id: route.params.offerId } });
   const offer = query.data;
   if (!offer) {
-    return (
-      <Page title={t('payments.checkout.title')}>
-        <NotLoaded query={query} />
-      </Page>
-    );
+    return <NotLoadedPage title={t('payments.checkout.title')} query={query} />;
   }
   return (
     <OfferCheckout

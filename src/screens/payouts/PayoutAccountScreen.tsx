@@ -3,17 +3,12 @@ import { PayoutAccountForm } from '../../features/payouts/PayoutAccountForm';
 import { useRead } from '../../hooks/useRead';
 import { t } from '../../i18n/t';
 import type { ScreenProps } from '../../lib/screenParams';
-import { NotLoaded } from '../../ui/NotLoaded';
-import { Page } from '../../ui/Page';
+import { NotLoadedPage } from '../../ui/NotLoadedPage';
 
 export function PayoutAccountScreen({ navigation }: ScreenProps<'PayoutAccount'>) {
   const summary = useRead(payoutRoutes.readSummary, {});
   if (!summary.data) {
-    return (
-      <Page title={t('payouts.account.title')}>
-        <NotLoaded query={summary} />
-      </Page>
-    );
+    return <NotLoadedPage title={t('payouts.account.title')} query={summary} />;
   }
   return <PayoutAccountForm currentAccount={summary.data.account} onSaved={() => navigation.goBack()} />;
 }

@@ -15,7 +15,7 @@ import { t, wordProblem } from '../../i18n/t';
 import type { RequestPrefill, ScreenProps } from '../../lib/screenParams';
 import { useUser } from '../../store/session';
 import { BlankState } from '../../ui/BlankState';
-import { NotLoaded } from '../../ui/NotLoaded';
+import { NotLoadedPage } from '../../ui/NotLoadedPage';
 import { Page } from '../../ui/Page';
 import { StatusPanel } from '../../ui/StatusPanel';
 
@@ -99,11 +99,7 @@ export function RequestFormScreen({ route, navigation }: ScreenProps<'RequestFor
   // Earlier requests only supply defaults, so the form also opens if they failed to load.
   const areDefaultsLoading = [openQuery, sourceQuery].some((query) => query.isLoading && !query.isFetched);
   if (!boatQuery.data || !daysQuery.data || areDefaultsLoading) {
-    return (
-      <Page title={t('planning.form.title')}>
-        <NotLoaded query={boatQuery.data ? daysQuery : boatQuery} />
-      </Page>
-    );
+    return <NotLoadedPage title={t('planning.form.title')} query={boatQuery.data ? daysQuery : boatQuery} />;
   }
   if (boatQuery.data.captainId === userId) {
     return (

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import {
   BoatFeatures,
-  BoatOverview,
+  BoatHeader,
   CancellationRule,
   CaptainSummary,
   DeparturePoint,
@@ -36,7 +36,7 @@ function ListedBoat({ boat, prefill }: { boat: BoatDetail; prefill: RequestPrefi
 
   const aboutSections = (
     <>
-      <BoatOverview boat={boat} />
+      <BoatHeader boat={boat} />
       <BoatFeatures boat={boat} />
       <DeparturePoint boat={boat} />
     </>

@@ -34,7 +34,7 @@ export function FindScreen() {
     value: formatOrigin(origin),
     onSelect: searchPlace,
     onChangeText: (text) => {
-      nearMe.cancel();
+      nearMe.cancelLocating();
       if (text.trim() === '') setOrigin(null);
     },
   });

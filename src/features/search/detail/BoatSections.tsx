@@ -37,7 +37,7 @@ function Feature({ icon, label, detail }: { icon: GlyphName; label: string; deta
   );
 }
 
-export function BoatOverview({ boat }: SectionProps) {
+export function BoatHeader({ boat }: SectionProps) {
   const photos = usePhotoSources(boat.photos, 'full').map((source, index) => ({
     source,
     label: t('search.boat.photo', { name: boat.name, number: index + 1 }),

@@ -17,7 +17,7 @@ interface RequestFooterProps {
 
 export function RequestFooter({ priceCents, guests, onPress }: RequestFooterProps) {
   const { twoPanes } = useLayout();
-  const assurance = (
+  const noChargeNote = (
     <Words kind="detail" tone="soft" centered maxFontSizeMultiplier={textGrowth.fixed}>
       {t('search.boat.noCharge')}
     </Words>
@@ -35,14 +35,14 @@ export function RequestFooter({ priceCents, guests, onPress }: RequestFooterProp
             </Words>
           )}
         </Stack>
-        {twoPanes && assurance}
+        {twoPanes && noChargeNote}
         <ActionButton
           label={t('search.boat.requestQuote')}
           onPress={onPress}
           style={twoPanes ? styles.wideButton : styles.button}
         />
       </Row>
-      {!twoPanes && assurance}
+      {!twoPanes && noChargeNote}
     </>
   );
 }

@@ -16,7 +16,7 @@ import { MonthGrid } from '../../../ui/MonthGrid';
 import { Sheet } from '../../../ui/Sheet';
 import { TextField } from '../../../ui/TextField';
 import { Words } from '../../../ui/Words';
-import { formatService } from '../formatters';
+import { buildServiceOptions, SERVICE_TYPES } from '../serviceOptions';
 
 interface FilterSheetProps {
   filters: BoatFilters;
@@ -87,16 +87,11 @@ export function DateSheet({ filters, removeButton, onApply, onClose }: FilterShe
 }
 
 export function ServiceSheet({ filters, removeButton, onApply, onClose }: FilterSheetProps) {
-  const options = (['scattering', 'burial'] as const).map((value) => ({
-    value,
-    label: formatService(value),
-    detail: t(`search.serviceMeaning.${value}`),
-  }));
   return (
     <Sheet title={t('search.filter.serviceTitle')} onClose={onClose} footer={removeButton}>
       <ChoiceGroup
         label={t('search.filter.name.type')}
-        options={options}
+        options={buildServiceOptions(SERVICE_TYPES)}
         value={filters.type}
         onChange={(type) => onApply({ type })}
       />

@@ -52,6 +52,6 @@ export function SearchResults({ origin }: { origin: SearchOrigin }) {
   );
 }
 
-const useStyles = themedStyles(({ card, line }) => ({
+const useStyles = themedStyles(({ line }) => ({
   results: { flex: 1, borderTopWidth: stroke.thin, borderColor: line },
 }));

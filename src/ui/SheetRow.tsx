@@ -1,5 +1,5 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { ListRow } from '../../ui/ListRow';
+import { ListRow } from './ListRow';
 
 interface SheetRowProps extends Omit<ComponentProps<typeof ListRow>, 'onPress'> {
   renderSheet: (closeSheet: () => void) => ReactNode;
