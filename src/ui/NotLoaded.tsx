@@ -1,7 +1,7 @@
 import type { FetchStatus } from '@tanstack/react-query';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { t } from '../i18n/t';
-import { CallFailure } from '../services/callFailure';
+import { CallFailure, refusalCode } from '../services/callFailure';
 import { describeFailure } from '../services/failure';
 import { BlankState } from './BlankState';
 import { Spinner } from './Spinner';
@@ -29,6 +29,9 @@ export function NotLoaded({ query: { error, fetchStatus, refetch } }: { query: Q
         action={retry}
       />
     );
+  }
+  if (failure && refusalCode(error) === 'not_found') {
+    return <BlankState icon="link-off" title={t('ui.load.notFound')} body={t('ui.load.notFoundHint')} />;
   }
   if (failure)
     return <BlankState icon="sync-problem" title={t('ui.load.failed')} body={failure} action={retry} />;

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { t } from '../../i18n/t';
 import type { Tone } from '../../theme/palettes';
 import { themedStyles } from '../../theme/themedStyles';
-import { corner, size, space } from '../../theme/tokens';
+import { corner, size, space, stroke } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { NotLoaded } from '../../ui/NotLoaded';
@@ -143,5 +143,11 @@ export function OfferCard({ requestId, offerId }: { requestId: string; offerId: 
 const useStyles = themedStyles(({ brass, tones }) => ({
   card: { width: '100%', maxWidth: size.sheet, alignSelf: 'center', marginVertical: space.xs },
   openCard: { borderColor: brass },
-  changes: { padding: space.md, borderRadius: corner.control, backgroundColor: tones.info.fill },
+  changes: {
+    padding: space.md,
+    borderRadius: corner.control,
+    borderWidth: stroke.thin,
+    borderColor: tones.info.line,
+    backgroundColor: tones.info.fill,
+  },
 }));

@@ -131,11 +131,7 @@ export function OfferComparison({ offers }: { offers: Offer[] }) {
   return (
     <Stack onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}>
       {availableWidth > 0 && tableWidth > availableWidth && (
-        <IconLine
-          icon="swipe"
-          tone="soft"
-          text={t('planning.compare.scrollHint', { count: offers.length })}
-        />
+        <IconLine icon="swipe" tone="soft" text={t('planning.compare.scrollHint')} />
       )}
       <ScrollView
         horizontal

@@ -33,7 +33,7 @@ export const payouts = {
   empty: {
     upcoming: {
       title: 'No upcoming payouts',
-      body: 'When a family books a trip, you will see its payout here. We send the price, less a 10% fee, 3 days after the trip.',
+      body: 'When a family books a trip, you will see its payout here. It is the price less our 10% fee, and we send it 3 days after the trip.',
     },
     past: { title: 'No past payouts', body: 'Each payout moves here once it is paid.' },
   },

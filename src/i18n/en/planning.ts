@@ -211,7 +211,7 @@ export const planning = {
     short: 'Compare',
     prompt: 'Compare your %{count} offers',
     promptDetail: 'See them side by side',
-    scrollHint: 'Swipe sideways to see all %{count} offers.',
+    scrollHint: 'Swipe sideways to see every offer.',
     when: 'When',
     departure: 'Departure point',
     cell: '%{boat}, %{label}: %{value}',

@@ -13,6 +13,8 @@ export const ui = {
   more: 'More: %{label}',
   load: {
     failed: 'This did not load',
+    notFound: 'We could not find this',
+    notFoundHint: 'The link may be out of date, or for another account. Profile shows who is signed in.',
     more: 'Show more',
     moreFailed: 'The rest did not load',
     offline: 'You are offline',
