@@ -5,10 +5,10 @@ import { kannelSms } from './adapters/kannelSms';
 import { smtpMailer } from './adapters/smtpMailer';
 import type { Services } from './core/context';
 import { openPool } from './core/database';
-import { createLog } from './core/log';
+import { createBufferedDestination, createLog } from './core/log';
 import { type Settings, SettingsError } from './settings';
 
-const POOL_SIZE = 18;
+export const POOL_SIZE = 18;
 const RELAY_POOL_SIZE = 6;
 
 const rethrowAsSettingsError = (name: keyof Settings) => (error: NodeJS.ErrnoException) => {
@@ -18,7 +18,7 @@ const rethrowAsSettingsError = (name: keyof Settings) => (error: NodeJS.ErrnoExc
 /** Verifies DATABASE_URL and FILES_DIR, so that a wrong setting fails at start-up. */
 export async function createRealServices(
   settings: Settings,
-  log = createLog(settings.LOG_LEVEL),
+  log = createLog(settings.LOG_LEVEL, createBufferedDestination()),
 ): Promise<Services> {
   const { DATABASE_URL, DATABASE_TIMEOUT_MS: timeoutMs } = settings;
   const { SMS_URL, SMS_USERNAME = '', SMS_PASSWORD = '', SMS_FROM = '' } = settings;

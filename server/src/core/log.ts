@@ -1,5 +1,11 @@
 import { Logger as WorkerLogger } from 'graphile-worker';
-import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
+import {
+  destination as createDestination,
+  type DestinationStream,
+  type LevelWithSilent,
+  type Logger,
+  pino,
+} from 'pino';
 
 /** Keeps only what names a fault. An error's other fields can quote a row or a request body. */
 function describeError(error: unknown): object {
@@ -10,6 +16,10 @@ function describeError(error: unknown): object {
 
 export const createLog = (level: LevelWithSilent, destination?: DestinationStream): Logger =>
   pino({ level, serializers: { err: describeError } }, destination);
+
+/** Standard output with one write per batch of lines. pino flushes the buffer when the process exits. */
+export const createBufferedDestination = (): DestinationStream =>
+  createDestination({ sync: false, minLength: 8192, periodicFlush: 100 });
 
 export const workerLogger = (log: Logger): WorkerLogger =>
   new WorkerLogger(() => (level: string, message) => {

@@ -1,13 +1,13 @@
 import { LIMITS } from '@eight-bells/contract/core/limits';
 import multipart from '@fastify/multipart';
 import { fastify, type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
-import { hasZodFastifySchemaValidationErrors, validatorCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
-import type { z } from 'zod';
 import { convertToRefusal } from '../core/fault';
 import { invalidFields, Refusal } from '../core/refusal';
 import { CALLER } from './mountRoute';
+import { setSchemaCompilers } from './schemaCompilers';
+import { addSecurityHeaders } from './securityHeaders';
 
 /** Fastify's own complaints about a request, in our codes. */
 function badRequest(error: FastifyError): Refusal | undefined {
@@ -47,13 +47,8 @@ export async function createHttp(log: Logger, trustedProxies: string[]): Promise
   });
   http.decorateRequest(CALLER, null);
   acceptEmptyJsonBodies(http);
-  http.setValidatorCompiler(validatorCompiler);
-  // Parsing drops every field that the contract does not name, so a wide row cannot leak.
-  http.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  setSchemaCompilers(http);
+  addSecurityHeaders(http);
 
   http.setNotFoundHandler((_request, reply) => sendRefusal(reply, new Refusal('not_found')));
   http.setErrorHandler<FastifyError>((error, { method, routeOptions }, reply) =>
@@ -70,14 +65,6 @@ export async function createHttp(log: Logger, trustedProxies: string[]): Promise
     done();
   });
 
-  // TLS ends at the proxy in front; upgrading here would break plain HTTP on a local network.
-  const setSecurityHeaders = helmet({
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
-  // Used directly, because @fastify/helmet rebuilds this middleware on every request.
-  http.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
   await http.register(multipart, {
     limits: { fileSize: LIMITS.photoMegabytes * 1024 * 1024, files: 1, parts: 4, fieldSize: 1024 },
   });

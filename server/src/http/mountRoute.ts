@@ -35,10 +35,10 @@ export function mountRoute(http: FastifyInstance, ctx: Context, { route, answer 
       const { params, query, body } = request;
       reply.header('cache-control', 'no-store');
       if (!route.response && !route.produces) reply.code(204);
-      const call = { ...request.getDecorator<Caller>(CALLER), params, query, body, request, reply };
+      const call = { params, query, body, request, reply, ...request.getDecorator<Caller>(CALLER) };
       const result: unknown = await answer(ctx, call as never);
       if (route.produces) reply.type(route.produces);
-      return reply.send(result);
+      return result;
     },
   });
 }
