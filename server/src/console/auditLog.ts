@@ -49,6 +49,7 @@ export const auditHandlers = [
       .select(selectUserName('auditLog.userId').as('userName'));
     if (query.q) {
       const userCondition = await matchUser(ctx, ['auditLog.userId'], query.q);
+      // Must equal the expression of the audit_log_by_search_text index.
       const entryText = sql`operator_email || ' ' || action || ' ' || detail`;
       entries = entries.where((eb) => eb.or([userCondition, matchText(entryText, query.q)]));
     }

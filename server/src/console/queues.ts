@@ -6,8 +6,7 @@ import type { Context } from '../core/context';
 export const QUEUE_CONDITIONS: Record<keyof WaitingCounts, RawBuilder<boolean>> = {
   captains: sql`captains.awaits_review`,
   disputes: sql`disputes.closed_at is null`,
-  bookings: sql`bookings.status = 'confirmed' and bookings.captain_id in (
-    select user_id from captains where verification <> 'verified' or suspended_at is not null)`,
+  bookings: sql`bookings.status = 'confirmed' and bookings.captain_unlisted`,
   orders: sql`orders.status = 'paid'`,
   payments: sql`payments.status = 'open'`,
   refunds: sql`refunds.confirmed_at is null`,

@@ -16,7 +16,7 @@ export const selectPayouts = (ctx: Context) =>
     .selectFrom('payouts')
     .innerJoin('bookings', 'bookings.id', 'payouts.bookingId')
     .selectAll('payouts')
-    .select(['bookings.paymentId', 'bookings.releaseAt', 'bookings.date', holdReason.as('hold')]);
+    .select(['bookings.paymentId', 'bookings.date', holdReason.as('hold')]);
 
 export type PayoutRow = InferResult<ReturnType<typeof selectPayouts>>[number];
 

@@ -30,7 +30,7 @@ export async function releaseDuePayouts(ctx: Context): Promise<void> {
   if (!ctx.gateway) return;
   const duePayouts = await selectPayouts(ctx)
     .where('payouts.sentAt', 'is', null)
-    .where('bookings.releaseAt', '<=', ctx.clock.now())
+    .where('payouts.releaseAt', '<=', ctx.clock.now())
     .where(holdReason, 'is', null)
     .limit(MAX_ROWS_PER_SWEEP)
     .execute();
