@@ -4,6 +4,7 @@ import { givenCaptain } from '../dev/given/captains';
 import { readLatestCode } from '../dev/standIns/readLatestCode';
 import { expect, test } from './support/fixtures';
 import { clickButton, fillFields } from './support/forms';
+import { getButton } from './support/locators';
 
 const PASSWORD = 'a long calm harbor';
 
@@ -62,36 +63,64 @@ test('a password reset follows a failed sign-in and returns to the requested scr
   await expect(page.getByRole('heading', { name: 'Profile' })).toBeVisible();
 });
 
-test('Profile saves each edited detail', async ({ world, openApp }) => {
-  const page = await openApp({ as: await givenPerson(world.ctx, { password: PASSWORD }), path: '/profile' });
-  async function submitCode(recipient) {
+test.describe('Profile', () => {
+  async function openProfile(world, openApp) {
+    const user = await givenPerson(world.ctx, { password: PASSWORD });
+    return { user, page: await openApp({ as: user, path: '/profile' }) };
+  }
+
+  async function submitCode(page, world, recipient) {
     await expect(page.getByText('We sent a code to')).toBeVisible();
     await fillFields(page, { Code: readLatestCode(world.mailbox, recipient) });
     await clickButton(page, 'Confirm');
   }
 
-  await clickButton(page, /^Name/);
-  await fillFields(page, { 'Your name': 'Ruth Alder' });
-  await clickButton(page, 'Save');
+  test('saves a new name', async ({ world, openApp }) => {
+    const { user, page } = await openProfile(world, openApp);
+    await clickButton(page, /^Name/);
+    await fillFields(page, { 'Your name': 'Ruth Alder' });
+    await clickButton(page, 'Save');
 
-  await clickButton(page, /^Phone number/);
-  await fillFields(page, { 'Phone number': '619.555.0142' });
-  await clickButton(page, 'Continue');
-  await submitCode('+16195550142');
+    await expect(getButton(page, 'Name, Ruth Alder')).toBeVisible();
+    expect(await world.call(user, accountRoutes.me)).toMatchObject({ name: 'Ruth Alder' });
+  });
 
-  await clickButton(page, /^Email/);
-  await fillFields(page, { 'New email address': 'alder@example.com', 'Current password': PASSWORD });
-  await clickButton(page, 'Continue');
-  await submitCode('alder@example.com');
+  test('proves a new phone number', async ({ world, openApp }) => {
+    const { user, page } = await openProfile(world, openApp);
+    await clickButton(page, /^Phone number/);
+    await fillFields(page, { 'Phone number': '619.555.0142' });
+    await clickButton(page, 'Continue');
+    await submitCode(page, world, '+16195550142');
 
-  await clickButton(page, 'Change password');
-  await fillFields(page, { 'Current password': PASSWORD, 'New password': 'another quiet bay' });
-  await clickButton(page, 'Save');
-  await expect(page.getByRole('button', { name: 'Email, alder@example.com' })).toBeVisible();
+    await expect(getButton(page, /^Phone number, \(619\) 555-0142/)).toBeVisible();
+    expect(await world.call(user, accountRoutes.me)).toMatchObject({
+      phone: '+16195550142',
+      phoneProved: true,
+    });
+  });
 
-  const body = { email: 'alder@example.com', password: 'another quiet bay' };
-  const { user } = await world.call(null, accountRoutes.signIn, { body });
-  expect(user).toMatchObject({ name: 'Ruth Alder', phone: '+16195550142', phoneProved: true });
+  test('changes the address that signs in', async ({ world, openApp }) => {
+    const { user, page } = await openProfile(world, openApp);
+    await clickButton(page, /^Email/);
+    await fillFields(page, { 'New email address': 'alder@example.com', 'Current password': PASSWORD });
+    await clickButton(page, 'Continue');
+    await submitCode(page, world, 'alder@example.com');
+
+    await expect(getButton(page, /^Email, alder@example\.com/)).toBeVisible();
+    const body = { email: 'alder@example.com', password: PASSWORD };
+    expect(await world.call(null, accountRoutes.signIn, { body })).toMatchObject({ user: { id: user.id } });
+  });
+
+  test('changes the password', async ({ world, openApp }) => {
+    const { user, page } = await openProfile(world, openApp);
+    await clickButton(page, 'Change password');
+    await fillFields(page, { 'Current password': PASSWORD, 'New password': 'another quiet bay' });
+    await clickButton(page, 'Save');
+
+    await expect(getButton(page, /^Email/)).toBeVisible();
+    const body = { email: user.email, password: 'another quiet bay' };
+    expect(await world.call(null, accountRoutes.signIn, { body })).toMatchObject({ user: { id: user.id } });
+  });
 });
 
 test('captain mode is restored after a restart', async ({ world, openApp }) => {

@@ -51,11 +51,11 @@ test('a visitor in Ohio on a tablet finds the boat for 11 guests, a fixed date a
 }) => {
   const date = shiftDay(dayOf(world.clock.now().toISOString()), 20);
   const harbor = { departureName: 'City Dock', city: 'Annapolis', state: 'MD', lat: 38.977, lng: -76.485 };
-  const suitable = { ...harbor, capacity: 12, boarding: 'rollOn' };
-  await givenBoat(world.ctx, { ...suitable, name: 'Grace' });
-  await givenBoat(world.ctx, { ...suitable, name: 'Too Small', capacity: 10 });
-  await givenBoat(world.ctx, { ...suitable, name: 'Has Steps', boarding: 'steps' });
-  const busyBoat = await givenBoat(world.ctx, { ...suitable, name: 'Busy' });
+  const matchingFields = { ...harbor, capacity: 12, boarding: 'rollOn' };
+  await givenBoat(world.ctx, { ...matchingFields, name: 'Grace' });
+  await givenBoat(world.ctx, { ...matchingFields, name: 'Too Small', capacity: 10 });
+  await givenBoat(world.ctx, { ...matchingFields, name: 'Has Steps', boarding: 'steps' });
+  const busyBoat = await givenBoat(world.ctx, { ...matchingFields, name: 'Busy' });
   await blockDay(world.ctx, busyBoat.captain.id, date);
   const family = await givenPerson(world.ctx, { password: 'a long calm harbor' });
   const page = await openApp({
@@ -101,15 +101,18 @@ test('a visitor in Ohio on a tablet finds the boat for 11 guests, a fixed date a
   });
 });
 
-test('the start view lists cities by coast, and recent searches after a restart', async ({
-  world,
-  openApp,
-}) => {
+test('the start view lists cities by coast', async ({ world, openApp }) => {
   await givenBoat(world.ctx, HARBORS.miami);
   const page = await openApp();
   await expect(page.getByRole('heading', { name: 'Atlantic coast' })).toBeVisible();
   await getButton(page, 'Miami, FL, 1 boat').click();
   await expect(getBoatCard(page, 'Evening Star')).toBeVisible();
+});
+
+test('a recent search can be repeated after a restart', async ({ world, openApp }) => {
+  await givenBoat(world.ctx, HARBORS.miami);
+  const page = await openApp();
+  await searchCity(page, 'Miami, FL');
 
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Recent searches' })).toBeVisible();
@@ -172,13 +175,13 @@ test('the shortlist survives a restart and marks a boat that is no longer listed
   openApp,
 }) => {
   const { captain } = await givenBoat(world.ctx);
-  const soldBoat = await givenBoat(world.ctx, { captain, name: 'Petrel' });
+  const deletedBoat = await givenBoat(world.ctx, { captain, name: 'Petrel' });
   const page = await openApp();
   await searchCity(page, 'San Diego');
   await getButton(page, 'Save Evening Star to your shortlist').click();
   await getButton(page, 'Save Petrel to your shortlist').click();
 
-  await deleteBoat(world.ctx, captain.id, soldBoat.id);
+  await deleteBoat(world.ctx, captain.id, deletedBoat.id);
   await page.reload();
   await expect(getBoatCard(page, 'Evening Star')).toContainText('From $900');
   await expect(page.getByText('No longer listed')).toBeVisible();
@@ -208,15 +211,21 @@ test.describe('Boat Detail', () => {
 
   test('describes the boat, its captain and the terms', async ({ world, openApp }) => {
     const page = await openBoat(world, openApp);
-    for (const text of [
-      ...['A steady trawler', 'Assisted boarding', 'Restroom on board', 'No shade', 'Benches for 12'],
-      ...['Rose petals', '$15 per guest', 'Day trip (full-body burial only)', 'Elena Marsh'],
-      ...[
-        'checked this captain’s license and insurance',
-        'Half refund',
-        'Nothing is charged until you accept an offer',
-      ],
-    ]) {
+    const expectedTexts = [
+      'A steady trawler',
+      'Assisted boarding',
+      'Restroom on board',
+      'No shade',
+      'Benches for 12',
+      'Rose petals',
+      '$15 per guest',
+      'Day trip (full-body burial only)',
+      'Elena Marsh',
+      'checked this captain’s license and insurance',
+      'Half refund',
+      'Nothing is charged until you accept an offer',
+    ];
+    for (const text of expectedTexts) {
       await expect(page.getByText(text)).toBeVisible();
     }
     await expect(page.getByRole('img', { name: 'Map showing Shelter Island' })).toBeVisible();

@@ -7,7 +7,7 @@ import { BackHandler, Platform } from 'react-native';
 import { describeCaptainStatus } from '../../src/features/captains/captainStatus';
 import { NO_ANSWER, page, refusal } from '../support/fakeServer';
 import { CAPTAIN, FAMILY } from '../support/people';
-import { renderApp, settle } from '../support/renderApp';
+import { renderApp, settle, SHEET_DISMISSAL_MS } from '../support/renderApp';
 import { fillFields, pressControl } from '../support/userActions';
 import { BOAT, MONTH, PROFILE } from './fixtures';
 

@@ -211,13 +211,20 @@ test('the Messages tab opens a conversation beside the list on a tablet', async 
   expect(screen.getByRole('button', { name: /Tomas Reyes, Your turn/, selected: true })).toBeOnTheScreen();
 });
 
-test('the Inbox tab and the mode switch show their unread counts', async () => {
-  await renderConversation({
+const renderInbox = () =>
+  renderConversation({
     signedInAs: CAPTAIN,
     link: '/inbox',
     replies: buildReplies(undefined, { role: 'captain' }),
   });
+
+test('the Inbox tab shows its unread count', async () => {
+  await renderInbox();
   expect(screen.getByRole(TAB_ROLE, { name: 'Inbox, 3' })).toBeOnTheScreen();
+});
+
+test("the mode switch shows the other mode's unread count", async () => {
+  await renderInbox();
   await pressAndAdvanceTimers('Profile, 1');
   expect(screen.getByRole(TAB_ROLE, { name: /Family.*, 1/ })).toBeOnTheScreen();
 });

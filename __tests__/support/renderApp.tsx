@@ -12,7 +12,7 @@ import { fakeServer, refusal, type Replies } from './fakeServer';
 import { type Answers, fakeSocketServer } from './fakeSocket';
 import { sessionOf } from './people';
 
-const SHEET_DISMISSAL_MS = 100;
+export const SHEET_DISMISSAL_MS = 100;
 const WINDOWS = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
 
 interface Setting {

@@ -37,9 +37,14 @@ describe('sign-up', () => {
     });
   });
 
-  test('normalizes the address and keeps a name in any script', async () => {
-    const { user } = await signUp({ name: '  山田  花子 ', email: ' Hanako@Example.COM ' });
-    expect(user).toMatchObject({ name: '山田 花子', email: 'hanako@example.com' });
+  test('normalizes the address', async () => {
+    const { user } = await signUp({ email: ' Hanako@Example.COM ' });
+    expect(user.email).toBe('hanako@example.com');
+  });
+
+  test('keeps a name in any script, without its extra spaces', async () => {
+    const { user } = await signUp({ name: '  山田  花子 ' });
+    expect(user.name).toBe('山田 花子');
   });
 
   test('names each invalid field', async () => {

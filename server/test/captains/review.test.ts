@@ -37,13 +37,16 @@ describe('submitting papers', () => {
     });
   });
 
-  test('a first submission grants the captain role and stores the normalized phone number', async () => {
+  test('a first submission grants the captain role', async () => {
+    const person = await givenPerson(ctx);
+    await submitPapers(person, { phone: unusedPhone() });
+    expect(await world.call(person, accountRoutes.me)).toMatchObject({ roles: ['family', 'captain'] });
+  });
+
+  test('a first submission stores the normalized phone number', async () => {
     const person = await givenPerson(ctx);
     await submitPapers(person, { phone: '(619) 555-0123' });
-    expect(await world.call(person, accountRoutes.me)).toMatchObject({
-      roles: ['family', 'captain'],
-      phone: '+16195550123',
-    });
+    expect(await world.call(person, accountRoutes.me)).toMatchObject({ phone: '+16195550123' });
   });
 
   test('an account with no phone number is refused and gains no role', async () => {

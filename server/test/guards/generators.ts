@@ -75,7 +75,12 @@ const instants = fc
 const cursors = fc
   .oneof(fc.tuple(instants, uuids), fc.tuple(instants, strings), fc.tuple(numbers, uuids), fc.tuple(numbers))
   .map((parts) => Buffer.from(parts.join(' ')).toString('base64url'));
-const junk = fc.oneof(fc.constantFrom(...WRONG_TYPES), numbers, strings, fc.jsonValue({ maxDepth: 2 }));
+const invalidValue = fc.oneof(
+  fc.constantFrom(...WRONG_TYPES),
+  numbers,
+  strings,
+  fc.jsonValue({ maxDepth: 2 }),
+);
 
 /** Values in the format of `value`, which are likely to pass validation and reach the handler. */
 function buildSimilarValues({ path, value }) {
@@ -83,7 +88,7 @@ function buildSimilarValues({ path, value }) {
   if (typeof value === 'number') return numbers;
   if (Array.isArray(value))
     return fc.constantFrom(0, 2, 12, 50).map((length) => Array(length).fill(value[0]));
-  if (typeof value !== 'string') return junk;
+  if (typeof value !== 'string') return invalidValue;
   if (/^[\da-f-]{36}$/.test(value)) return uuids;
   if (/^\d{4}-\d\d-\d\dT/.test(value)) return instants;
   if (/^\d{4}-\d\d/.test(value)) return dates.map((date) => date.slice(0, value.length));
@@ -97,6 +102,6 @@ function buildSimilarValues({ path, value }) {
 /** Deterministic replacements for `field`. `scope` varies the sequence between routes that share a field. */
 export function sampleValues(scope, field) {
   const seed = hash('sha256', `${SEED} ${scope} ${field.path}`, 'buffer').readInt32BE();
-  const values = fc.oneof({ arbitrary: buildSimilarValues(field), weight: 2 }, junk);
+  const values = fc.oneof({ arbitrary: buildSimilarValues(field), weight: 2 }, invalidValue);
   return fc.sample(values, { seed, numRuns: SAMPLES_PER_FIELD, unbiased: true });
 }

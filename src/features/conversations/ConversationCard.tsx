@@ -47,7 +47,7 @@ function usePreview(conversation: Conversation): { text: string; hasFailed: bool
     const text = content.trim().replace(/\s+/g, ' ') || t('conversations.preview.photo');
     return {
       text: prefix ? t('conversations.attributed', { name: prefix, text }) : text,
-      hasFailed: !!failedEntry,
+      hasFailed: failedEntry !== undefined,
     };
   };
   if (failedEntry) return buildPreview(t('conversations.status.failed'), failedEntry.text);
