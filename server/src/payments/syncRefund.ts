@@ -30,7 +30,13 @@ async function confirmRefund(tx: Context, { id, paymentId, amountCents }: Refund
     .where('id', '=', paymentId)
     .returning(['userId', 'offerId'])
     .executeTakeFirstOrThrow();
-  announceChange(tx, [userId], [offerId ? '/bookings' : '/orders']);
+  const booking = await tx.db
+    .selectFrom('bookings')
+    .select('captainId')
+    .where('paymentId', '=', paymentId)
+    .executeTakeFirst();
+  const userIds = booking ? [userId, booking.captainId] : [userId];
+  announceChange(tx, userIds, [offerId ? '/bookings' : '/orders']);
 }
 
 /** A failed `gatewayId` is final at the gateway, so the retry needs a new one. */

@@ -2,6 +2,7 @@ import { planningRoutes } from '@eight-bells/contract/planning/routes';
 import { describe, expect, test } from 'vitest';
 import { seedBooking } from '../../../dev/given/payments';
 import { cancelBooking, refundBooking } from '../../src/bookings/cancelBooking';
+import { connectSocket } from '../conversations/socketClient';
 import { setUpBookingTests } from './support';
 
 const {
@@ -123,6 +124,15 @@ describe('any cancellation', () => {
     await callAs('family', booking, 'cancelBooking');
     await world.finishJobs();
     expect((await readAs('family', booking)).refundOwedCents).toBe(90_000);
+  });
+
+  test("announces the refund's confirmation to the captain", async () => {
+    const booking = await seedBooking(world.ctx);
+    await world.finishJobs();
+    const { getBroadcasts } = await connectSocket(world.url, booking.captain);
+    await callAs('family', booking, 'cancelBooking');
+    await world.finishJobs();
+    await expect.poll(() => getBroadcasts('changed').at(-1)).toEqual({ paths: ['/bookings'] });
   });
 
   test('is refused once the booking is completed', async () => {
