@@ -116,7 +116,8 @@ export const boats = {
   meeting: {
     title: 'Meeting point',
     intro: 'Only families who have booked see this. Write for someone who has never been to your marina.',
-    harborChanged: 'You changed the departure point. Check that this address and pin are still right.',
+    harborChanged:
+      'You changed the departure point. Check that this address and pin are still right. Moving to another harbor withdraws this boat’s open offers.',
     address: 'Street address',
     addressHint: 'What a family would type into their maps app.',
     dock: 'Dock',
