@@ -146,9 +146,9 @@ test('relatives in three time zones reach the right slip after the date and the 
       ]) {
         await waitForText(page, text);
       }
-      await expect(
-        page.getByRole('button', { name: 'Photo of the dock' }).locator('img').last(),
-      ).toHaveJSProperty('naturalWidth', 96);
+      const dockPhoto = page.getByRole('button', { name: 'Photo of the dock' });
+      await dockPhoto.scrollIntoViewIfNeeded();
+      await expect(dockPhoto.locator('img').last()).toHaveJSProperty('naturalWidth', 96);
     }
     await waitForText(family, captainPhone);
     await waitForText(family, 'California disposition permit');

@@ -4,6 +4,7 @@ import { t } from '../i18n/t';
 import { useModeBadge } from '../store/badges';
 import { useMode } from '../store/mode';
 import { useIsSignedIn } from '../store/session';
+import { textGrowth } from '../theme/tokens';
 import { ActionButton } from '../ui/ActionButton';
 import { IconButton } from '../ui/IconButton';
 
@@ -16,6 +17,7 @@ export function ProfileButton() {
   if (!isSignedIn) {
     return (
       <ActionButton
+        maxFontSizeMultiplier={textGrowth.fixed}
         compact
         kind="secondary"
         label={t('shell.signIn')}

@@ -20,6 +20,8 @@ interface ActionButtonProps extends Action {
   disabled?: boolean;
   /** As wide as its label, where the default fills the column. */
   compact?: boolean;
+  /** Caps the growth of `label`, for a button that shares a fixed bar with other text. */
+  maxFontSizeMultiplier?: number;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -31,6 +33,7 @@ export function ActionButton({
   busy,
   disabled,
   compact,
+  maxFontSizeMultiplier,
   style,
   ...rest
 }: ActionButtonProps) {
@@ -52,7 +55,7 @@ export function ActionButton({
       {...rest}
     >
       {busy ? <ActivityIndicator aria-hidden color={ink} /> : icon && <Glyph name={icon} tone={tone} />}
-      <Words kind="strong" tone={tone} centered>
+      <Words kind="strong" tone={tone} centered maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </Words>
     </Tappable>

@@ -1,6 +1,7 @@
 import type { TripRequest } from '@eight-bells/contract/planning/request';
 import { useNavigation } from '@react-navigation/native';
 import { t } from '../../i18n/t';
+import { textGrowth } from '../../theme/tokens';
 import { ActionButton } from '../../ui/ActionButton';
 import { useOpenOffers } from './useOpenOffers';
 import { useViewerRole } from './useViewerRole';
@@ -11,6 +12,7 @@ function CompareButton() {
   if (offers.length < 2) return null;
   return (
     <ActionButton
+      maxFontSizeMultiplier={textGrowth.fixed}
       compact
       kind="secondary"
       label={t('planning.compare.short')}
@@ -27,6 +29,7 @@ export function NextActionButton({ request }: { request: TripRequest }) {
   if (bookingId) {
     return (
       <ActionButton
+        maxFontSizeMultiplier={textGrowth.fixed}
         compact
         kind="secondary"
         label={t('planning.request.viewBooking')}
@@ -38,6 +41,7 @@ export function NextActionButton({ request }: { request: TripRequest }) {
   if (status !== 'new' || !request.boat.listed) return null;
   return (
     <ActionButton
+      maxFontSizeMultiplier={textGrowth.fixed}
       compact
       label={t('planning.offerForm.send')}
       onPress={() => navigation.navigate('OfferForm', { requestId })}
