@@ -54,15 +54,15 @@ export async function listPayouts(
 export async function readSummary(ctx: Context, captainId: string): Promise<PayoutSummary> {
   const totals = await ctx.db
     .selectFrom('payouts')
-    .innerJoin('bookings', 'bookings.id', 'payouts.bookingId')
+    // releaseAt is null exactly while the booking is confirmed.
     .select(({ fn }) => [
       fn
         .sum<number | null>('payouts.amountCents')
-        .filterWhere('bookings.status', '<>', 'confirmed')
+        .filterWhere('payouts.releaseAt', 'is not', null)
         .as('balanceCents'),
       fn
         .sum<number | null>('payouts.amountCents')
-        .filterWhere('bookings.status', '=', 'confirmed')
+        .filterWhere('payouts.releaseAt', 'is', null)
         .as('expectedCents'),
       fn.countAll<number>().filterWhere('payouts.status', '=', 'failed').as('failedCount'),
     ])
