@@ -1,6 +1,14 @@
+import { user } from '@eight-bells/contract/accounts/user';
+import { booking } from '@eight-bells/contract/bookings/booking';
+import { conversation } from '@eight-bells/contract/conversations/conversation';
+import { message } from '@eight-bells/contract/conversations/message';
 import type { Access, Route } from '@eight-bells/contract/core/route';
 import { errorReply } from '@eight-bells/contract/core/wire';
+import { offer } from '@eight-bells/contract/planning/offer';
+import { tripRequest } from '@eight-bells/contract/planning/request';
 import { ROUTE_TABLE } from '@eight-bells/contract/routes';
+import { order } from '@eight-bells/contract/store/order';
+import { product } from '@eight-bells/contract/store/product';
 import swagger from '@fastify/swagger';
 import { fastify, type FastifySchema } from 'fastify';
 import {
@@ -13,7 +21,17 @@ import { z } from 'zod';
 import manifest from '../../package.json' with { type: 'json' };
 
 /** Schemas that several operations share by `$ref`. */
-const schemaRegistry = z.registry<{ id: string }>().add(errorReply, { id: 'Error' });
+const schemaRegistry = z
+  .registry<{ id: string }>()
+  .add(errorReply, { id: 'Error' })
+  .add(user, { id: 'User' })
+  .add(tripRequest, { id: 'Request' })
+  .add(offer, { id: 'Offer' })
+  .add(conversation, { id: 'Conversation' })
+  .add(message, { id: 'Message' })
+  .add(booking, { id: 'Booking' })
+  .add(product, { id: 'Product' })
+  .add(order, { id: 'Order' });
 
 const ACCESS_DESCRIPTIONS: Record<Access, string> = {
   public: 'Needs no token.',
