@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { t } from '../i18n/t';
 import { themedStyles } from '../theme/themedStyles';
-import { corner, size, space, stroke } from '../theme/tokens';
+import { corner, space, stroke } from '../theme/tokens';
 import { CountBubble } from './CountBubble';
 import { TAB_LIST_PROPS, TAB_ROLE } from './tabRoles';
 import { Tappable } from './Tappable';
@@ -43,7 +43,6 @@ export function Segments<Value extends string>({ label, options, value, onChange
 
 const useStyles = themedStyles(({ accent, card, tones }) => ({
   track: {
-    maxWidth: size.column,
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: corner.control,
