@@ -130,9 +130,7 @@ test('captain mode is restored after a restart', async ({ world, openApp }) => {
   await page.getByRole('tab', { name: 'Captain' }).click();
   await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
 
-  // The root URL is the deep link to Find, which selects family mode. About belongs to neither mode.
-  await page.goto(new URL('/about', page.url()).href);
-  await clickButton(page, 'Back');
+  await page.goto(new URL('/', page.url()).href);
   await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
 });
 

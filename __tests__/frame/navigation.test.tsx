@@ -98,6 +98,13 @@ describe('modes', () => {
     expect(told).toEqual(['family', 'captain', 'family', 'captain']);
   });
 
+  test('a captain signs in to family mode', async () => {
+    await open({ link: '/find' });
+    await press('Sign in');
+    await signIn(CAPTAIN);
+    expect(openTab()).toBe('Find');
+  });
+
   test('the root link restores the last mode', async () => {
     await open({ signedInAs: CAPTAIN, link: '/' });
     expect(sees('My requests')).toBe(true);

@@ -19,7 +19,7 @@ export function useMode(): Role {
   return useIsCaptain() ? mode : 'family';
 }
 
-/** Works offline. The server is told only so that the next sign-in opens in the same mode. */
+/** Works offline. The server's `activeMode` only restores the mode after a reinstall that kept the token. */
 export function switchMode(mode: Role): void {
   if (useLastMode.getState().mode === mode) return;
   useLastMode.setState({ mode });

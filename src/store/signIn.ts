@@ -1,5 +1,6 @@
 import { accountRoutes } from '@eight-bells/contract/accounts/routes';
 import type { User } from '@eight-bells/contract/accounts/user';
+import type { Role } from '@eight-bells/contract/core/wire';
 import { Image } from 'expo-image';
 import { refusalCode } from '../services/callFailure';
 import { reportError, runtime } from '../services/runtime';
@@ -20,15 +21,19 @@ async function wipePersonalData(): Promise<void> {
   await Promise.all(wipes.map((wipe) => wipe.catch(reportError)));
 }
 
-/** Signs in with the server's reply. Navigation follows by itself. */
-export async function beginSession({ token, user }: { token: string; user: User }): Promise<void> {
+async function storeSession(token: string, user: User, initialMode: Role): Promise<void> {
   const { ownerId } = useSession.getState();
-  const isSomeoneElse = ownerId !== null && ownerId !== user.id;
-  if (isSomeoneElse) await wipePersonalData();
+  const isDifferentUser = ownerId !== null && ownerId !== user.id;
+  if (isDifferentUser) await wipePersonalData();
 
   await runtime().device.tokenStore.write(token);
-  if (ownerId !== user.id) useLastMode.setState({ mode: user.activeMode });
+  if (ownerId !== user.id) useLastMode.setState({ mode: initialMode });
   await useSession.setState({ token, user, ownerId: user.id });
+}
+
+/** Stores a sign-in response and opens family mode. A user who signs in again after a 401 keeps their mode. */
+export function beginSession({ token, user }: { token: string; user: User }): Promise<void> {
+  return storeSession(token, user, 'family');
 }
 
 /** Ends the sign-in. What the device holds waits for the same person to return. */
@@ -58,7 +63,8 @@ export async function restoreSession(): Promise<void> {
 
   // The iOS keychain outlives a reinstall, so a token can be all there is.
   try {
-    await beginSession({ token, user: await api.call(accountRoutes.me, {}) });
+    const user = await api.call(accountRoutes.me, {});
+    await storeSession(token, user, user.activeMode);
   } catch (error) {
     if (refusalCode(error) !== 'signed_out') throw error;
   }
