@@ -1,5 +1,5 @@
 import { DAY_MS } from '../core/time';
-import type { Booking, BookingStatus } from './booking';
+import type { Booking } from './booking';
 
 /** Days after its planned start within which a postponed booking needs a new date. */
 export const REBOOKING_WINDOW_DAYS = 30;
@@ -11,9 +11,12 @@ export function listReminderTimes(startMs: number): Date[] {
   return REMINDER_LEAD_DAYS.map((days) => new Date(startMs - days * DAY_MS));
 }
 
-/** Whether a booking with `status` discloses phone numbers and the meeting point. */
-export function disclosesDetails(status: BookingStatus): boolean {
-  return status === 'confirmed' || status === 'completed';
+/**
+ * Whether the booking discloses phone numbers and the meeting point. `status` cannot decide this, because
+ * `refunded` follows either a cancellation or a completed trip.
+ */
+export function disclosesDetails({ cancelledAt }: { cancelledAt: Date | string | null }): boolean {
+  return cancelledAt === null;
 }
 
 export function isPostponed({ weather }: Pick<Booking, 'weather'>): boolean {

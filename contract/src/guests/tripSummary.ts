@@ -10,10 +10,10 @@ export type TripStatus = WeatherStatus | 'confirmed' | 'completed' | 'cancelled'
 
 /** The booking's status as guests see it. A postponed trip has no end time, so it does not expire. */
 export function getTripStatus(booking: Booking, now: Date): TripStatus {
-  if (!disclosesDetails(booking.status)) return 'cancelled';
+  if (!disclosesDetails(booking)) return 'cancelled';
   if (isPostponed(booking)) return 'postponed';
   if (now.getTime() >= Date.parse(booking.returnTime) + GUEST_ACCESS_MS) return 'expired';
-  if (booking.status === 'completed') return 'completed';
+  if (booking.completedAt) return 'completed';
   return booking.weather?.status ?? 'confirmed';
 }
 

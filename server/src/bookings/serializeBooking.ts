@@ -19,7 +19,7 @@ function serializeOptionalInstant<Field extends string>(
 
 /** The only code that puts a booking's phone numbers and meeting point into a response. */
 function serializePrivateDetails(row: BookingRow) {
-  const isDisclosed = disclosesDetails(row.status);
+  const isDisclosed = disclosesDetails(row);
   // Deleting the captain's account leaves `meeting` as an empty object.
   const meeting = isDisclosed && row.meeting.address ? row.meeting : null;
   return {

@@ -15,7 +15,7 @@ export async function requireChecklistBooking(
   bookingId: string,
 ): Promise<Booking> {
   const booking = await requireFamilyBooking(ctx, familyId, bookingId);
-  return disclosesDetails(booking.status) ? booking : refuse('not_found');
+  return disclosesDetails(booking) ? booking : refuse('not_found');
 }
 
 /** Every item of the booking's checklist, unticked. */

@@ -21,7 +21,7 @@ export const ENTITLEMENTS: Partial<Record<PhotoPurpose, Entitlement>> = {
       .selectFrom('bookings')
       .select('id')
       .where('familyId', '=', userId)
-      .where('status', 'in', ['confirmed', 'completed'])
+      .where('cancelledAt', 'is', null)
       .where((row) => row.ref('meeting', '->>').key('photoUrl'), '=', url)
       .limit(1)
       .executeTakeFirst(),

@@ -189,4 +189,12 @@ describe('the operator', () => {
       tripRecord: { epaFiler: 'captain' },
     });
   });
+
+  test("refunds a completed booking in full, which keeps the captain's phone number", async () => {
+    const booking = await seedBooking(world.ctx);
+    setHoursFromStart(booking, 3);
+    await callAs('captain', booking, 'completeBooking', {});
+    await refundAsOperator(booking, 90_000);
+    expect((await readAs('family', booking)).captain.phone).toMatch(/^\+1\d{10}$/);
+  });
 });

@@ -2,7 +2,6 @@ import type { Booking } from '@eight-bells/contract/bookings/booking';
 import type { ReactNode } from 'react';
 import { Stack } from '../../ui/Stack';
 import { BookingPass } from './BookingPass';
-import { getBookingPhase } from './bookingPhase';
 import { CancellationPanel } from './CancellationPanel';
 import { ChangePanel } from './ChangePanel';
 import { ProposalPanel } from './ProposalPanel';
@@ -21,7 +20,9 @@ export function BookingOverview({
   return (
     <Stack>
       <BookingPass booking={booking} nowMs={nowMs} />
-      {getBookingPhase(booking, nowMs) === 'cancelled' && <CancellationPanel booking={booking} />}
+      {(booking.status === 'cancelled' || booking.status === 'refunded') && (
+        <CancellationPanel booking={booking} />
+      )}
       <ProposalPanel booking={booking} />
       <ChangePanel booking={booking} />
       <WeatherPanel booking={booking} />

@@ -20,10 +20,10 @@ import { TermsSheet } from './TermsSheet';
 
 function ReferenceRows({ booking }: { booking: Booking }) {
   const navigation = useNavigation();
-  const { boat, conversationId, status } = booking;
+  const { boat, conversationId } = booking;
   return (
     <RowGroup>
-      {disclosesDetails(status) ? (
+      {disclosesDetails(booking) ? (
         <ListRow
           icon="menu-book"
           label={t('bookings.rows.guide', { state: stateName(boat.state) })}

@@ -8,7 +8,7 @@ export type BookingPhase = 'preparing' | 'tripDay' | 'afterTrip' | 'postponed' |
 
 /** Days are the harbor's, whatever the device's time zone. */
 export function getBookingPhase(booking: Booking, nowMs: number): BookingPhase {
-  if (booking.status === 'completed') return 'completed';
+  if (booking.completedAt) return 'completed';
   if (booking.status !== 'confirmed') return 'cancelled';
   if (isPostponed(booking)) return 'postponed';
   const today = todayBeside(booking.startTime, nowMs);
