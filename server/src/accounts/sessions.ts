@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@eight-bells/contract/core/time';
 import type { Context, Viewer } from '../core/context';
 import type { Sweep } from '../core/jobs';
 import { endSockets } from '../core/live';
+import { buildPlaceholder, precompileLookup } from '../core/precompileLookup';
 import { digest, newToken } from '../core/secrets';
 
 const SESSION_LIFE_MS = 180 * DAY_MS;
@@ -15,14 +16,18 @@ export async function startSession(ctx: Context, userId: string): Promise<string
   return token;
 }
 
-export async function viewerOf(ctx: Context, token: string): Promise<Viewer | undefined> {
-  const now = ctx.clock.now();
-  const session = await ctx.db
+const findSession = precompileLookup(({ db }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['sessions.id as sessionId', 'userId', 'isCaptain', 'lastUsedAt'])
-    .where('tokenHash', '=', digest(token))
-    .executeTakeFirst();
+    .where('tokenHash', '=', buildPlaceholder(1))
+    .compile(),
+);
+
+export async function findViewer(ctx: Context, token: string): Promise<Viewer | undefined> {
+  const now = ctx.clock.now();
+  const session = await findSession(ctx, digest(token));
   if (!session) return undefined;
 
   const { lastUsedAt, ...viewer } = session;

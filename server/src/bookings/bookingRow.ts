@@ -2,6 +2,7 @@ import { type InferResult, sql, type Updateable } from 'kysely';
 import { lockCaptain } from '../captains/lockCaptain';
 import type { Context } from '../core/context';
 import { announceChange } from '../core/live';
+import { buildPlaceholder, precompileLookup } from '../core/precompileLookup';
 import { refuse } from '../core/refusal';
 import type { BookingsTables } from './tables';
 
@@ -28,8 +29,12 @@ export function selectBookingRows(ctx: Context) {
 
 export type BookingRow = InferResult<ReturnType<typeof selectBookingRows>>[number];
 
+const findBookingRow = precompileLookup((ctx) =>
+  selectBookingRows(ctx).where('bookings.id', '=', buildPlaceholder(1)).compile(),
+);
+
 export async function getBookingRow(ctx: Context, bookingId: string): Promise<BookingRow> {
-  const row = await selectBookingRows(ctx).where('bookings.id', '=', bookingId).executeTakeFirst();
+  const row = await findBookingRow(ctx, bookingId);
   return row ?? refuse('not_found');
 }
 

@@ -1,14 +1,16 @@
 import type { Conversation } from '@eight-bells/contract/conversations/conversation';
 import { getParticipantRole } from '@eight-bells/contract/core/roles';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Context } from '../core/context';
 import { refuse } from '../core/refusal';
 
-export const hasParticipant = (userId: string) =>
+export const hasParticipant = (userId: string | Expression<string>) =>
   sql<boolean>`${userId} in (conversations.family_id, conversations.captain_id)`;
 
 /** SQL expression for the `restriction` of the current `conversations` row, from the view of `userId`. */
-export const selectRestriction = (userId: string) => sql<Conversation['restriction']>`coalesce(
+export const selectRestriction = (userId: string | Expression<string>) => sql<
+  Conversation['restriction']
+>`coalesce(
   (
     select 'counterpartDeleted' from users
     where id in (conversations.family_id, conversations.captain_id) and deleted_at is not null

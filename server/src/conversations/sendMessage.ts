@@ -5,6 +5,7 @@ import { hideContactDetails } from '@eight-bells/contract/planning/hideContactDe
 import { sql } from 'kysely';
 import type { Context } from '../core/context';
 import { violates } from '../core/database';
+import { buildPlaceholder, precompileLookup } from '../core/precompileLookup';
 import { refuse } from '../core/refusal';
 import { requireOwnPhotos } from '../photos/photos';
 import { appendMessage } from './appendMessage';
@@ -24,25 +25,33 @@ interface SendState {
   recentMessageCount: number;
 }
 
+const findSendState = precompileLookup(({ db }) => {
+  const senderId = buildPlaceholder(1);
+  const conversationId = buildPlaceholder(2);
+  const clientId = buildPlaceholder(3);
+  const windowStart = buildPlaceholder(4);
+  return sql<SendState>`
+    select captain_id, time_zone, inbox_group, sender.phone as sender_phone, sender.email as sender_email,
+      ${selectRestriction(senderId)} as restriction,
+      exists (
+        select from messages
+        where client_id = ${clientId} and conversation_id = conversations.id and sender_id = sender.id
+      ) as is_duplicate,
+      (select count(*) from messages where sender_id = sender.id and sent_at > ${windowStart}) as recent_message_count
+    from conversations
+    join users as sender on sender.id = ${senderId}
+    where conversations.id = ${conversationId} and ${hasParticipant(senderId)}
+  `.compile(db);
+});
+
 /**
  * Reads every precondition in one round trip. The rate limit counts stored messages instead of calling
  * `throttle`, so it holds across servers without a second write per message.
  */
 async function readSendState(ctx: Context, senderId: string, input: NewMessage): Promise<SendState> {
   const windowStart = new Date(ctx.clock.now().getTime() - MINUTE_MS);
-  const { rows } = await sql<SendState>`
-    select captain_id, time_zone, inbox_group, sender.phone as sender_phone, sender.email as sender_email,
-      ${selectRestriction(senderId)} as restriction,
-      exists (
-        select from messages
-        where client_id = ${input.clientId ?? null} and conversation_id = conversations.id and sender_id = sender.id
-      ) as is_duplicate,
-      (select count(*) from messages where sender_id = sender.id and sent_at > ${windowStart}) as recent_message_count
-    from conversations
-    join users as sender on sender.id = ${senderId}
-    where conversations.id = ${input.conversationId} and ${hasParticipant(senderId)}
-  `.execute(ctx.db);
-  return rows[0] ?? refuse('not_found');
+  const state = await findSendState(ctx, senderId, input.conversationId, input.clientId ?? null, windowStart);
+  return state ?? refuse('not_found');
 }
 
 async function getStoredMessage(ctx: Context, senderId: string, input: NewMessage, timeZone: string) {

@@ -1,6 +1,6 @@
 import type { Access } from '@eight-bells/contract/core/route';
 import type { FastifyRequest } from 'fastify';
-import { viewerOf } from '../accounts/sessions';
+import { findViewer } from '../accounts/sessions';
 import { findOperatorSession } from '../console/operatorSessions';
 import type { Caller } from '../core/area';
 import type { Context } from '../core/context';
@@ -14,7 +14,7 @@ export async function admit(ctx: Context, access: Access, token: string | undefi
   if (token === undefined) return access === 'public' ? { viewer: null } : refuse('signed_out');
   if (access === 'operator') return (await findOperatorSession(ctx, token)) ?? refuse('signed_out');
 
-  const viewer = (await viewerOf(ctx, token)) ?? refuse('signed_out');
+  const viewer = (await findViewer(ctx, token)) ?? refuse('signed_out');
   if (access === 'captain' && !viewer.isCaptain) refuse('captains_only');
   return { viewer };
 }

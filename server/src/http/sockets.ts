@@ -1,5 +1,5 @@
 import { EVENT_TABLE } from '@eight-bells/contract/core/live';
-import { viewerOf } from '../accounts/sessions';
+import { findViewer } from '../accounts/sessions';
 import type { EventHandler } from '../core/area';
 import type { Context, Viewer } from '../core/context';
 import { convertToRefusal } from '../core/fault';
@@ -22,7 +22,7 @@ async function answerEvent(ctx: Context, viewer: Viewer, { name, answer }: Event
 }
 
 async function admitSocket(ctx: Context, token: unknown): Promise<Viewer> {
-  return (typeof token === 'string' && (await viewerOf(ctx, token))) || refuse('signed_out');
+  return (typeof token === 'string' && (await findViewer(ctx, token))) || refuse('signed_out');
 }
 
 /** Bounds the memory that one socket's unprocessed events can hold. */

@@ -3,6 +3,7 @@ import { MAX_QUANTITY, type Product, type ProductCategory } from '@eight-bells/c
 import { sql } from 'kysely';
 import type { Context } from '../core/context';
 import { mapPage, pageByTime } from '../core/paging';
+import { buildPlaceholder, precompileLookup } from '../core/precompileLookup';
 import { refuse } from '../core/refusal';
 import type { ProductRow } from './tables';
 
@@ -27,7 +28,11 @@ export async function listProducts(
   return mapPage(page, serializeProduct);
 }
 
+const findActiveProduct = precompileLookup((ctx) =>
+  selectActiveProducts(ctx).where('id', '=', buildPlaceholder(1)).compile(),
+);
+
 export async function readProduct(ctx: Context, productId: string): Promise<Product> {
-  const row = await selectActiveProducts(ctx).where('id', '=', productId).executeTakeFirst();
+  const row = await findActiveProduct(ctx, productId);
   return serializeProduct(row ?? refuse('not_found'));
 }
