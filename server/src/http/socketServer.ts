@@ -15,6 +15,7 @@ const RESYNC_DELAY_MS = 2000;
 export function createSocketServer(httpServer: HttpServer, relayPool: Pool, log: Logger): SocketServer {
   let resyncTimer: NodeJS.Timeout | undefined;
   let listenerAttemptCount = 0;
+  const logRelayError = (err: unknown) => log.warn({ err }, 'The socket event relay failed');
 
   function resyncLocalClients(): void {
     for (const socket of io.sockets.sockets.values()) socket.conn.close();
@@ -39,6 +40,13 @@ export function createSocketServer(httpServer: HttpServer, relayPool: Pool, log:
     }
   }
 
+  /** The adapter awaits NOTIFY before it delivers to local sockets, but never reads the result. */
+  async function runAdapterQuery(text: string, values?: unknown[]) {
+    const result = runRelayQuery(text, values);
+    if (!text.includes('pg_notify')) return result;
+    result.catch(logRelayError);
+  }
+
   async function connectListener() {
     listenerAttemptCount++;
     const client = await relayPool.connect();
@@ -50,15 +58,13 @@ export function createSocketServer(httpServer: HttpServer, relayPool: Pool, log:
   }
 
   // The adapter calls only these two methods of its pool.
-  const adapterPool = { query: runRelayQuery, connect: connectListener } as Pool;
+  const adapterPool = { query: runAdapterQuery, connect: connectListener } as Pool;
   const io: SocketServer = new Server(httpServer, {
     serveClient: false,
     maxHttpBufferSize: LIMITS.bodyKilobytes * 1024,
     // Sockets authenticate by token and never by cookie, so an origin grants no access.
     cors: { origin: '*' },
-    adapter: createAdapter(adapterPool, {
-      errorHandler: (err) => log.warn({ err }, 'The socket event relay failed'),
-    }),
+    adapter: createAdapter(adapterPool, { errorHandler: logRelayError }),
   });
   io.on('resync', resyncLocalClients);
   return io;
