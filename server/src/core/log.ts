@@ -17,9 +17,13 @@ function describeError(error: unknown): object {
 export const createLog = (level: LevelWithSilent, destination?: DestinationStream): Logger =>
   pino({ level, serializers: { err: describeError } }, destination);
 
-/** Standard output with one write per batch of lines. pino flushes the buffer when the process exits. */
-export const createBufferedDestination = (): DestinationStream =>
-  createDestination({ sync: false, minLength: 8192, periodicFlush: 100 });
+/** Standard output with one write per batch of lines. */
+export function createBufferedDestination(): DestinationStream {
+  // With `sync: false`, pino's own exit handler retries forever if the reader has closed the pipe.
+  const destination = createDestination({ sync: true, minLength: 8192, periodicFlush: 100 });
+  process.once('exit', () => destination.flush());
+  return destination;
+}
 
 export const workerLogger = (log: Logger): WorkerLogger =>
   new WorkerLogger(() => (level: string, message) => {
