@@ -113,6 +113,8 @@ test('declining to cancel closes the sheet and refunds nothing', async ({ world,
 test('a booking listed after a retry opens offline', async ({ world, openApp, appUrl }) => {
   const { family } = await seedBooking(world.ctx);
   const page = await openApp({ as: family, path: '/favicon.ico' });
+  // A socket connection refetches every query, which would race with the retry button.
+  await page.routeWebSocket(/socket\.io/, () => {});
   await page.route(`${world.url}/bookings?*`, (route) =>
     route.fulfill({ status: 500, json: { error: { code: 'server_fault', message: 'Failed.' } } }),
   );
