@@ -71,9 +71,8 @@ test('the row locks of a partitioned server are released', async () => {
   });
   await expect(transaction).rejects.toThrow(/Connection terminated|not queryable/);
 
-  const lock = world.ctx.pool.query('select from captains where user_id = $1 for update nowait', [
-    captain.id,
-  ]);
+  // A lock that is never released fails this query with the pool's statement timeout.
+  const lock = world.ctx.pool.query('select from captains where user_id = $1 for update', [captain.id]);
   await expect(lock).resolves.toMatchObject({ rowCount: 1 });
 });
 
