@@ -14,8 +14,7 @@ export function BookingList() {
       columns={{
         Family: ({ familyName }) => <RowLink>{familyName}</RowLink>,
         Trip: ({ date }) => formatDay(date, 'long'),
-        Captain: ({ captainName }) => captainName,
-        Boat: ({ boatName }) => boatName,
+        'Boat and captain': ({ boatName, captainName }) => `${boatName}, ${captainName}`,
         Paid: ({ amountCents }) => formatDollars(amountCents),
         Status: (booking) => <BookingStatus booking={booking} />,
       }}
