@@ -1,3 +1,4 @@
+import { givenBoat } from '../../dev/given/captains';
 import { DAY_MS, shiftDay } from '@eight-bells/contract/core/time';
 import { seedBooking } from '../../dev/given/payments';
 import { seedOffer, seedRequest } from '../../dev/given/planning';
@@ -22,12 +23,14 @@ function findRequest({ ctx }, familyName, boatName) {
 }
 
 test('asking another captain', async ({ world, openApp }) => {
+  // The sample family has already asked every sample captain in San Diego.
+  await givenBoat(world.ctx, { name: 'Meridian' });
   const { id } = await findRequest(world, 'Margaret', 'Pacific Grace');
   const page = await openApp({ as: await sampleLogin(world, 'family'), path: `/requests/${id}/other-boats` });
   await expect(page.getByText('Already asked')).toBeVisible();
   await capture(page, 'planning-other-boats');
 
-  await getButton(page, /^Sandpiper/).click();
+  await getButton(page, /^Meridian/).click();
   await expect(page.getByText('We filled this in')).toBeVisible();
   await capture(page, 'planning-request-form');
 
