@@ -20,7 +20,14 @@ async function renderSyncedApp(signedInAs = FAMILY) {
   return { ...app, bookings, triggerSync, updateBooking };
 }
 
-const CANCELLATION = { status: 'refunded', cancelledBy: 'captain', refundCents: 90_000, meeting: null };
+const CANCELLATION = {
+  status: 'refunded',
+  cancelledAt: '2026-01-06T09:00:00-08:00',
+  cancelledAtZone: 'PST',
+  cancelledBy: 'captain',
+  refundCents: 90_000,
+  meeting: null,
+};
 
 describe('offline bookings', () => {
   test('a booking and a guide are readable after a failed refresh and an offline restart 30 days later', async () => {

@@ -20,7 +20,7 @@ import { TermsSheet } from './TermsSheet';
 
 function ReferenceRows({ booking }: { booking: Booking }) {
   const navigation = useNavigation();
-  const { boat, conversationId } = booking;
+  const { boat, conversationId, status } = booking;
   return (
     <RowGroup>
       {disclosesDetails(booking) ? (
