@@ -1,3 +1,4 @@
+import confusingBrowserGlobals from 'confusing-browser-globals';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { configs as typescript } from 'typescript-eslint';
@@ -67,6 +68,20 @@ export default defineConfig(
             'Property[key.name=/^(fontSize|lineHeight|gap|rowGap|columnGap|(padding|margin).*|border.*Radius)$/] > Literal[value>0]',
           message: 'Take sizes from the theme tokens.',
         },
+      ],
+    },
+  },
+  {
+    // The DOM types declare globals such as `status` and `name`, which do not exist on a phone.
+    files: ['src/**', 'contract/src/**', 'App.tsx', 'index.ts'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'document',
+        'localStorage',
+        'sessionStorage',
+        'origin',
+        ...confusingBrowserGlobals,
       ],
     },
   },
