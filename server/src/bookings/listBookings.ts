@@ -1,5 +1,6 @@
 import type { Booking } from '@eight-bells/contract/bookings/booking';
 import type { BookingListQuery } from '@eight-bells/contract/bookings/input';
+import { LIMITS } from '@eight-bells/contract/core/limits';
 import { type Page, type Role, role } from '@eight-bells/contract/core/wire';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -22,7 +23,8 @@ function selectPageKeys(ctx: Context, userId: string, userRole: Role, query: Boo
     .where(`${userRole}Id`, '=', userId)
     .orderBy('startTime', direction)
     .orderBy('id', direction)
-    .limit(query.limit + 1);
+    // A literal bound keeps the generic plan cheap; with only a parameter, PostgreSQL replans each call.
+    .limit(sql.lit(LIMITS.pageSize + 1));
   if (query.period)
     builder = builder.where('status', query.period === 'upcoming' ? '=' : '<>', sql.lit('confirmed'));
   if (query.cursor) {
@@ -32,7 +34,12 @@ function selectPageKeys(ctx: Context, userId: string, userRole: Role, query: Boo
       eb(eb.refTuple('startTime', 'id'), operator, eb.tuple(new Date(Number(startMs)), id)),
     );
   }
-  return builder;
+  return ctx.db
+    .selectFrom(builder.as('indexRange'))
+    .selectAll()
+    .orderBy('startTime', direction)
+    .orderBy('id', direction)
+    .limit(query.limit + 1);
 }
 
 /** Selects the page's ids before joining, so the cost does not grow with the user's number of bookings. */
