@@ -21,24 +21,25 @@ create table payouts (
   gateway_detail text not null default '',
   needs_operator boolean not null default false,
   next_check_at timestamptz,
-  -- Denormalized from bookings by copy_release_at, so that one index finds the payouts that are due.
+  -- Denormalized from bookings by copy_booking_times, so that indexes can order payouts and find those due.
+  start_time timestamptz not null,
   release_at timestamptz,
   sent_at timestamptz,
   paid_at timestamptz,
   check ((gateway_id is null) = (sent_at is null)),
   check ((status = 'paid') = (paid_at is not null))
 );
-create index unpaid_payouts on payouts (captain_id) where paid_at is null;
+create index unpaid_payouts on payouts (captain_id, start_time, id) where paid_at is null;
 create index paid_payouts on payouts (captain_id, paid_at, id) where paid_at is not null;
 create index unsent_payouts on payouts (release_at) where sent_at is null;
 create index payouts_to_check on payouts (next_check_at) where next_check_at is not null;
 create index payouts_needing_operator on payouts (sent_at, id) where needs_operator;
 
-create function copy_release_at() returns trigger language plpgsql as $$
+create function copy_booking_times() returns trigger language plpgsql as $$
 begin
-  update payouts set release_at = new.release_at where booking_id = new.id;
+  update payouts set start_time = new.start_time, release_at = new.release_at where booking_id = new.id;
   return null;
 end $$;
 
-create trigger copy_release_at after update of release_at on bookings
-for each row execute function copy_release_at();
+create trigger copy_booking_times after update of start_time, release_at on bookings
+for each row execute function copy_booking_times();

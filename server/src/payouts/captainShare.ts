@@ -9,7 +9,7 @@ const selectBookingByPayment = (tx: Context, paymentId: string) =>
   tx.db
     .selectFrom('bookings')
     .innerJoin('payments', 'payments.id', 'bookings.paymentId')
-    .select(['bookings.id', 'captainId', 'payments.amountCents', 'payments.refundCents'])
+    .select(['bookings.id', 'captainId', 'startTime', 'payments.amountCents', 'payments.refundCents'])
     .where('paymentId', '=', paymentId);
 
 /** Inserts the captain's share of the booking that `paymentId` has just paid for. */
@@ -18,7 +18,13 @@ export async function createPayout(tx: Context, paymentId: string): Promise<void
   const { feeCents, netCents } = splitFare(booking.amountCents);
   await tx.db
     .insertInto('payouts')
-    .values({ bookingId: booking.id, captainId: booking.captainId, amountCents: netCents, feeCents })
+    .values({
+      bookingId: booking.id,
+      captainId: booking.captainId,
+      startTime: booking.startTime,
+      amountCents: netCents,
+      feeCents,
+    })
     .execute();
   announcePayoutChange(tx, booking.captainId);
 }

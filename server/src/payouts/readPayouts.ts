@@ -45,7 +45,7 @@ export async function listPayouts(
         )
       : pageByTime(
           payouts.where('payouts.paidAt', 'is', null),
-          { time: 'bookings.startTime', id: 'payouts.id', direction: 'asc' },
+          { time: 'payouts.startTime', id: 'payouts.id', direction: 'asc' },
           query,
         );
   return mapPage(await page, serializePayout);

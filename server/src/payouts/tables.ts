@@ -20,6 +20,7 @@ export interface PayoutsTables {
     gatewayId: string | null;
     retryCount: Generated<number>;
     lastFour: string | null;
+    startTime: Date;
     releaseAt: Date | null;
     sentAt: Date | null;
     paidAt: Date | null;

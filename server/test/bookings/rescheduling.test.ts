@@ -6,7 +6,7 @@ import { seedOffer } from '../../../dev/given/planning';
 import { blockDay } from '../../src/calendar/blockDay';
 import { setUpBookingTests } from './support';
 
-const { world, callAs, readAs, postpone, isDayBooked, setHoursFromStart, listMail, listEvents } =
+const { world, callAs, readAs, postpone, isDayBooked, setHoursFromStart, listMail, listEvents, listPayouts } =
   await setUpBookingTests();
 
 /** After the clocks change on November 3. */
@@ -191,6 +191,14 @@ describe('accepting a proposal', () => {
       rebookBy: null,
     });
     expect(await isDayBooked(booking)).toBe(true);
+  });
+
+  test("reorders the captain's upcoming payouts", async () => {
+    const booking = await seedBooking(world.ctx);
+    const nextDayBooking = await seedBooking(world.ctx, { boat: booking.boat, daysAhead: 21 });
+    await callAs('family', booking, 'acceptProposal', await proposeDate('captain', booking));
+    const payouts = await listPayouts(booking);
+    expect(payouts.flatMap((payout) => payout.bookingIds)).toEqual([nextDayBooking.id, booking.id]);
   });
 
   test('moves the time on the day of the trip', async () => {
