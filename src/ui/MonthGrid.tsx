@@ -77,6 +77,8 @@ export function MonthGrid({ onMonthChange, years, steady, ...rules }: MonthGridP
       </Row>
       <DayRulesContext value={rules}>
         <Calendar
+          // Calendar applies a new `initialDate` in an effect, so without a key its days trail the heading.
+          key={month}
           initialDate={month}
           hideExtraDays
           customHeader={NoHeader}
