@@ -82,7 +82,7 @@ function buildTheme(mode: 'light' | 'dark', colors: typeof LIGHT_COLORS): RaThem
       MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
       MuiTableCell: {
         styleOverrides: {
-          root: { borderColor: colors.divider },
+          root: { borderColor: colors.divider, '@media (max-width: 900px)': { paddingInline: 8 } },
           head: { color: colors.secondaryText, fontWeight: 600 },
         },
       },
